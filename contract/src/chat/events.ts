@@ -1,0 +1,4 @@
+export interface ChatServerEvents {
+  'message.created': {threadId: string; seq: number};
+  'thread.read': {threadId: string; seq: number};
+}

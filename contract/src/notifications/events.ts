@@ -1,0 +1,3 @@
+export interface NotificationServerEvents {
+  'notification.created': {id: string};
+}

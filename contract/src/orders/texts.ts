@@ -1,0 +1,3 @@
+import {defineAreaTexts} from '../i18n/areaTexts';
+
+export const orderTexts = defineAreaTexts({});

@@ -1,0 +1,3 @@
+import {defineAreaTexts} from '../i18n/areaTexts';
+
+export const stockRequestTexts = defineAreaTexts({});
