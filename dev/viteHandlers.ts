@@ -1,0 +1,21 @@
+import type {Server} from 'node:http';
+import {join} from 'node:path';
+import {Router} from 'express';
+import {createServer} from 'vite';
+
+/** Serves the app and the back office from source, with hot reloading over `httpServer`. */
+export async function createViteRouter(httpServer: Server): Promise<Router> {
+  const [app, office] = await Promise.all(
+    ['..', '../office'].map(root =>
+      createServer({
+        root: join(import.meta.dirname, root),
+        logLevel: 'warn',
+        server: {middlewareMode: true, ws: {server: httpServer}},
+      }),
+    ),
+  );
+  return Router({strict: true})
+    .get('/office', (_request, response) => response.redirect('/office/'))
+    .all('/office/{*path}', office.middlewares)
+    .use(app.middlewares);
+}

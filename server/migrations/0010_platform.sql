@@ -1,0 +1,31 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+CREATE DOMAIN language_code AS text CHECK (VALUE IN ('en', 'zh'));
+CREATE DOMAIN currency_code AS text CHECK (VALUE ~ '^[A-Z]{3}$');
+CREATE DOMAIN price AS numeric(11, 2) CHECK (VALUE > 0);
+CREATE DOMAIN price_basis AS integer CHECK (VALUE IN (1, 100, 1000));
+CREATE DOMAIN quantity_unit AS text CHECK (VALUE IN ('pcs', 'sets', 'pairs', 'm', 'yd', 'kg', 'rolls'));
+
+-- The layout that rate-limiter-flexible requires.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
+
+CREATE TABLE idempotency_keys (
+  user_id uuid NOT NULL,
+  key text NOT NULL,
+  request_hash bytea NOT NULL,
+  response json,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, key)
+);
+CREATE INDEX ON idempotency_keys (created_at);
+
+-- The layout that @socket.io/postgres-adapter requires for packets too large for NOTIFY.
+CREATE TABLE socket_io_attachments (
+  id bigserial PRIMARY KEY,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  payload bytea
+);

@@ -1,0 +1,4 @@
+import {serveTask} from '../platform/tasks/serveTask';
+import {convertImage} from './convertImage';
+
+serveTask(convertImage);

@@ -1,0 +1,40 @@
+import type {Role} from '@seamlane/contract';
+import type {Database} from '../database/database';
+import type {Actor} from './actor';
+
+export function selectActor(database: Database, tokenHash: Buffer, now: Date) {
+  return database.queryOptionalRow<Actor>(
+    `SELECT session_id, user_id, name, language, role, member_id, business_id
+     FROM session_actors WHERE token_hash = $1 AND expires_at > $2`,
+    [tokenHash, now],
+  );
+}
+
+/** A subquery that yields one JSON value. It can refer to `actor`, the caller's row of `session_actors`. */
+export interface JsonStatement {
+  sql: string;
+  values: unknown[];
+}
+
+export function selectJsonAsActor(
+  database: Database,
+  {sql, values}: JsonStatement,
+  tokenHash: Buffer,
+  now: Date,
+) {
+  return database.queryOptionalRow<{role: Role; json: string | null}>(
+    `SELECT actor.role, (${sql})::text AS json
+     FROM session_actors actor
+     WHERE actor.token_hash = $${values.length + 1} AND actor.expires_at > $${values.length + 2}`,
+    [...values, tokenHash, now],
+  );
+}
+
+export async function selectEndedSessionIds(database: Database, sessionIds: string[], now: Date) {
+  const rows = await database.queryRows<{id: string}>(
+    `SELECT candidate.id FROM unnest($1::uuid[]) AS candidate (id)
+     WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.id = candidate.id AND expires_at > $2)`,
+    [sessionIds, now],
+  );
+  return rows.map(row => row.id);
+}

@@ -1,0 +1,27 @@
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+const {builtins} = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+/** Rows use the contract's representations. `numeric` is already exact text. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, text => text);
+types.setTypeParser(builtins.TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+
+export function createPool(connectionString: string, size: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max: size,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
+  const logConnectionError = (error: Error) =>
+    logger.warn({err: error}, 'Database connection lost');
+  // Without both listeners, a dropped idle or checked-out connection is an uncaught exception.
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,69 @@
+import type {OrderEventType, TextValues, ThreadReference, ThreadState} from '@seamlane/contract';
+import type {Database} from '../platform/database/database';
+
+export interface Thread extends ThreadReference, ThreadState {
+  businessId: string;
+  timeZone: string;
+  reference: string;
+  title: string;
+  dueDate: string;
+}
+
+/** Selects a thread that `viewerId` can read, or any thread when `viewerId` is null. */
+export function selectThread(database: Database, threadId: string, viewerId: string | null) {
+  return database.queryOptionalRow<Thread>(
+    `SELECT threads.id AS thread_id, threads.order_id, threads.business_id, threads.offer_state,
+       orders.status AS order_status, orders.reference, orders.title, orders.due_date,
+       businesses.time_zone
+     FROM threads
+     JOIN orders ON orders.id = threads.order_id
+     JOIN businesses ON businesses.id = threads.business_id
+     WHERE threads.id = $1 AND ($2::uuid IS NULL OR EXISTS (
+       SELECT FROM thread_viewers WHERE thread_id = $1 AND user_id = $2
+     ))`,
+    [threadId, viewerId],
+  );
+}
+
+/** `NO KEY` lets other transactions insert rows that refer to the order. */
+export function lockThreadOrder(database: Database, threadId: string) {
+  return database.execute(
+    'SELECT FROM orders WHERE id = (SELECT order_id FROM threads WHERE id = $1) FOR NO KEY UPDATE',
+    [threadId],
+  );
+}
+
+export async function selectThreadViewerIds(database: Database, threadId: string) {
+  const rows = await database.queryRows<{userId: string}>(
+    'SELECT user_id FROM thread_viewers WHERE thread_id = $1',
+    [threadId],
+  );
+  return rows.map(row => row.userId);
+}
+
+export async function selectBusinessUserIds(database: Database, businessId: string) {
+  const rows = await database.queryRows<{userId: string}>(
+    `SELECT user_id FROM members WHERE business_id = $1 AND invite_status = 'active'`,
+    [businessId],
+  );
+  return rows.map(row => row.userId);
+}
+
+export interface OrderEvent {
+  type: OrderEventType;
+  orderId: string;
+  threadId?: string;
+  /** Omitted when the server acted on its own. */
+  actorId?: string;
+  values?: TextValues;
+}
+
+export function insertOrderEvents(database: Database, events: OrderEvent[], now: Date) {
+  return database.execute(
+    `INSERT INTO order_events (type, order_id, thread_id, actor_id, text_values, created_at)
+     SELECT type, "orderId", "threadId", "actorId", coalesce("values", '{}'), $2
+     FROM json_to_recordset($1)
+       AS event (type text, "orderId" uuid, "threadId" uuid, "actorId" uuid, "values" jsonb)`,
+    [JSON.stringify(events), now],
+  );
+}

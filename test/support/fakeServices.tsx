@@ -1,0 +1,58 @@
+import {TextInput} from 'react-native';
+import {createInMemoryApi} from './inMemoryApi';
+import {createScriptedSocket} from './scriptedSocket';
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+  };
+}
+
+/** Returns in-memory `Services`. Loading a second store from the same services simulates a restart. */
+export function createFakeServices(overrides = {}) {
+  const keychain = createMemoryStorage();
+  const files = createMemoryStorage();
+  const createPicker = () => jest.fn(async () => ({status: 'picked', files: []}));
+  const networkListeners = new Set();
+  let hasNetwork = true;
+
+  return {
+    serverUrl: 'https://seamlane.example',
+    apiClient: createInMemoryApi(),
+    socket: createScriptedSocket(),
+    storage: createMemoryStorage(),
+    tokenStore: {
+      read: () => keychain.getItem('token'),
+      write: token => keychain.setItem('token', token),
+      clear: () => keychain.removeItem('token'),
+    },
+    subscribeToNetwork(listener) {
+      networkListeners.add(listener);
+      listener(hasNetwork);
+      return () => networkListeners.delete(listener);
+    },
+    setHasNetwork(value) {
+      hasNetwork = value;
+      networkListeners.forEach(listener => listener(value));
+    },
+    pickers: {takePhoto: createPicker(), pickPhotos: createPicker(), pickDocuments: createPicker()},
+    fileStore: {
+      save: (key, file) => files.setItem(key, file.uri),
+      getUri: files.getItem,
+      remove: files.removeItem,
+    },
+    share: {
+      shareRemoteFile: jest.fn(async () => 200),
+      shareText: jest.fn(async () => true),
+      copyText: jest.fn(async () => undefined),
+    },
+    DatePicker: ({label, value, onChange}) => (
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    ),
+    locale: {languageTag: 'en-US', timeZone: 'Asia/Shanghai'},
+    ...overrides,
+  };
+}
