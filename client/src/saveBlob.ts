@@ -1,0 +1,6 @@
+/** Saves `blob` to a browser's downloads. */
+export function saveBlob(blob: Blob, fileName: string): void {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), {href, download: fileName}).click();
+  URL.revokeObjectURL(href);
+}

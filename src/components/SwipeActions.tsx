@@ -1,0 +1,60 @@
+import {useRef, useState, type PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
+import {Swipeable} from 'react-native-gesture-handler';
+import {useTheme} from '../context/themeContext';
+import {applyOpacity, type Tone} from '../utils/theme';
+import {Icon, type IconName} from './Icon';
+import {Row} from './Layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export interface Action {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+/** Reveals `actions` on a swipe to the left. Each must also be reachable without the gesture. */
+export function SwipeActions({actions, children}: PropsWithChildren<{actions: Action[]}>) {
+  const {tones} = useTheme();
+  const swipeable = useRef<Swipeable>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const renderActions = () => (
+    <Row aria-hidden={!isOpen} align="stretch" style={[styles.actions, !isOpen && styles.closed]}>
+      {actions.map(({label, icon, tone = 'primary', onPress}) => (
+        <Touchable
+          key={label}
+          disabled={!isOpen}
+          onPress={() => {
+            swipeable.current?.close();
+            onPress();
+          }}
+          style={[styles.action, {backgroundColor: applyOpacity(tones[tone])}]}>
+          <Icon name={icon} tone={tone} />
+          <Text variant="captionStrong" tone={tone} align="center">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}>
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {paddingLeft: 8},
+  closed: {opacity: 0},
+  action: {width: 72, borderRadius: 12, alignItems: 'center', justifyContent: 'center', gap: 2},
+});

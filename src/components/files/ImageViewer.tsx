@@ -1,0 +1,111 @@
+import type {StoredFile} from '@seamlane/contract/files';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Modal, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {fitContainer, ResumableZoom} from 'react-native-zoom-toolkit';
+import {useTheme} from '../../context/themeContext';
+import {useDownload} from '../../hooks/useDownload';
+import {MIN_TOUCH_SIZE, THEMES} from '../../utils/theme';
+import {IconButton} from '../Button';
+import {Row} from '../Layout';
+import {Text} from '../Text';
+import {ToastHost} from '../Toast';
+import {StoredImage} from './StoredImage';
+
+interface ImageViewerProps {
+  files: StoredFile[];
+  initialIndex: number;
+  onClose: () => void;
+}
+
+/** A full-screen viewer with pinch and double-tap zoom. It is open while it is mounted. */
+export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {top, bottom} = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+  const {downloadFile, isDownloading} = useDownload();
+  const [index, setIndex] = useState(initialIndex);
+  const file = files[index];
+  if (!file) {
+    return null;
+  }
+
+  const moveIndex = (offset: number) => setIndex((index + offset + files.length) % files.length);
+  const imageSize = fitContainer((file.width ?? 1) / (file.height ?? 1), {
+    width,
+    height: height - top - bottom - 2 * MIN_TOUCH_SIZE,
+  });
+  const swipeActions = {
+    left: () => moveIndex(1),
+    right: () => moveIndex(-1),
+    up: onClose,
+    down: onClose,
+  };
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={file.name}
+      onRequestClose={onClose}>
+      <GestureHandlerRootView
+        style={[
+          styles.fill,
+          {backgroundColor: colors.shadow, paddingTop: top, paddingBottom: bottom},
+        ]}>
+        <Row justify="space-between">
+          <IconButton icon="close" tone="onPrimary" label={t('close')} onPress={onClose} />
+          <Text variant="smallStrong" tone="onPrimary" numberOfLines={1}>
+            {file.name}
+          </Text>
+          <IconButton
+            icon="tray-arrow-down"
+            tone="onPrimary"
+            label={t('saveOrShare')}
+            disabled={isDownloading}
+            onPress={() => downloadFile(file)}
+          />
+        </Row>
+        <View style={styles.fill}>
+          <ResumableZoom
+            key={file.id}
+            maxScale={6}
+            onSwipe={direction => swipeActions[direction]()}>
+            <View style={[imageSize, {backgroundColor: THEMES.light.colors.chip}]}>
+              <StoredImage fileId={file.id} variant="preview" label={file.name} style={imageSize} />
+            </View>
+          </ResumableZoom>
+        </View>
+        <Row justify="center" style={styles.pager}>
+          {files.length > 1 && (
+            <>
+              <IconButton
+                icon="chevron-left"
+                tone="onPrimary"
+                label={t('previous')}
+                onPress={() => moveIndex(-1)}
+              />
+              <Text variant="smallStrong" tone="onPrimary">{`${index + 1} / ${files.length}`}</Text>
+              <IconButton
+                icon="chevron-right"
+                tone="onPrimary"
+                label={t('next')}
+                onPress={() => moveIndex(1)}
+              />
+            </>
+          )}
+        </Row>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1, overflow: 'hidden'},
+  pager: {height: MIN_TOUCH_SIZE},
+});

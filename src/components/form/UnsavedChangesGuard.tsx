@@ -1,0 +1,19 @@
+import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {useState} from 'react';
+import {DiscardSheet} from '../ConfirmSheet';
+
+/** Asks before the user leaves the screen while `hasChanges` is true. */
+export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
+
+  return (
+    blockedAction && (
+      <DiscardSheet
+        onDiscard={() => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

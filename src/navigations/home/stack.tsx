@@ -1,0 +1,53 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {hasPermission} from '@seamlane/contract';
+import type {ScreenParams} from '../../../models/navigation';
+import {useSession} from '../../context/sessionContext';
+import {AiFillScreen} from '../../screens/aiFill/aiFill.screen';
+import {ApplicationScreen} from '../../screens/application/application.screen';
+import {NotificationsScreen} from '../../screens/notifications/notifications.screen';
+import {OfferDetailScreen} from '../../screens/orders/offerDetail.screen';
+import {OrderDetailScreen} from '../../screens/orders/orderDetail.screen';
+import {PerformanceScreen} from '../../screens/performance/performance.screen';
+import {EditProfileScreen} from '../../screens/profile/editProfile.screen';
+import {ProfileScreen} from '../../screens/profile/profile.screen';
+import {EditStockItemScreen} from '../../screens/stock/editStockItem.screen';
+import {NewStockItemScreen} from '../../screens/stock/newStockItem.screen';
+import {StockImportScreen} from '../../screens/stockImport/stockImport.screen';
+import {HomeTabs} from './tabs';
+
+const Stack = createNativeStackNavigator<ScreenParams & {Tabs: undefined}>();
+
+const getThreadId = ({params}: {params: {threadId: string}}) => params.threadId;
+
+/** The tabs, and the screens that cover them. A role has only the screens that it is permitted. */
+export function HomeStack() {
+  const {role} = useSession();
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={HomeTabs} />
+      <Stack.Screen name="OfferDetail" component={OfferDetailScreen} getId={getThreadId} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} getId={getThreadId} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      {hasPermission(role, 'application.edit') && (
+        <Stack.Screen name="Application" component={ApplicationScreen} />
+      )}
+      {hasPermission(role, 'performance.read') && (
+        <Stack.Screen name="Performance" component={PerformanceScreen} />
+      )}
+      {hasPermission(role, 'profile.edit') && (
+        <>
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="AiFill" component={AiFillScreen} />
+        </>
+      )}
+      {hasPermission(role, 'stock.edit') && (
+        <>
+          <Stack.Screen name="NewStockItem" component={NewStockItemScreen} />
+          <Stack.Screen name="EditStockItem" component={EditStockItemScreen} />
+          <Stack.Screen name="StockImport" component={StockImportScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useContext, useMemo} from 'react';
+import {StatusBar} from 'react-native';
+import {useServices} from '../context/servicesContext';
+import {SessionContext} from '../context/sessionContext';
+import {useTheme} from '../context/themeContext';
+import {SessionSync} from '../sync/SessionSync';
+import {AuthStack} from './auth/stack';
+import {SIGNED_IN_LINKS, SIGNED_OUT_LINKS, URL_SCHEME} from './linking';
+import {RootDrawer} from './rootDrawer';
+import {usePendingLink} from './usePendingLink';
+
+const DOCUMENT_TITLE = {formatter: () => 'Seamlane'};
+
+function useNavigationTheme() {
+  const {colors, scheme} = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colors.primaryText,
+        background: colors.page,
+        card: colors.card,
+        text: colors.text,
+        border: colors.cardBorder,
+        notification: colors.danger,
+      },
+    }),
+    [colors, scheme],
+  );
+}
+
+export function RootNavigator() {
+  const session = useContext(SessionContext);
+  const theme = useNavigationTheme();
+  const prefixes = [URL_SCHEME, useServices().serverUrl];
+  const pendingState = usePendingLink(session !== null, prefixes);
+
+  return (
+    <NavigationContainer
+      // Each user starts with a fresh navigation history.
+      key={session?.user.id}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={session ? pendingState : undefined}
+      linking={{prefixes, config: session ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS}}>
+      <StatusBar barStyle={session || theme.dark ? 'light-content' : 'dark-content'} />
+      {session ? <RootDrawer /> : <AuthStack />}
+      {session && <SessionSync />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ScreenParams} from '../../../models/navigation';
+import {TeamScreen} from '../../screens/team/team.screen';
+import {TeamMemberScreen} from '../../screens/team/teamMember.screen';
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+
+export function TeamStack() {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="TeamMember" component={TeamMemberScreen} />
+    </Stack.Navigator>
+  );
+}

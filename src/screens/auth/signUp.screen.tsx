@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function SignUpScreen() {
+  return <Screen title="SignUp" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function OfferDetailScreen() {
+  return <Screen title="OfferDetail" />;
+}

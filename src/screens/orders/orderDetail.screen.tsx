@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function OrderDetailScreen() {
+  return <Screen title="OrderDetail" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function OrdersScreen() {
+  return <Screen isTabRoot title="Orders" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function DeleteAccountScreen() {
+  return <Screen title="DeleteAccount" />;
+}

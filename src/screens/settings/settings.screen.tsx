@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function SettingsScreen() {
+  return <Screen isTabRoot title="Settings" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function EditStockItemScreen() {
+  return <Screen title="EditStockItem" />;
+}

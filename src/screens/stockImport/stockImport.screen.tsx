@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function StockImportScreen() {
+  return <Screen title="StockImport" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../layout/Screen';
+
+export function StockRequestsScreen() {
+  return <Screen title="StockRequests" />;
+}

@@ -1,0 +1,46 @@
+import type {Action} from '@reduxjs/toolkit';
+import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import type {ApiFailure} from '@seamlane/contract';
+import {REHYDRATE} from 'redux-persist';
+
+export const CACHE_STORAGE_KEY = 'cache';
+
+/** `Order`, `Messages`, `Quotes`, `Steps` and `TechPack` take the thread id as their tag id. */
+export const TAG_TYPES = [
+  'Session',
+  'Account',
+  'Application',
+  'Team',
+  'Profile',
+  'AiDraft',
+  'Orders',
+  'Order',
+  'Messages',
+  'Quotes',
+  'Steps',
+  'TechPack',
+  'Stock',
+  'StockRequests',
+  'Notifications',
+  'NotificationSettings',
+  'Todo',
+  'Scorecard',
+] as const;
+
+function isCacheRehydration(
+  action: Action,
+): action is Action & {payload?: {queries: Record<string, never>}} {
+  return action.type === REHYDRATE && 'key' in action && action.key === CACHE_STORAGE_KEY;
+}
+
+/** Each `<area>Api.ts` injects its endpoints here. A screen shows cached data while it refetches. */
+export const api = createApi({
+  baseQuery: fakeBaseQuery<ApiFailure>(),
+  tagTypes: TAG_TYPES,
+  refetchOnMountOrArgChange: true,
+  extractRehydrationInfo: action =>
+    isCacheRehydration(action) && action.payload
+      ? ({queries: action.payload.queries, mutations: {}, provided: {tags: {}, keys: {}}} as never)
+      : undefined,
+  endpoints: () => ({}),
+});
