@@ -1,0 +1,69 @@
+import {Button, Group, Modal, Stack, type ModalProps} from '@mantine/core';
+import type {SchemaForm} from '@seamlane/client';
+import {useEffect, useState, type PropsWithChildren} from 'react';
+import {useFormState, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Form, FormError} from './Form';
+
+interface FormModalProps<Values extends FieldValues, Output> extends PropsWithChildren {
+  form: SchemaForm<Values, Output>;
+  title: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  size?: ModalProps['size'];
+  /** The modal closes when this resolves. When it rejects, the form shows why and keeps its input. */
+  onSubmit: (values: Output) => unknown;
+  onClose: () => void;
+}
+
+/** A form in a modal that is open while it is mounted. */
+export function FormModal<Values extends FieldValues, Output>({
+  form,
+  title,
+  submitLabel,
+  isDestructive,
+  size,
+  onSubmit,
+  onClose,
+  children,
+}: FormModalProps<Values, Output>) {
+  const {t} = useTranslation();
+  const {isDirty, isSubmitting} = useFormState({control: form.control});
+  // Mantine returns focus only when `opened` changes, not on unmount.
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
+
+  async function submitAndClose(values: Output) {
+    await onSubmit(values);
+    onClose();
+  }
+
+  return (
+    <Modal
+      opened
+      title={title}
+      size={size}
+      onClose={onClose}
+      closeOnClickOutside={!isDirty}
+      closeOnEscape={!isDirty}
+      closeButtonProps={{'aria-label': t('close')}}>
+      <Form form={form} onSubmit={submitAndClose}>
+        <Stack>
+          {children}
+          <FormError control={form.control} />
+          <Group justify="flex-end">
+            <Button variant="default" onClick={onClose}>
+              {t('cancel')}
+            </Button>
+            <Button
+              type="submit"
+              color={isDestructive ? 'danger' : undefined}
+              loading={isSubmitting}>
+              {submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </Form>
+    </Modal>
+  );
+}

@@ -1,0 +1,35 @@
+import {useWindowEvent} from '@mantine/hooks';
+import {useTranslation} from 'react-i18next';
+import {useBlocker} from 'react-router';
+import {Button, Group, Modal, Text} from '@mantine/core';
+
+/** Asks before the user leaves the page while `hasChanges` is true. */
+export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
+  const {t} = useTranslation();
+  const blocker = useBlocker(hasChanges);
+  useWindowEvent('beforeunload', event => {
+    if (hasChanges) {
+      event.preventDefault();
+    }
+  });
+
+  return (
+    blocker.state === 'blocked' && (
+      <Modal
+        opened
+        title={t('discardTitle')}
+        onClose={blocker.reset}
+        closeButtonProps={{'aria-label': t('close')}}>
+        <Text>{t('discardMessage')}</Text>
+        <Group justify="flex-end" mt="md">
+          <Button variant="default" onClick={blocker.reset}>
+            {t('cancel')}
+          </Button>
+          <Button color="danger" onClick={blocker.proceed}>
+            {t('discard')}
+          </Button>
+        </Group>
+      </Modal>
+    )
+  );
+}

@@ -1,0 +1,3 @@
+import {defineTexts} from '@seamlane/contract';
+
+export const applications = defineTexts({});

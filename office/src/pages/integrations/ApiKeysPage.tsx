@@ -1,0 +1,5 @@
+import {Page} from '../../components/Page';
+
+export function ApiKeysPage() {
+  return <Page title="ApiKeys" />;
+}

@@ -1,0 +1,5 @@
+import {Page} from '../../components/Page';
+
+export function StockPage() {
+  return <Page title="Stock" />;
+}

@@ -1,0 +1,5 @@
+import {Page} from '../../components/Page';
+
+export function TechPackPage() {
+  return <Page title="TechPack" />;
+}
