@@ -3,6 +3,7 @@ CREATE TABLE orders (
   number integer GENERATED ALWAYS AS IDENTITY (START WITH 1001) UNIQUE,
   reference text GENERATED ALWAYS AS ('SL-' || number::text) STORED,
   title text NOT NULL,
+  search_text text GENERATED ALWAYS AS ('SL-' || number::text || ' ' || title) STORED,
   kind text NOT NULL CHECK (kind IN ('custom', 'catalog')),
   category text NOT NULL,
   work_mode text NOT NULL,
@@ -16,6 +17,8 @@ CREATE TABLE orders (
   currency currency_code NOT NULL,
   price_basis price_basis NOT NULL DEFAULT 1,
   picture_file_id uuid REFERENCES files,
+  -- Set when the order was made from a stock item, whose photo and price no other business may see.
+  exclusive_business_id uuid REFERENCES businesses,
   status text NOT NULL DEFAULT 'draft'
     CHECK (status IN ('draft', 'offered', 'accepted', 'in_progress', 'shipped', 'closed', 'cancelled')),
   winner_business_id uuid REFERENCES businesses,
@@ -26,6 +29,13 @@ CREATE TABLE orders (
   CHECK (status = 'cancelled' OR (status IN ('draft', 'offered')) = (winner_business_id IS NULL)),
   CHECK ((status = 'cancelled') = (cancel_reason IS NOT NULL))
 );
+CREATE INDEX ON orders (due_date, number);
+CREATE INDEX ON orders (quantity, number);
+CREATE INDEX ON orders (status, number);
+CREATE INDEX ON orders (status, due_date, number);
+CREATE INDEX ON orders (staff_owner_id, number);
+CREATE INDEX ON orders (winner_business_id, number);
+CREATE INDEX ON orders USING gin (search_text gin_trgm_ops);
 
 -- One order offered to one business. Everything that a supplier sees of an order belongs to a thread.
 CREATE TABLE threads (
@@ -42,9 +52,26 @@ CREATE TABLE threads (
   -- The supplier's first Accept, Decline or Ask since sent_at.
   responded_at timestamptz,
   decline_reason text,
+  release_reason text,
+  accepted_at timestamptz,
+  -- When the offer ended, or the accepted order was closed or cancelled.
+  ended_at timestamptz,
+  expiry_warned_at timestamptz,
+  reminded_at timestamptz,
+  -- The list of the supplier's Orders tab that holds the thread, and when the thread entered it.
+  section text NOT NULL GENERATED ALWAYS AS (
+    CASE
+      WHEN offer_state IN ('open', 'asked') THEN 'offered'
+      WHEN offer_state = 'accepted' AND ended_at IS NULL THEN 'active'
+      ELSE 'closed'
+    END
+  ) STORED,
+  listed_at timestamptz NOT NULL GENERATED ALWAYS AS (coalesce(ended_at, accepted_at, sent_at)) STORED,
   UNIQUE (order_id, business_id),
   CHECK ((offer_state = 'asked') = (paused_at IS NOT NULL)),
   CHECK ((offer_state = 'declined') = (decline_reason IS NOT NULL))
 );
 CREATE UNIQUE INDEX threads_one_winner_per_order ON threads (order_id) WHERE offer_state = 'accepted';
 CREATE INDEX ON threads (business_id, sent_at);
+CREATE INDEX ON threads (business_id, section, listed_at, id);
+CREATE INDEX ON threads (deadline) WHERE offer_state = 'open';

@@ -1,1 +1,4 @@
 export * from './routes';
+export * from './rules';
+export * from './schemas';
+export * from './threadSchemas';

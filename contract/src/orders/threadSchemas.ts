@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import {orderStatusSchema} from '../vocabulary/codes';
+import {offerDetailSchema, offerSummarySchema, orderBriefSchema, orderTermsSchema} from './schemas';
+
+/** The lists of a supplier's Orders tab. */
+export const THREAD_SECTIONS = ['offered', 'active', 'closed'] as const;
+export type ThreadSection = (typeof THREAD_SECTIONS)[number];
+export const threadSectionSchema = z.enum(THREAD_SECTIONS);
+
+/** Counting stops here, so that its cost does not grow with a supplier's history. */
+export const MAX_THREAD_COUNT = 100;
+export const threadCountsSchema = z.record(threadSectionSchema, z.number());
+
+export const threadSummarySchema = z.object({
+  ...orderTermsSchema.shape,
+  ...offerSummarySchema.shape,
+  orderStatus: orderStatusSchema.describe("Stays `offered` when the order is another supplier's"),
+});
+export type ThreadSummary = z.infer<typeof threadSummarySchema>;
+
+export const threadDetailSchema = z.object({
+  ...threadSummarySchema.shape,
+  ...orderBriefSchema.shape,
+  ...offerDetailSchema.shape,
+});
+export type ThreadDetail = z.infer<typeof threadDetailSchema>;
