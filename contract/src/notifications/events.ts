@@ -1,3 +1,13 @@
+/** A notification rendered in its recipient's language, for the device to display. */
+export interface PushMessage {
+  title: string;
+  body: string;
+  /** The app path to open. */
+  path: string;
+}
+
 export interface NotificationServerEvents {
-  'notification.created': {id: string};
+  /** The recipient's notifications were added to or read. */
+  'notifications.updated': Record<string, never>;
+  'push.received': PushMessage;
 }

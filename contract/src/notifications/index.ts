@@ -1,1 +1,4 @@
+export type {PushMessage} from './events';
 export * from './routes';
+export * from './rules';
+export * from './schemas';

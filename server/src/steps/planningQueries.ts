@@ -1,0 +1,74 @@
+import type {StepKind} from '@seamlane/contract';
+import type {Database} from '../platform/database/database';
+
+/** Deletes the threads' steps, and returns the ids of the history entries that went with them. */
+export async function deleteSteps(database: Database, threadIds: string[]) {
+  const rows = await database.queryRows<{id: string}>(
+    `WITH deleted_steps AS (DELETE FROM steps WHERE thread_id = ANY ($1))
+     SELECT id FROM step_entries WHERE thread_id = ANY ($1)`,
+    [threadIds],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Plans each step at its percentage of the days from the business's today to the order's due date. */
+export function insertSteps(
+  database: Database,
+  threadIds: string[],
+  percentages: Record<StepKind, number>,
+  now: Date,
+) {
+  return database.execute(
+    `INSERT INTO steps (thread_id, kind, first_planned_date, planned_date)
+     SELECT threads.id, share.key::step_kind, plan.date, plan.date
+     FROM threads
+     JOIN orders ON orders.id = threads.order_id
+     JOIN businesses ON businesses.id = threads.business_id
+     CROSS JOIN json_each_text($2) AS share
+     CROSS JOIN LATERAL (
+       SELECT least(($3::timestamptz AT TIME ZONE businesses.time_zone)::date, orders.due_date) AS date
+     ) AS start
+     CROSS JOIN LATERAL (
+       SELECT start.date + ceil((orders.due_date - start.date) * share.value::numeric / 100)::integer AS date
+     ) AS plan
+     WHERE threads.id = ANY ($1)`,
+    [threadIds, JSON.stringify(percentages), now],
+  );
+}
+
+/**
+ * Rewrites the threads' `step_progress` rows. Steps keep their planned durations, so Shipping moves
+ * by the largest slip among the last done step and the steps that are not done.
+ */
+export function upsertProgress(database: Database, threadIds: string[]) {
+  return database.execute(
+    `INSERT INTO step_progress
+       (thread_id, done_count, current_step, current_step_date, remaining_days, earliest_ship_date)
+     SELECT shipping.thread_id, totals.done_count, current_step.kind,
+       coalesce(current_step.new_date, current_step.planned_date),
+       shipping.planned_date - current_step.planned_date,
+       coalesce(
+         shipping.done_date,
+         shipping.planned_date + greatest(0, totals.delay_days, last_done.done_date - last_done.planned_date)
+       )
+     FROM steps AS shipping
+     CROSS JOIN LATERAL (
+       SELECT count(done_at) AS done_count,
+         max(new_date - planned_date) FILTER (WHERE done_at IS NULL) AS delay_days
+       FROM steps WHERE thread_id = shipping.thread_id
+     ) AS totals
+     LEFT JOIN LATERAL (
+       SELECT * FROM steps WHERE thread_id = shipping.thread_id AND done_at IS NULL ORDER BY kind LIMIT 1
+     ) AS current_step ON true
+     LEFT JOIN LATERAL (
+       SELECT * FROM steps WHERE thread_id = shipping.thread_id AND done_at IS NOT NULL
+       ORDER BY kind DESC LIMIT 1
+     ) AS last_done ON true
+     WHERE shipping.thread_id = ANY ($1) AND shipping.kind = 'shipping'
+     ON CONFLICT (thread_id) DO UPDATE SET
+       done_count = excluded.done_count, current_step = excluded.current_step,
+       current_step_date = excluded.current_step_date, remaining_days = excluded.remaining_days,
+       earliest_ship_date = excluded.earliest_ship_date`,
+    [threadIds],
+  );
+}
