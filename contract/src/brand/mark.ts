@@ -10,10 +10,10 @@ export const MARK = {
   stitchDashes: '5 5.85',
 };
 
-export function renderMarkSvg(cornerRadius = MARK.cornerRadius): string {
+export function renderMarkSvg(): string {
   const {primary, onPrimary} = PALETTES.light;
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARK.size} ${MARK.size}" fill="none" stroke-linecap="round">
-<rect width="${MARK.size}" height="${MARK.size}" rx="${cornerRadius}" fill="${primary}"/>
+<rect width="${MARK.size}" height="${MARK.size}" rx="${MARK.cornerRadius}" fill="${primary}"/>
 <path d="${MARK.path}" stroke="${onPrimary}" stroke-width="${MARK.laneWidth}"/>
 <path d="${MARK.path}" stroke="${primary}" stroke-width="${MARK.stitchWidth}" stroke-dasharray="${MARK.stitchDashes}"/>
 </svg>`;
