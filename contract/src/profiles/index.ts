@@ -1,1 +1,4 @@
+export * from './directory';
 export * from './routes';
+export * from './rules';
+export * from './schemas';

@@ -1,3 +1,26 @@
+import {profileRoutes} from '@seamlane/contract/profiles';
 import type {Area} from '../platform/area';
+import {defineEndpoint} from '../platform/http/endpoint';
+import {getSupplier, listSuppliers} from './directory';
+import {selectProfile} from './queries';
+import {addProfilePhoto, updateProfile} from './service';
 
-export const profileArea: Area = {endpoints: []};
+export const profileArea: Area = {
+  endpoints: [
+    defineEndpoint(profileRoutes.getProfile, ({database}, {actor}) =>
+      selectProfile(database, actor.businessId),
+    ),
+    defineEndpoint(profileRoutes.updateProfile, (context, {actor, body}) =>
+      updateProfile(context, actor, body),
+    ),
+    defineEndpoint(profileRoutes.addProfilePhoto, (context, {actor, body}) =>
+      addProfilePhoto(context, actor, body),
+    ),
+    defineEndpoint(profileRoutes.listSuppliers, (context, {query}) =>
+      listSuppliers(context, query),
+    ),
+    defineEndpoint(profileRoutes.getSupplier, (context, {params}) =>
+      getSupplier(context, params.businessId),
+    ),
+  ],
+};
