@@ -1,3 +1,37 @@
+import {techPackRoutes} from '@seamlane/contract/tech-packs';
 import type {Area} from '../platform/area';
+import {requireFound} from '../platform/errors';
+import {defineEndpoint} from '../platform/http/endpoint';
+import {getDraft, saveDraft} from './drafts';
+import {acknowledgeVersion, publishDraft} from './publishing';
+import {selectActiveTechPacks, selectVersion} from './queries';
+import {getTechPackStatus, getThreadTechPack} from './reading';
 
-export const techPackArea: Area = {endpoints: []};
+export const techPackArea: Area = {
+  endpoints: [
+    defineEndpoint(techPackRoutes.listActiveTechPacks, async ({database}, {actor}) => ({
+      items: await selectActiveTechPacks(database, actor.businessId, actor.userId),
+    })),
+    defineEndpoint(techPackRoutes.getTechPack, async (context, {actor, params}) => ({
+      techPack: await getThreadTechPack(context, actor, params.threadId),
+    })),
+    defineEndpoint(techPackRoutes.acknowledgeTechPack, (context, {actor, params, body}) =>
+      acknowledgeVersion(context, actor, params.threadId, body.version),
+    ),
+    defineEndpoint(techPackRoutes.getTechPackStatus, (context, {params}) =>
+      getTechPackStatus(context, params.orderId),
+    ),
+    defineEndpoint(techPackRoutes.getTechPackDraft, (context, {params}) =>
+      getDraft(context, params.orderId),
+    ),
+    defineEndpoint(techPackRoutes.saveTechPackDraft, (context, {actor, params, body}) =>
+      saveDraft(context, actor, params.orderId, body),
+    ),
+    defineEndpoint(techPackRoutes.publishTechPack, (context, {actor, params, body}) =>
+      publishDraft(context, actor, params.orderId, body),
+    ),
+    defineEndpoint(techPackRoutes.getTechPackVersion, async ({database}, {params}) =>
+      requireFound(await selectVersion(database, params.orderId, params.version)),
+    ),
+  ],
+};

@@ -1,0 +1,27 @@
+import {techPackRoutes} from '@seamlane/contract/tech-packs';
+import {api} from './api';
+import {createQueryFn} from './callRoute';
+
+export const techPackApi = api.injectEndpoints({
+  endpoints: build => ({
+    listActiveTechPacks: build.query({
+      queryFn: createQueryFn(techPackRoutes.listActiveTechPacks),
+      providesTags: ['TechPack'],
+    }),
+    getTechPack: build.query({
+      queryFn: createQueryFn(techPackRoutes.getTechPack),
+      providesTags: (_result, _error, {params}) => [{type: 'TechPack', id: params.threadId}],
+    }),
+    acknowledgeTechPack: build.mutation({
+      queryFn: createQueryFn(techPackRoutes.acknowledgeTechPack),
+      invalidatesTags: (_result, _error, {params}) => [
+        'Todo',
+        {type: 'Order', id: params.threadId},
+        {type: 'TechPack', id: params.threadId},
+      ],
+    }),
+  }),
+});
+
+export const {useListActiveTechPacksQuery, useGetTechPackQuery, useAcknowledgeTechPackMutation} =
+  techPackApi;
