@@ -19,7 +19,7 @@ CREATE INDEX ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (thread_id) WHERE message_seq IS NOT NULL;
 CREATE INDEX ON notifications (mail_due_at) WHERE mail_due_at IS NOT NULL;
-CREATE INDEX ON notifications USING brin (created_at);
+CREATE INDEX ON notifications (created_at);
 
 -- A user who loses a thread, or leaves the business, loses its notifications too.
 CREATE VIEW visible_notifications AS

@@ -1,3 +1,34 @@
+import {notificationRoutes} from '@seamlane/contract/notifications';
 import type {Area} from '../platform/area';
+import {defineEndpoint} from '../platform/http/endpoint';
+import {defineScheduledJob} from '../platform/jobs/jobs';
+import {selectUnreadSummary, upsertDevice, upsertToggle} from './queries';
+import {deleteOldNotifications, getSettings, listNotifications, readNotifications} from './service';
+import {unseenMailJobHandlers} from './unseenMail';
 
-export const notificationArea: Area = {endpoints: []};
+export const notificationArea: Area = {
+  endpoints: [
+    defineEndpoint(notificationRoutes.listNotifications, (context, {actor, query}) =>
+      listNotifications(context, actor.userId, query),
+    ),
+    defineEndpoint(notificationRoutes.getUnreadNotifications, ({database}, {actor}) =>
+      selectUnreadSummary(database, actor.userId),
+    ),
+    defineEndpoint(notificationRoutes.readNotifications, (context, {actor, body}) =>
+      readNotifications(context, actor.userId, body.path),
+    ),
+    defineEndpoint(notificationRoutes.getNotificationSettings, (context, {actor}) =>
+      getSettings(context, actor.userId),
+    ),
+    defineEndpoint(notificationRoutes.setNotificationToggle, async ({database}, {actor, body}) => {
+      await upsertToggle(database, actor.userId, body);
+    }),
+    defineEndpoint(notificationRoutes.registerDevice, async ({database}, {actor, body}) => {
+      await upsertDevice(database, {sessionId: actor.sessionId, userId: actor.userId, ...body});
+    }),
+  ],
+  jobHandlers: [
+    ...unseenMailJobHandlers,
+    defineScheduledJob('delete_old_notifications', '40 * * * *', deleteOldNotifications),
+  ],
+};
