@@ -16,7 +16,8 @@ CREATE TABLE orders (
   target_price price NOT NULL,
   currency currency_code NOT NULL,
   price_basis price_basis NOT NULL DEFAULT 1,
-  picture_file_id uuid REFERENCES files,
+  -- Deferred, so that an unknown file is refused by the access check that follows the insert.
+  picture_file_id uuid REFERENCES files DEFERRABLE INITIALLY DEFERRED,
   -- Set when the order was made from a stock item, whose photo and price no other business may see.
   exclusive_business_id uuid REFERENCES businesses,
   status text NOT NULL DEFAULT 'draft'

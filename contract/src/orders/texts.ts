@@ -33,22 +33,27 @@ export const orderTexts = defineAreaTexts({
     order_closed: {en: 'Head office closed the order', zh: '总部已完结订单'},
   },
   notifications: {
-    order_edited: {
-      topic: 'offers',
-      en: 'Offer details changed: {{title}}',
-      zh: '订单内容有修改：{{title}}',
+    order_edited: {topic: 'offers', en: 'The offer’s details changed.', zh: '订单内容有修改。'},
+    order_clarified: {
+      topic: 'messages',
+      en: 'Head office sent a clarification.',
+      zh: '总部发来了补充说明。',
     },
     order_due_date_moved: {
       topic: 'production',
-      en: 'Now due {{dueDate, calendarDate}}: {{title}}',
-      zh: '交货期调整为 {{dueDate, calendarDate}}：{{title}}',
+      en: 'The due date is now {{dueDate, calendarDate}}.',
+      zh: '交货期调整为 {{dueDate, calendarDate}}。',
     },
     order_cancelled: {
       topic: 'production',
-      en: 'Order cancelled: {{title}}',
-      zh: '订单已取消：{{title}}',
+      en: 'The order was cancelled: {{reason}}',
+      zh: '订单已取消：{{reason}}',
     },
-    order_closed: {topic: 'production', en: 'Order closed: {{title}}', zh: '订单已完结：{{title}}'},
+    order_closed: {
+      topic: 'production',
+      en: 'Head office closed the order.',
+      zh: '总部已完结订单。',
+    },
   },
   orderEvents: {
     'order.created': {en: 'Created the order', zh: '已创建订单'},

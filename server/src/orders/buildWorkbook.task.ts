@@ -1,0 +1,4 @@
+import {serveTask} from '../platform/tasks/serveTask';
+import {buildWorkbook} from './buildWorkbook';
+
+serveTask(buildWorkbook);

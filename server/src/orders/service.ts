@@ -1,0 +1,87 @@
+import {canMoveDueDate, canTransitionOrder, type OfficeOrder} from '@seamlane/contract/orders';
+import {announceOrderChange, announceToThreads, recordOfferEvents} from '../offers/events';
+import {endAcceptedThread, endLiveOffers} from '../offers/queries';
+import type {OfficeActor} from '../platform/auth/actor';
+import {runTransaction, type Context} from '../platform/context';
+import {createFieldError} from '../platform/errors';
+import {recordOrderEvents} from '../threads/events';
+import {validateDueDate} from './drafting';
+import {updateDueDate, updateStaffOwner} from './queries';
+import {getOfficeOrder} from './reading';
+import {lockOrder, transitionOrder} from './transitions';
+
+export function moveDueDate(
+  context: Context,
+  {userId: actorId}: OfficeActor,
+  orderId: string,
+  dueDate: string,
+): Promise<OfficeOrder> {
+  return runTransaction(context, async transaction => {
+    const order = await lockOrder(transaction, orderId, canMoveDueDate);
+    validateDueDate(transaction, dueDate);
+    if (dueDate !== order.dueDate) {
+      const values = {previousDate: order.dueDate, dueDate};
+      await updateDueDate(transaction.database, orderId, dueDate);
+      await recordOrderEvents(transaction, [
+        {type: 'order.due_date_moved', orderId, actorId, values},
+      ]);
+      await announceOrderChange(transaction, orderId, {code: 'order_due_date_moved', values});
+    }
+    return getOfficeOrder(transaction, orderId);
+  });
+}
+
+export function setStaffOwner(
+  context: Context,
+  {userId: actorId}: OfficeActor,
+  orderId: string,
+  staffOwnerId: string,
+): Promise<OfficeOrder> {
+  return runTransaction(context, async transaction => {
+    await lockOrder(transaction, orderId);
+    const staffOwner = await updateStaffOwner(transaction.database, orderId, staffOwnerId);
+    if (!staffOwner) {
+      throw createFieldError('staffOwnerId', 'invalid_value');
+    }
+    const values = {name: staffOwner.name};
+    await recordOrderEvents(transaction, [{type: 'order.reassigned', orderId, actorId, values}]);
+    transaction.realtime.emit({staff: true}, 'order.updated', {orderId});
+    return getOfficeOrder(transaction, orderId);
+  });
+}
+
+export function cancelOrder(
+  context: Context,
+  {userId: actorId}: OfficeActor,
+  orderId: string,
+  reason: string,
+): Promise<OfficeOrder> {
+  return runTransaction(context, async transaction => {
+    const {database, clock} = transaction;
+    await lockOrder(transaction, orderId, status => canTransitionOrder(status, 'cancelled'));
+    const withdrawnIds = await endLiveOffers(database, {orderId, state: 'withdrawn'}, clock.now());
+    const acceptedIds = await endAcceptedThread(database, orderId, clock.now());
+    await transitionOrder(transaction, orderId, 'cancelled', {actorId, cancelReason: reason});
+    await recordOfferEvents(transaction, withdrawnIds, {type: 'offer.withdrawn', orderId});
+    await announceToThreads(transaction, orderId, [...withdrawnIds, ...acceptedIds], {
+      code: 'order_cancelled',
+      values: {reason},
+    });
+    return getOfficeOrder(transaction, orderId);
+  });
+}
+
+export function closeOrder(
+  context: Context,
+  {userId: actorId}: OfficeActor,
+  orderId: string,
+): Promise<OfficeOrder> {
+  return runTransaction(context, async transaction => {
+    const {database, clock} = transaction;
+    await lockOrder(transaction, orderId, status => canTransitionOrder(status, 'closed'));
+    const threadIds = await endAcceptedThread(database, orderId, clock.now());
+    await transitionOrder(transaction, orderId, 'closed', {actorId});
+    await announceToThreads(transaction, orderId, threadIds, {code: 'order_closed'});
+    return getOfficeOrder(transaction, orderId);
+  });
+}
