@@ -1,6 +1,6 @@
 -- array_to_string is only STABLE in general, but is immutable for text[].
 CREATE FUNCTION build_stock_search_text(style_number text, name text, colours text[]) RETURNS text
-LANGUAGE sql IMMUTABLE RETURN lower(array_to_string(ARRAY[style_number, name] || colours, ' '));
+LANGUAGE sql IMMUTABLE RETURN lower(normalize(array_to_string(ARRAY[style_number, name] || colours, ' '), NFKC));
 
 CREATE TABLE stock_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -54,6 +54,7 @@ CREATE TABLE stock_requests (
   order_id uuid REFERENCES orders,
   note text NOT NULL DEFAULT '',
   state text NOT NULL DEFAULT 'open',
+  is_open boolean GENERATED ALWAYS AS (state = 'open') STORED,
   requested_by uuid NOT NULL REFERENCES users,
   created_at timestamptz NOT NULL,
   answered_at timestamptz,
@@ -74,8 +75,9 @@ CREATE TABLE stock_requests (
   CHECK (hold_end_reason IS NULL OR state = 'hold_accepted'),
   CHECK ((link_token_hash IS NULL) = (link_expires_at IS NULL))
 );
-CREATE INDEX ON stock_requests (business_id, (state = 'open'), position);
-CREATE INDEX ON stock_requests ((state = 'open'), position);
+CREATE INDEX ON stock_requests (business_id, is_open, position);
+CREATE INDEX ON stock_requests (is_open, position);
+CREATE INDEX ON stock_requests (position);
 CREATE INDEX ON stock_requests (item_id, position);
 CREATE INDEX ON stock_requests (order_id) WHERE order_id IS NOT NULL;
 CREATE INDEX ON stock_requests (item_id) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
@@ -85,7 +87,7 @@ CREATE INDEX ON stock_requests (hold_expires_at) WHERE state = 'hold_accepted' A
 -- The variants that a request asks about. colour and size outlive a removed variant.
 CREATE TABLE stock_request_lines (
   request_id uuid NOT NULL REFERENCES stock_requests,
-  position bigint NOT NULL,
+  position integer NOT NULL,
   variant_id uuid REFERENCES stock_variants ON DELETE SET NULL,
   colour text NOT NULL,
   size text NOT NULL,

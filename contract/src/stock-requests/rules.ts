@@ -3,9 +3,40 @@ import type {LabelKey} from '../i18n/sharedTexts';
 import {formatVariantName, getAvailableQty} from '../stock/rules';
 import {addCalendarDays} from '../values/dates';
 import type {CodedError} from '../values/issues';
-import type {RequestLine, StockRequest} from './schemas';
+import type {OrderStatus} from '../vocabulary/codes';
+import type {RequestLine, StockAnswer, StockRequest} from './schemas';
 
 const SUGGESTED_HOLD_DAYS = 7;
+
+export const ANSWERS_BY_KIND: Record<StockRequest['kind'], StockAnswer['answer'][]> = {
+  check: ['same', 'changed', 'out'],
+  hold: ['accept', 'decline'],
+};
+
+type CountedLine = RequestLine & {countedQty: number};
+
+/** Applies the answer to a check's lines. A line that a `changed` answer omits keeps its quantity. */
+export function countCheckedLines(lines: RequestLine[], answer: StockAnswer): CountedLine[] {
+  if (answer.answer === 'out') {
+    return lines.map(line => ({...line, countedQty: 0}));
+  }
+  const counts = answer.answer === 'changed' ? answer.counts : [];
+  return lines.map(line => ({
+    ...line,
+    countedQty: counts.find(count => count.variantId === line.variantId)?.qty ?? line.qty,
+  }));
+}
+
+export function getCheckOutcome(lines: CountedLine[]): 'same' | 'changed' | 'out' {
+  if (lines.every(line => line.countedQty === 0)) {
+    return 'out';
+  }
+  return lines.every(line => line.countedQty === line.qty) ? 'same' : 'changed';
+}
+
+export function canHoldForOrder(status: OrderStatus): boolean {
+  return status === 'accepted' || status === 'in_progress';
+}
 
 export function suggestHoldUntil(today: string): string {
   return addCalendarDays(today, SUGGESTED_HOLD_DAYS);
@@ -16,16 +47,13 @@ export function checkHoldUntil(holdUntil: string, today: string): CodedError | u
 }
 
 /** Returns the error for the first line of a hold that asks for more than is available. */
-export function checkAvailability(
-  styleNumber: string,
-  lines: Pick<RequestLine, 'colour' | 'size' | 'qty' | 'held' | 'requestedQty'>[],
-): CodedError | undefined {
+export function checkAvailability({item, lines}: StockRequest): CodedError | undefined {
   const shortLine = lines.find(line => (line.requestedQty ?? 0) > getAvailableQty(line));
   return (
     shortLine && {
       code: 'insufficient_stock',
       values: {
-        variant: formatVariantName(shortLine) || styleNumber,
+        variant: formatVariantName(shortLine) || item.styleNumber,
         available: getAvailableQty(shortLine),
       },
     }

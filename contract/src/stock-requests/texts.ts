@@ -13,6 +13,11 @@ export const stockRequestTexts = defineAreaTexts({
       en: '{{variant}} has only {{available, quantity}} available.',
       zh: '{{variant}} 的可用库存只有 {{available, quantity}}。',
     },
+    quantities_differ: {
+      status: 422,
+      en: 'These numbers differ from the stock on record. Tap Changed to save them.',
+      zh: '所填数量与记录不一致，请点“数量有变”保存。',
+    },
     hold_order_not_confirmed: {
       status: 409,
       en: 'Stock can be held only for an order that is accepted and not yet shipped.',

@@ -44,6 +44,20 @@ export function listVariantAxes(variants: VariantName[]) {
   return {colours: listDistinct('colour'), sizes: listDistinct('size').sort(compareSizes)};
 }
 
+/** Groups variants by colour, in the order of first occurrence, with sizes from small to large. */
+export function groupVariantsByColour<Variant extends VariantName>(variants: Variant[]) {
+  return listVariantAxes(variants).colours.map(colour => ({
+    colour,
+    variants: variants
+      .filter(variant => variant.colour.toLowerCase() === colour.toLowerCase())
+      .sort((left, right) => compareSizes(left.size, right.size)),
+  }));
+}
+
+export function sortVariants<Variant extends VariantName>(variants: Variant[]): Variant[] {
+  return groupVariantsByColour(variants).flatMap(group => group.variants);
+}
+
 /** A count below the held amount leaves 0 available and the rest as a shortfall. */
 export function getAvailableQty({qty, held}: {qty: number; held: number}): number {
   return Math.max(qty - held, 0);

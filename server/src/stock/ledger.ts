@@ -1,5 +1,7 @@
+import {buildAppPath} from '@seamlane/contract';
 import type {LedgerReason} from '@seamlane/contract/stock';
 import {sumBy, uniq} from 'es-toolkit';
+import {notifyBusiness} from '../notifications/notify';
 import type {Context} from '../platform/context';
 import {emitToBusiness, recordOrderEvents} from '../threads/events';
 import {
@@ -31,11 +33,16 @@ async function refreshItems(transaction: Context, origin: LedgerOrigin, itemIds:
 async function reportShortfall(
   transaction: Context,
   origin: LedgerOrigin,
-  {styleNumber}: Shortfall,
+  {itemId, styleNumber}: Shortfall,
   itemShortfalls: Shortfall[],
 ) {
   const values = {styleNumber, qty: sumBy(itemShortfalls, shortfall => shortfall.qty)};
   const orderIds = uniq(itemShortfalls.flatMap(shortfall => shortfall.orderIds));
+  await notifyBusiness(transaction, origin.businessId, {
+    code: 'stock_shortfall',
+    values,
+    path: buildAppPath('StockItem', {itemId}),
+  });
   await recordOrderEvents(
     transaction,
     orderIds.map(orderId => ({
