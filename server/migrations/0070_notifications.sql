@@ -56,3 +56,16 @@ CREATE TABLE devices (
 );
 CREATE INDEX ON devices (user_id);
 CREATE INDEX ON devices (push_token);
+
+-- The primary key is the limit of one digest per user, order and day.
+CREATE TABLE digests (
+  user_id uuid NOT NULL REFERENCES users,
+  thread_id uuid NOT NULL REFERENCES threads,
+  -- A calendar date in the business's time zone.
+  day date NOT NULL,
+  -- The newest message that the digest covers.
+  last_seq integer NOT NULL,
+  sent_at timestamptz,
+  PRIMARY KEY (user_id, thread_id, day)
+);
+CREATE INDEX ON digests (day);

@@ -1,6 +1,10 @@
 import type {TextValues} from '../i18n/texts';
 
-/** Returns the reference and title of the order that a notification is about, when it has one. */
+export function formatOrderHeading(reference: string, title: string): string {
+  return `${reference} · ${title}`;
+}
+
+/** Returns the heading of the order that a notification's `values` name, when they name one. */
 export function getOrderHeading({reference, title}: TextValues): string | undefined {
-  return reference && title ? `${reference} · ${title}` : undefined;
+  return reference && title ? formatOrderHeading(String(reference), String(title)) : undefined;
 }

@@ -20,6 +20,8 @@ interface ThreadNotification {
   /** The order's `reference` and `title` are added to these. */
   values?: TextValues;
   destination: 'offer' | 'chat' | 'steps' | 'tech-pack';
+  /** Limits the recipients to these viewers. */
+  userIds?: string[];
   /** Mails the notification to each recipient who has not seen it after five minutes. */
   mailIfUnseen?: boolean;
   /** The chat message whose read mark also reads this notification. */
@@ -57,7 +59,7 @@ function buildThreadPath(threadId: string, destination: ThreadNotification['dest
 export async function notifyThreads(
   transaction: Context,
   threadIds: string[],
-  {code, values = {}, destination, mailIfUnseen, messageSeq}: ThreadNotification,
+  {code, values = {}, destination, userIds, mailIfUnseen, messageSeq}: ThreadNotification,
 ): Promise<void> {
   const now = transaction.clock.now();
   const inserted = await queries.insertThreadNotifications(
@@ -68,6 +70,7 @@ export async function notifyThreads(
       topic: sharedTexts.notifications[code].topic,
       values,
       now,
+      userIds,
       messageSeq,
       mailDueAt: mailIfUnseen ? addMinutes(now, UNSEEN_MAIL_DELAY_MINUTES) : undefined,
     },

@@ -32,9 +32,9 @@ const SELECT_INSERTED = `
 export function insertThreadNotifications(
   database: Database,
   targets: {threadId: string; path: string}[],
-  notification: NewNotification & {messageSeq?: number; mailDueAt?: Date},
+  notification: NewNotification & {userIds?: string[]; messageSeq?: number; mailDueAt?: Date},
 ) {
-  const {code, topic, values, now, messageSeq, mailDueAt} = notification;
+  const {code, topic, values, now, userIds, messageSeq, mailDueAt} = notification;
   return database.queryRows<InsertedNotification>(
     `WITH inserted AS (
        INSERT INTO notifications
@@ -45,7 +45,7 @@ export function insertThreadNotifications(
        FROM unnest($1::uuid[], $2::text[]) AS target (thread_id, path)
        JOIN thread_viewers AS viewer ON viewer.thread_id = target.thread_id
        JOIN orders ON orders.id = viewer.order_id
-       WHERE is_toggle_enabled(viewer.user_id, $4)
+       WHERE is_toggle_enabled(viewer.user_id, $4) AND ($9::uuid[] IS NULL OR viewer.user_id = ANY ($9))
        RETURNING *
      ) ${SELECT_INSERTED}`,
     [
@@ -57,6 +57,7 @@ export function insertThreadNotifications(
       now,
       messageSeq,
       mailDueAt,
+      userIds,
     ],
   );
 }

@@ -43,7 +43,21 @@ export function updateNotificationsRead(
 }
 
 export function deleteNotificationsBefore(database: Database, cutoff: Date) {
-  return database.execute('DELETE FROM notifications WHERE created_at < $1', [cutoff]);
+  return database.execute(
+    `WITH deleted_digests AS (DELETE FROM digests WHERE day < $1::timestamptz)
+     DELETE FROM notifications WHERE created_at < $1`,
+    [cutoff],
+  );
+}
+
+export function deleteUserRows(database: Database, userId: string) {
+  return database.execute(
+    `WITH deleted_devices AS (DELETE FROM devices WHERE user_id = $1),
+       deleted_digests AS (DELETE FROM digests WHERE user_id = $1),
+       deleted_settings AS (DELETE FROM notification_settings WHERE user_id = $1)
+     DELETE FROM notifications WHERE user_id = $1`,
+    [userId],
+  );
 }
 
 export async function selectDisabledToggles(database: Database, userId: string) {

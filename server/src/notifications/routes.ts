@@ -2,6 +2,7 @@ import {notificationRoutes} from '@seamlane/contract/notifications';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
+import {digestJobHandlers} from './digest';
 import {selectUnreadSummary, upsertDevice, upsertToggle} from './queries';
 import {deleteOldNotifications, getSettings, listNotifications, readNotifications} from './service';
 import {unseenMailJobHandlers} from './unseenMail';
@@ -28,6 +29,7 @@ export const notificationArea: Area = {
     }),
   ],
   jobHandlers: [
+    ...digestJobHandlers,
     ...unseenMailJobHandlers,
     defineScheduledJob('delete_old_notifications', '40 * * * *', deleteOldNotifications),
   ],

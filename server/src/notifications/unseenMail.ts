@@ -1,7 +1,6 @@
 import {runTransaction, type Context} from '../platform/context';
 import {defineJob, defineScheduledJob} from '../platform/jobs/jobs';
-import {deliverMail} from '../platform/mail/service';
-import {translateMail} from './mailTexts';
+import {deliverReminderMail, translateMail} from './mail';
 import {renderNotification} from './render';
 import * as queries from './unseenMailQueries';
 
@@ -29,13 +28,11 @@ async function sendUnseenMail(context: Context, {notificationIds}: UnseenMail): 
   }
   const {email, language, isMessage} = first;
   const {title, path} = renderNotification(first, language);
-  await deliverMail(context, {
+  await deliverReminderMail(context, path, {
     to: email,
     language,
     subject: translateMail(language, isMessage ? 'urgentSubject' : 'offerSubject', {order: title}),
     paragraphs: notifications.map(notification => renderNotification(notification, language).body),
-    action: {label: translateMail(language, 'openApp'), url: context.settings.PUBLIC_URL + path},
-    footer: translateMail(language, 'footer'),
   });
 }
 

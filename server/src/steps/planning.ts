@@ -12,11 +12,20 @@ const PLAN_PERCENTAGES: Record<StepKind, number> = {
   shipping: 100,
 };
 
+async function spreadSteps({database, clock}: Context, threadIds: string[]) {
+  await queries.upsertSteps(database, threadIds, PLAN_PERCENTAGES, clock.now());
+  await queries.upsertProgress(database, threadIds);
+}
+
 /** Gives each thread its five steps. A thread that is offered again starts with a new plan. */
 export async function createSteps(transaction: Context, threadIds: string[]): Promise<void> {
-  const {database, clock} = transaction;
-  const entryIds = await queries.deleteSteps(database, threadIds);
+  const entryIds = await queries.deleteSteps(transaction.database, threadIds);
   await unlinkRecords(transaction, entryIds);
-  await queries.insertSteps(database, threadIds, PLAN_PERCENTAGES, clock.now());
-  await queries.upsertProgress(database, threadIds);
+  await spreadSteps(transaction, threadIds);
+}
+
+/** Fits the plan to the order's new due date, in the threads whose steps have not started. */
+export async function respreadSteps(transaction: Context, orderId: string): Promise<void> {
+  const threadIds = await queries.selectUnstartedThreadIds(transaction.database, orderId);
+  await spreadSteps(transaction, threadIds);
 }

@@ -11,8 +11,19 @@ export async function deleteSteps(database: Database, threadIds: string[]) {
   return rows.map(row => row.id);
 }
 
+/** Selects the order's live and accepted threads in which no step was ever done, delayed or replanned. */
+export async function selectUnstartedThreadIds(database: Database, orderId: string) {
+  const rows = await database.queryRows<{id: string}>(
+    `SELECT id FROM threads
+     WHERE order_id = $1 AND offer_state IN ('open', 'asked', 'accepted')
+       AND NOT EXISTS (SELECT FROM step_entries WHERE thread_id = threads.id AND type <> 'photos_added')`,
+    [orderId],
+  );
+  return rows.map(row => row.id);
+}
+
 /** Plans each step at its percentage of the days from the business's today to the order's due date. */
-export function insertSteps(
+export function upsertSteps(
   database: Database,
   threadIds: string[],
   percentages: Record<StepKind, number>,
@@ -31,7 +42,8 @@ export function insertSteps(
      CROSS JOIN LATERAL (
        SELECT start.date + ceil((orders.due_date - start.date) * share.value::numeric / 100)::integer AS date
      ) AS plan
-     WHERE threads.id = ANY ($1)`,
+     WHERE threads.id = ANY ($1)
+     ON CONFLICT (thread_id, kind) DO UPDATE SET planned_date = excluded.planned_date`,
     [threadIds, JSON.stringify(percentages), now],
   );
 }

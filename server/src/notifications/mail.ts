@@ -1,3 +1,6 @@
+import type {Context} from '../platform/context';
+import type {Mail} from '../platform/mail/render';
+import {deliverMail} from '../platform/mail/service';
 import {createTranslator} from '../platform/translator';
 
 export const translateMail = createTranslator({
@@ -21,3 +24,15 @@ export const translateMail = createTranslator({
     zh: '您可以在应用的“设置”中关闭此类邮件。',
   },
 });
+
+/** Sends `mail` with a button that opens the app at `path`. */
+export function deliverReminderMail(context: Context, path: string, mail: Mail): Promise<void> {
+  return deliverMail(context, {
+    ...mail,
+    action: {
+      label: translateMail(mail.language, 'openApp'),
+      url: context.settings.PUBLIC_URL + path,
+    },
+    footer: translateMail(mail.language, 'footer'),
+  });
+}
