@@ -1,10 +1,14 @@
 import 'intl-pluralrules';
 import 'react-native-get-random-values';
-import {SERVER_URL} from '@env';
+import {SENTRY_DSN, SERVER_URL} from '@env';
 import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {createPhoneServices} from './src/services/phone';
 
-const services = createPhoneServices(SERVER_URL);
+if (!SERVER_URL) {
+  throw new Error('SERVER_URL was not set when the app was built. See .env.example.');
+}
+
+const services = createPhoneServices(SERVER_URL.replace(/\/$/, ''), SENTRY_DSN);
 
 AppRegistry.registerComponent('Seamlane', () => () => <App services={services} />);

@@ -44,7 +44,7 @@ const server = await startSourceServer({
   host: options.host,
   port: Number(process.env.PORT || 3000),
   clock,
-  logger: createLogger('info', createPrettyStream()),
+  logger: createLogger('info', {destination: createPrettyStream()}),
   environment: {
     SMTP_URL: mailCatcher.url,
     STORAGE_DIRECTORY: join(import.meta.dirname, '../.data/files'),

@@ -1,7 +1,15 @@
 import type {Server} from 'node:http';
 import {join} from 'node:path';
 import {Router} from 'express';
-import {createServer} from 'vite';
+import {createServer, type Plugin} from 'vite';
+
+const devEntryPoint: Plugin = {
+  name: 'dev-entry-point',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: html => html.replace('/index.web.tsx', '/dev/index.web.ts'),
+  },
+};
 
 /** Serves the app and the back office from source, with hot reloading over `httpServer`. */
 export async function createViteRouter(httpServer: Server): Promise<Router> {
@@ -9,6 +17,7 @@ export async function createViteRouter(httpServer: Server): Promise<Router> {
     ['..', '../office'].map(root =>
       createServer({
         root: join(import.meta.dirname, root),
+        plugins: [devEntryPoint],
         logLevel: 'warn',
         server: {middlewareMode: true, ws: {server: httpServer}},
       }),

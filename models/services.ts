@@ -1,6 +1,7 @@
 import type {ApiClient, RealtimeSocket} from '@seamlane/client';
 import type {ComponentType, ReactNode} from 'react';
 import type {Storage} from 'redux-persist';
+import type {PushService} from './push';
 
 /** A file on the device. Its `uri` is valid only until the app restarts. */
 export interface LocalFile {
@@ -49,6 +50,11 @@ export interface ShareService {
   copyText(text: string): Promise<void>;
 }
 
+export interface CrashReporter {
+  setUserId(userId: string | null): void;
+  reportError(error: unknown): void;
+}
+
 /** Dates are `YYYY-MM-DD`. `children` display the value and open the platform's picker when pressed. */
 export interface DatePickerProps {
   label: string;
@@ -69,7 +75,11 @@ export interface Services {
   subscribeToNetwork: (listener: (hasNetwork: boolean) => void) => () => void;
   pickers: Pickers;
   fileStore: FileStore;
+  /** Stores images in the cache that `StoredImage` reads, so that they show offline. */
+  prefetchImages: (urls: string[], headers: Record<string, string>) => Promise<unknown>;
   share: ShareService;
+  push: PushService;
+  crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
   locale: {languageTag: string; timeZone: string};
 }

@@ -8,10 +8,11 @@ const outputDirectory = join(import.meta.dirname, '../dist/server');
 await rm(outputDirectory, {recursive: true, force: true});
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/**/*.task.ts'],
+  entryPoints: ['src/main.ts', 'src/create-*.ts', 'src/**/*.task.ts'],
   outbase: 'src',
   outdir: outputDirectory,
   bundle: true,
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -2,6 +2,7 @@ import {
   buildRequest,
   parseApiFailure,
   SERVER_TIME_HEADER,
+  UPLOAD_TIMEOUT_MS,
   type ApiFailure,
   type Route,
   type RouteInput,
@@ -32,7 +33,6 @@ export interface ApiClient<Upload> {
 }
 
 const REQUEST_TIMEOUT_MS = 30_000;
-const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 
 /** `Upload` is the platform's representation of a file. */
 export function createApiClient<Upload>(

@@ -2,6 +2,7 @@ import {defineTexts} from '@seamlane/contract';
 
 export const commonTexts = defineTexts({
   back: {en: 'Back', zh: '返回'},
+  backToStart: {en: 'Back to the start', zh: '返回首页'},
   cancel: {en: 'Cancel', zh: '取消'},
   clear: {en: 'Clear', zh: '清除'},
   close: {en: 'Close', zh: '关闭'},

@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import type {RequestHandler} from 'express';
 import type {Dependencies} from '../../server/src/platform/context';
 import {createSmtpMailer} from '../../server/src/platform/mail/mailer';
+import {socketPushSender} from '../../server/src/platform/push';
 import {parseSettings} from '../../server/src/platform/settings';
 import {createDirectoryStorage} from '../../server/src/platform/storage/directoryStorage';
 import {createTaskRunner} from '../../server/src/platform/tasks/taskRunner';
@@ -40,6 +41,7 @@ export async function startSourceServer({
     clock,
     logger,
     mailer: createSmtpMailer(settings),
+    pushSender: socketPushSender,
     storage: createDirectoryStorage(settings.STORAGE_DIRECTORY),
     tasks: createTaskRunner({
       directory: join(import.meta.dirname, '../../server/src'),

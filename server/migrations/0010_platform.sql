@@ -29,3 +29,10 @@ CREATE TABLE socket_io_attachments (
   created_at timestamptz NOT NULL DEFAULT now(),
   payload bytea
 );
+
+CREATE TABLE server_processes (
+  id uuid PRIMARY KEY,
+  -- The name under which the job queue locks this process's jobs. NULL for an API-only process.
+  worker_pool_id text,
+  seen_at timestamptz NOT NULL
+);

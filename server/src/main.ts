@@ -1,37 +1,69 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {join} from 'node:path';
+import type {Dependencies} from './platform/context';
 import {migrateDatabase} from './platform/database/migrate';
 import {serveWebBuilds} from './platform/http/webBuilds';
 import {startWorker} from './platform/jobs/worker';
 import {createLogger} from './platform/logger';
 import {createSmtpMailer} from './platform/mail/mailer';
-import {parseSettings} from './platform/settings';
+import {startHeartbeat} from './platform/processes/heartbeat';
+import {socketPushSender} from './platform/push';
+import {parseSettings, type Settings} from './platform/settings';
 import {createDirectoryStorage} from './platform/storage/directoryStorage';
 import {createTaskRunner} from './platform/tasks/taskRunner';
 import {attachServer, jobHandlers} from './server';
 
-const settings = parseSettings(process.env);
-const logger = createLogger(settings.LOG_LEVEL);
-await migrateDatabase(settings.DATABASE_URL, join(import.meta.dirname, 'migrations'), logger);
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-const httpServer = createServer();
-const server = attachServer(
-  httpServer,
-  {
+/** The Sentry and S3 libraries are large, so they load only when their settings are present. */
+async function createDependencies(settings: Settings): Promise<Dependencies> {
+  const onError = settings.SENTRY_DSN
+    ? (await import('./platform/crashReports')).startCrashReports(settings.SENTRY_DSN)
+    : undefined;
+  const storage = settings.STORAGE_DIRECTORY
+    ? createDirectoryStorage(settings.STORAGE_DIRECTORY)
+    : (await import('./platform/storage/s3Storage')).createS3Storage(settings);
+  return {
     settings,
-    logger,
+    storage,
+    logger: createLogger(settings.LOG_LEVEL, {onError}),
     clock: {now: () => new Date()},
     mailer: createSmtpMailer(settings),
-    storage: createDirectoryStorage(settings.STORAGE_DIRECTORY),
+    pushSender: socketPushSender,
     tasks: createTaskRunner({directory: import.meta.dirname, extension: '.js', execArgv: []}),
-  },
-  [serveWebBuilds(join(import.meta.dirname, '..'))],
-);
-const worker = await startWorker(server.context, jobHandlers);
-await once(httpServer.listen(settings.PORT), 'listening');
-logger.info({port: settings.PORT}, 'Listening');
+  };
+}
 
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-await worker.stop();
-await server.stop();
+async function runServer(settings: Settings) {
+  const dependencies = await createDependencies(settings);
+  const {logger} = dependencies;
+  await migrateDatabase(settings.DATABASE_URL, join(import.meta.dirname, 'migrations'), logger);
+
+  const httpServer = createServer();
+  const server = attachServer(httpServer, dependencies, [
+    serveWebBuilds(join(import.meta.dirname, '..'), settings.SENTRY_DSN),
+  ]);
+  const worker =
+    settings.PROCESS_ROLE === 'api' ? undefined : await startWorker(server.context, jobHandlers);
+  const heartbeat = await startHeartbeat(server.context, worker?.poolId, server.reconnectClients);
+  if (settings.PROCESS_ROLE !== 'worker') {
+    await once(httpServer.listen(settings.PORT), 'listening');
+  }
+  logger.info({role: settings.PROCESS_ROLE, address: httpServer.address()}, 'Started');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  await worker?.stop();
+  await heartbeat.stop();
+  await server.stop();
+  logger.info('Stopped');
+}
+
+try {
+  await runServer(parseSettings(process.env));
+} catch (error) {
+  const {message, code} = error as NodeJS.ErrnoException;
+  process.stderr.write(`Seamlane cannot run. ${message || code}\n`);
+  process.exit(1);
+}

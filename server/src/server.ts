@@ -1,4 +1,5 @@
 import type {Server as HttpServer} from 'node:http';
+import {UPLOAD_TIMEOUT_MS} from '@seamlane/contract';
 import type {RequestHandler} from 'express';
 import {areas} from './areas';
 import type {Context, Dependencies} from './platform/context';
@@ -8,8 +9,11 @@ import {createApp} from './platform/http/app';
 import {idempotencyCleanupJob} from './platform/idempotency/service';
 import {mailJobHandler} from './platform/mail/service';
 import {createRateLimiter} from './platform/rateLimiter';
-import {createRealtime} from './platform/realtime/realtime';
-import {acceptSockets, createSocketServer} from './platform/realtime/socketServer';
+import {acceptSockets} from './platform/realtime/acceptSockets';
+import {createSocketServer} from './platform/realtime/socketServer';
+
+/** Longer than a proxy's usual 60 s, so the proxy never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export const jobHandlers = [
   mailJobHandler,
@@ -25,28 +29,34 @@ export function attachServer(
 ) {
   const {settings, logger} = dependencies;
   const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger);
-  const io = createSocketServer(pool, logger);
+  const socketServer = createSocketServer(settings.DATABASE_URL, logger);
   const context: Context = {
     ...dependencies,
     database: createDatabase(pool),
-    realtime: createRealtime(io),
+    realtime: socketServer.realtime,
     rateLimiter: createRateLimiter(pool),
   };
 
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.requestTimeout = UPLOAD_TIMEOUT_MS;
   httpServer.on('request', createApp(context, areas, webHandlers));
   const stopSessionCheck = acceptSockets(
-    io,
+    socketServer.io,
     context,
     areas.flatMap(area => area.socketEndpoints ?? []),
   );
-  io.attach(httpServer);
+  socketServer.io.attach(httpServer);
 
   return {
     context,
+    reconnectClients: socketServer.reconnectClients,
     /** Closes the sockets, waits for requests in flight and releases all resources. */
     async stop() {
       stopSessionCheck();
-      await io.close();
+      // A keep-alive connection that was busy at shutdown would stay open after its response.
+      const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+      await socketServer.stop();
+      clearInterval(idleTimer);
       await context.tasks.stop();
       await pool.end();
     },

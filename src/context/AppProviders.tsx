@@ -36,7 +36,11 @@ function PreferencesProvider({children}: PropsWithChildren) {
 }
 
 function SessionProvider({children}: PropsWithChildren) {
+  const {crashReporter} = useServices();
   const {token, session} = useAppSelector(state => state.auth);
+  const userId = session?.user.id ?? null;
+  useEffect(() => crashReporter.setUserId(userId), [crashReporter, userId]);
+
   const value = useMemo(() => (token && session ? {...session, token} : null), [token, session]);
   return <SessionContext value={value}>{children}</SessionContext>;
 }

@@ -3,6 +3,10 @@ import {defineTexts} from '@seamlane/contract';
 
 export const common = defineTexts({
   ...commonTexts,
+  screenCrashed: {
+    en: 'This screen ran into a problem. Your orders and unsent messages are safe.',
+    zh: '页面出现问题。您的订单和未发送的消息不受影响。',
+  },
   choose: {en: 'Choose', zh: '请选择'},
   chooseDate: {en: 'Choose a date', zh: '选择日期'},
   done: {en: 'Done', zh: '完成'},

@@ -1,5 +1,5 @@
-import type {LinkingOptions, ParamListBase} from '@react-navigation/native';
-import {APP_PATHS, type ScreenName} from '@seamlane/contract';
+import {getStateFromPath, type LinkingOptions, type ParamListBase} from '@react-navigation/native';
+import {APP_PATHS, buildAppPath, type ScreenName} from '@seamlane/contract';
 import {pick} from 'es-toolkit';
 
 type LinkingConfig = NonNullable<LinkingOptions<ParamListBase>['config']>;
@@ -48,3 +48,8 @@ export const SIGNED_IN_LINKS = {
     },
   },
 } as LinkingConfig;
+
+/** Returns the signed-in navigation state that shows `screen`. */
+export function getScreenState(screen: ScreenName) {
+  return getStateFromPath(buildAppPath(screen), SIGNED_IN_LINKS);
+}

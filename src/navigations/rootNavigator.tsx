@@ -1,12 +1,13 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useContext, useMemo} from 'react';
+import {useContext, useMemo, useState} from 'react';
 import {StatusBar} from 'react-native';
+import {CrashBoundary} from '../components/CrashBoundary';
 import {useServices} from '../context/servicesContext';
 import {SessionContext} from '../context/sessionContext';
 import {useTheme} from '../context/themeContext';
 import {SessionSync} from '../sync/SessionSync';
 import {AuthStack} from './auth/stack';
-import {SIGNED_IN_LINKS, SIGNED_OUT_LINKS, URL_SCHEME} from './linking';
+import {getScreenState, SIGNED_IN_LINKS, SIGNED_OUT_LINKS, URL_SCHEME} from './linking';
 import {RootDrawer} from './rootDrawer';
 import {usePendingLink} from './usePendingLink';
 
@@ -36,18 +37,24 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const prefixes = [URL_SCHEME, useServices().serverUrl];
   const pendingState = usePendingLink(session !== null, prefixes);
+  const [hasCrashed, setHasCrashed] = useState(false);
+  const linkedState = session?.role === 'applicant' ? getScreenState('Application') : pendingState;
+  // After a crash, the link that opened the app could lead straight back to the failing screen.
+  const signedInState = hasCrashed ? getScreenState('Orders') : linkedState;
 
   return (
-    <NavigationContainer
-      // Each user starts with a fresh navigation history.
-      key={session?.user.id}
-      theme={theme}
-      documentTitle={DOCUMENT_TITLE}
-      initialState={session ? pendingState : undefined}
-      linking={{prefixes, config: session ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS}}>
-      <StatusBar barStyle={session || theme.dark ? 'light-content' : 'dark-content'} />
-      {session ? <RootDrawer /> : <AuthStack />}
-      {session && <SessionSync />}
-    </NavigationContainer>
+    <CrashBoundary onReset={() => setHasCrashed(true)}>
+      <NavigationContainer
+        // Each user starts with a fresh navigation history.
+        key={session?.user.id}
+        theme={theme}
+        documentTitle={DOCUMENT_TITLE}
+        initialState={session ? signedInState : undefined}
+        linking={{prefixes, config: session ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS}}>
+        <StatusBar barStyle={session || theme.dark ? 'light-content' : 'dark-content'} />
+        {session ? <RootDrawer /> : <AuthStack />}
+        {session && <SessionSync />}
+      </NavigationContainer>
+    </CrashBoundary>
   );
 }

@@ -20,9 +20,10 @@ export async function callRoute<R extends Route>(
   input: RouteInput<R>,
   options?: Omit<RequestOptions<LocalFile>, 'token'>,
 ): Promise<ApiResult<RouteOutput<R>>> {
+  const {apiClient, crashReporter} = extra as Services;
   const getToken = () => (getState() as {auth: AuthState}).auth.token;
   const token = getToken();
-  const {serverTime, ...result} = await (extra as Services).apiClient.request(route, input, {
+  const {serverTime, ...result} = await apiClient.request(route, input, {
     token,
     signal,
     ...options,
@@ -37,6 +38,11 @@ export async function callRoute<R extends Route>(
   }
   if (result.error?.code === 'unauthenticated' && token !== null && token === getToken()) {
     dispatch(sessionExpired());
+  }
+  if (result.error && result.error.status >= 500) {
+    crashReporter.reportError(
+      new Error(`${route.method} ${route.path} answered ${result.error.status}`),
+    );
   }
   return result;
 }

@@ -1,4 +1,5 @@
 import {TextInput} from 'react-native';
+import {createLocalPushService} from '../../dev/support/localPushService';
 import {createInMemoryApi} from './inMemoryApi';
 import {createScriptedSocket} from './scriptedSocket';
 
@@ -49,6 +50,9 @@ export function createFakeServices(overrides = {}) {
       shareText: jest.fn(async () => true),
       copyText: jest.fn(async () => undefined),
     },
+    prefetchImages: jest.fn(async () => true),
+    push: createLocalPushService(),
+    crashReporter: {setUserId: jest.fn(), reportError: jest.fn()},
     DatePicker: ({label, value, onChange}) => (
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),

@@ -4,6 +4,9 @@ import type {Permission} from './permissions';
 
 export const API_PREFIX = '/api';
 
+/** How long an upload may take on a poor connection. */
+export const UPLOAD_TIMEOUT_MS = 15 * 60_000;
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** An Express path below `API_PREFIX`. Head office's paths start with `/office/`. */

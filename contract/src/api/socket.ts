@@ -28,6 +28,8 @@ export interface ServerEvents extends ChatServerEvents, NotificationServerEvents
   /** `itemId` is null when many items changed. */
   'stock.updated': {businessId: string; itemId: string | null};
   'stockRequest.updated': {businessId: string; requestId: string};
+  /** Sent to the user whose import is being applied. */
+  'stockImport.progressed': {importId: string; fraction: number};
   /** A business's review status, profile or team changed. */
   'business.updated': {businessId: string};
   /** The recipient's role or set of visible orders changed. */

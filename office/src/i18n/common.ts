@@ -20,5 +20,4 @@ export const common = defineTexts({
   uploading: {en: 'Uploading {{percent}}%', zh: '上传中 {{percent}}%'},
   viewFile: {en: 'View {{name}}', zh: '查看 {{name}}'},
   pageFailed: {en: 'This page ran into a problem.', zh: '页面出现问题。'},
-  backToStart: {en: 'Back to the start', zh: '返回首页'},
 });

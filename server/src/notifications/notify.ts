@@ -9,7 +9,6 @@ import {
 import {addMinutes} from 'date-fns';
 import type {Context} from '../platform/context';
 import * as queries from './notifyQueries';
-import {socketPushSender} from './push';
 import {renderNotification} from './render';
 
 const UNSEEN_MAIL_DELAY_MINUTES = 5;
@@ -46,7 +45,7 @@ async function publishNotifications(context: Context, inserted: queries.Inserted
       pushTokens,
       message: renderNotification(content, language),
     }));
-  await socketPushSender.send(context, pushes);
+  await context.pushSender.send(context, pushes);
 }
 
 function buildThreadPath(threadId: string, destination: ThreadNotification['destination']) {

@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 import type {Database} from './database/database';
 import type {Mailer} from './mail/mailer';
+import type {PushSender} from './push';
 import type {RateLimiter} from './rateLimiter';
 import type {Realtime} from './realtime/realtime';
 import type {Settings} from './settings';
@@ -13,6 +14,7 @@ export interface Dependencies {
   clock: {now(): Date};
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
   storage: Storage;
   tasks: TaskRunner;
 }

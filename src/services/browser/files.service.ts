@@ -20,3 +20,8 @@ export const fileStore: FileStore = {
   },
   remove: key => del(key),
 };
+
+/** Fills the HTTP cache. expo-image's own prefetch drops the headers in a browser. */
+export function prefetchImages(urls: string[], headers: Record<string, string>) {
+  return Promise.allSettled(urls.map(async url => (await fetch(url, {headers})).blob()));
+}

@@ -1,25 +1,38 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createApiClient, createSocket} from '@seamlane/client';
 import type {Services} from '../../../models/services';
+import {createCrashReporter} from '../crashReporter.service';
 import {subscribeToNetwork} from '../network.service';
+import {createSocketPushService} from '../push.service';
 import {DatePicker} from './DatePicker';
-import {createUploadBody, fileStore} from './files.service';
+import {createUploadBody, fileStore, prefetchImages} from './files.service';
+import {createSystemNotifications} from './notifications.service';
 import {pickers} from './pickers.service';
 import {share} from './share.service';
 import {tokenStore} from './tokenStore.service';
 
+/** The server names the DSN in the page. The SDK is downloaded only when there is one. */
+async function loadSentry() {
+  const dsn = document.querySelector<HTMLMetaElement>('meta[name=sentry-dsn]')?.content;
+  return dsn ? (await import('./sentry')).startSentry(dsn) : null;
+}
+
 export function createBrowserServices(): Services {
   const serverUrl = window.location.origin;
+  const socket = createSocket(serverUrl);
   return {
     serverUrl,
     apiClient: createApiClient(serverUrl, createUploadBody),
-    socket: createSocket(serverUrl),
+    socket,
+    push: createSocketPushService(socket, createSystemNotifications()),
     storage: AsyncStorage,
     tokenStore,
     subscribeToNetwork,
     pickers,
     fileStore,
+    prefetchImages,
     share,
+    crashReporter: createCrashReporter(loadSentry()),
     DatePicker,
     locale: {
       languageTag: navigator.language,

@@ -1,25 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createApiClient, createSocket} from '@seamlane/client';
+import {Image} from 'expo-image';
 import {getLocales, getTimeZone} from 'react-native-localize';
 import type {Services} from '../../../models/services';
+import {createCrashReporter} from '../crashReporter.service';
 import {subscribeToNetwork} from '../network.service';
+import {createSocketPushService} from '../push.service';
 import {DatePicker} from './DatePicker';
 import {createUploadBody, fileStore} from './files.service';
+import {createSystemNotifications} from './notifications.service';
 import {pickers} from './pickers.service';
+import {startSentry} from './sentry';
 import {share} from './share.service';
 import {tokenStore} from './tokenStore.service';
 
-export function createPhoneServices(serverUrl: string): Services {
+export function createPhoneServices(serverUrl: string, sentryDsn?: string): Services {
+  const socket = createSocket(serverUrl);
   return {
     serverUrl,
     apiClient: createApiClient(serverUrl, createUploadBody),
-    socket: createSocket(serverUrl),
+    socket,
+    push: createSocketPushService(socket, createSystemNotifications()),
     storage: AsyncStorage,
     tokenStore,
     subscribeToNetwork,
     pickers,
     fileStore,
+    prefetchImages: (urls, headers) => Image.prefetch(urls, {headers, cachePolicy: 'disk'}),
     share,
+    crashReporter: createCrashReporter(Promise.resolve(sentryDsn ? startSentry(sentryDsn) : null)),
     DatePicker,
     locale: {languageTag: getLocales()[0]?.languageTag ?? 'en', timeZone: getTimeZone()},
   };

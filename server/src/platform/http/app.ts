@@ -1,5 +1,6 @@
 import {API_PREFIX} from '@seamlane/contract';
-import express, {type Express, type RequestHandler} from 'express';
+import express, {type ErrorRequestHandler, type Express, type RequestHandler} from 'express';
+import helmet from 'helmet';
 import type {Area} from '../area';
 import type {Context} from '../context';
 import {createApiRouter} from './apiRouter';
@@ -18,6 +19,8 @@ export function createApp(context: Context, areas: Area[], webHandlers: RequestH
       areas.flatMap(area => area.endpoints),
     ),
   );
+  // Each page sets its own content policy.
+  app.use(helmet({contentSecurityPolicy: false}));
   app.get('/healthz', async (_request, response) => {
     try {
       await context.database.execute('SELECT 1');
@@ -30,5 +33,24 @@ export function createApp(context: Context, areas: Area[], webHandlers: RequestH
   for (const handler of [...pageRouters, ...webHandlers]) {
     app.use(handler);
   }
-  return app;
+
+  // Express's own handler would send a stack trace.
+  const handlePageError: ErrorRequestHandler = (
+    error: {status?: number},
+    _request,
+    response,
+    _next,
+  ) => {
+    const {status = 500} = error;
+    if (status >= 500) {
+      context.logger.error({err: error, operation: 'page'}, 'Request failed');
+    }
+    if (response.headersSent) {
+      response.destroy();
+    } else {
+      response.removeHeader('Content-Encoding');
+      response.sendStatus(status);
+    }
+  };
+  return app.use(handlePageError);
 }

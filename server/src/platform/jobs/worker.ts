@@ -1,4 +1,11 @@
-import {Logger as WorkerLogger, parseCronItems, run, type Task} from 'graphile-worker';
+import {EventEmitter} from 'node:events';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  type Task,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type {Logger} from 'pino';
 import type {Context} from '../context';
 import {createPool} from '../database/pool';
@@ -26,7 +33,13 @@ function createTask(context: Context, handler: JobHandler): Task {
 /** Runs queued and scheduled jobs until the returned worker is stopped. */
 export async function startWorker(context: Context, handlers: JobHandler[]) {
   const pool = createPool(context.settings.DATABASE_URL, CONCURRENCY, context.logger);
+  const events: WorkerEvents = new EventEmitter();
+  let poolId = '';
+  events.once('pool:create', ({workerPool}) => {
+    poolId = workerPool.id;
+  });
   const runner = await run({
+    events,
     pgPool: pool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
@@ -41,6 +54,7 @@ export async function startWorker(context: Context, handlers: JobHandler[]) {
     ),
   });
   return {
+    poolId,
     async stop() {
       await runner.stop();
       await pool.end();

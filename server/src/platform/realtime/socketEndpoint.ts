@@ -22,14 +22,19 @@ export function defineSocketEndpoint<P extends Exclude<Permission, 'public'>, Pa
   return {
     name: event.name,
     async respond(context, token, payload) {
+      let userId: string | undefined;
       try {
         const actor = (await authorizeToken(context, token, event.permission)) as PermittedActor<P>;
+        userId = actor.userId;
         return {
           ok: true,
           data: await handler(context, {actor, payload: parseInput(event.payload, payload)}),
         };
       } catch (error) {
-        return {ok: false, error: reportFailure(context.logger, error, {operation: event.name})};
+        return {
+          ok: false,
+          error: reportFailure(context.logger, error, {operation: event.name, userId}),
+        };
       }
     },
   };

@@ -1,86 +1,66 @@
 import {SOCKET_PATH} from '@seamlane/contract';
 import {createAdapter} from '@socket.io/postgres-adapter';
-import type {Pool} from 'pg';
+import {debounce} from 'es-toolkit';
+import type {Pool, PoolClient} from 'pg';
 import type {Logger} from 'pino';
-import {Server, type DefaultEventsMap} from 'socket.io';
-import type {Actor} from '../auth/actor';
-import {authorizeToken} from '../auth/authorize';
-import {selectEndedSessionIds} from '../auth/queries';
-import type {Context} from '../context';
-import {reportFailure} from '../errors';
-import {getActorRooms} from './realtime';
-import type {SocketEndpoint} from './socketEndpoint';
-
-type SocketServer = Server<
-  DefaultEventsMap,
-  DefaultEventsMap,
-  DefaultEventsMap,
-  {token: string; actor: Actor}
->;
+import {Server} from 'socket.io';
+import {createPool} from '../database/pool';
+import {createRealtime} from './realtime';
 
 const MAX_PACKET_BYTES = 100_000;
 /** NOTIFY rejects payloads of 8,000 bytes, which the adapter's default threshold lets through. */
 const MAX_NOTIFY_BYTES = 7_000;
-const SESSION_CHECK_INTERVAL_MS = 60_000;
+const ADAPTER_POOL_SIZE = 3;
+/** The adapter listens again within 3 s of losing its connection. */
+const ADAPTER_RECOVERY_MS = 4_000;
 
-export function createSocketServer(pool: Pool, logger: Logger): SocketServer {
-  return new Server({
+/** The adapter never releases a listening connection that was lost, which would exhaust its pool. */
+function releaseLostConnections(pool: Pool) {
+  const acquiredClients = new Set<PoolClient>();
+  pool.on('acquire', client => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', client =>
+    client.on('end', () => acquiredClients.has(client) && client.release(true)),
+  );
+}
+
+/** Creates a Socket.IO server that is linked to the other processes through PostgreSQL. */
+export function createSocketServer(databaseUrl: string, logger: Logger) {
+  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE, logger);
+  releaseLostConnections(pool);
+
+  // Events are lost while the link is down, so clients catch up once it has recovered.
+  const shutdown = new AbortController();
+  const scheduleCatchUp = debounce(() => reconnectClients(), ADAPTER_RECOVERY_MS, {
+    signal: shutdown.signal,
+  });
+  pool.on('connect', client => client.on('error', scheduleCatchUp));
+
+  const io = new Server({
     path: SOCKET_PATH,
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
     adapter: createAdapter(pool, {
       payloadThreshold: MAX_NOTIFY_BYTES,
-      errorHandler: error => logger.warn({err: error}, 'Socket adapter failed'),
+      errorHandler(error) {
+        logger.warn({err: error}, 'Socket adapter failed');
+        scheduleCatchUp();
+      },
     }),
   });
-}
+  const {realtime, relayCommands, reconnectClients} = createRealtime(io);
 
-/** Covers the sessions that end without a revocation, such as by expiry. */
-async function disconnectEndedSessions(io: SocketServer, context: Context) {
-  const sessionIds = [...io.sockets.sockets.values()].map(socket => socket.data.actor.sessionId);
-  context.realtime.disconnectSessions(
-    await selectEndedSessionIds(context.database, sessionIds, context.clock.now()),
-  );
-}
-
-/** Authenticates sockets and routes their events. Returns a function that stops the session check. */
-export function acceptSockets(
-  io: SocketServer,
-  context: Context,
-  endpoints: SocketEndpoint[],
-): () => void {
-  io.use((socket, next) => {
-    const {token: offeredToken} = socket.handshake.auth as {token?: unknown};
-    const token = typeof offeredToken === 'string' ? offeredToken : '';
-    authorizeToken(context, token, 'events.receive').then(
-      actor => {
-        socket.data = {token, actor};
-        next();
-      },
-      error => next(new Error(reportFailure(context.logger, error, {operation: 'connect'}).code)),
-    );
-  });
-
-  io.on('connection', socket => {
-    void socket.join(getActorRooms(socket.data.actor));
-    for (const endpoint of endpoints) {
-      socket.on(
-        endpoint.name,
-        async (payload: unknown, acknowledge?: (result: unknown) => void) => {
-          const result = await endpoint.respond(context, socket.data.token, payload);
-          if (typeof acknowledge === 'function') {
-            acknowledge(result);
-          }
-        },
-      );
-    }
-  });
-
-  const timer = setInterval(() => {
-    disconnectEndedSessions(io, context).catch((error: unknown) =>
-      context.logger.warn({err: error}, 'Socket session check failed'),
-    );
-  }, SESSION_CHECK_INTERVAL_MS);
-  return () => clearInterval(timer);
+  return {
+    io,
+    realtime,
+    reconnectClients,
+    /** Closes the sockets and the HTTP server, which waits for requests in flight. */
+    async stop() {
+      shutdown.abort();
+      await io.close();
+      relayCommands();
+      await pool.end();
+    },
+  };
 }

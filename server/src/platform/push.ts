@@ -1,5 +1,5 @@
 import type {PushMessage} from '@seamlane/contract/notifications';
-import type {Context} from '../platform/context';
+import type {Context} from './context';
 
 interface Push {
   userId: string;

@@ -1,0 +1,28 @@
+import type {Database} from '../database/database';
+
+// Processes on different machines compare heartbeats, so these statements use the database's clock.
+
+export function upsertHeartbeat(
+  database: Database,
+  processId: string,
+  workerPoolId: string | undefined,
+) {
+  return database.execute(
+    `INSERT INTO server_processes (id, worker_pool_id, seen_at) VALUES ($1, $2, now())
+     ON CONFLICT (id) DO UPDATE SET seen_at = now()`,
+    [processId, workerPoolId],
+  );
+}
+
+export function deleteProcess(database: Database, processId: string) {
+  return database.execute('DELETE FROM server_processes WHERE id = $1', [processId]);
+}
+
+/** Deletes the processes without a recent heartbeat, unlocks their jobs and returns their count. */
+export function deleteDeadProcesses(database: Database, timeoutSeconds: number) {
+  return database.execute(
+    `DELETE FROM server_processes WHERE seen_at < now() - $1 * interval '1 second'
+     RETURNING graphile_worker.force_unlock_workers(ARRAY[worker_pool_id])`,
+    [timeoutSeconds],
+  );
+}
