@@ -8,7 +8,8 @@ import {Touchable} from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
-  count?: number;
+  /** A string, such as `99+`, is shown as it is. */
+  count?: number | string;
 }
 
 interface ChipProps extends Omit<Option<never>, 'value'> {
@@ -35,7 +36,7 @@ export function Chip({label, count, role, isSelected, onPress}: ChipProps) {
             <Text
               variant="captionStrong"
               style={{color: isSelected ? colors.primary : colors.chipLabel}}>
-              {formatQuantity(count)}
+              {typeof count === 'number' ? formatQuantity(count) : count}
             </Text>
           </View>
         ) : null}
