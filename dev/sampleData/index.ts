@@ -1,4 +1,8 @@
 import {createSampleAccounts} from './accounts';
+import {endSampleOrders, loadOrderSampleData} from './orders';
+
+/** Each loader builds on the records of those before it. */
+const LOADERS = [endSampleOrders];
 
 /** Loads a season of sample data through the API, unless the database already has a user. */
 export async function loadSampleDataOnce(server) {
@@ -7,5 +11,10 @@ export async function loadSampleDataOnce(server) {
     return;
   }
   console.log('Loading sample data…');
-  await createSampleAccounts(server);
+  const accounts = await createSampleAccounts(server);
+  const sample = {...accounts, orders: await loadOrderSampleData(server, accounts)};
+  for (const loadData of LOADERS) {
+    await loadData(server, sample);
+    server.clock.reset();
+  }
 }

@@ -5,6 +5,8 @@ import {storedFileSchema} from '../files/schemas';
 import {sharedTexts, type OrderEventType} from '../i18n/sharedTexts';
 import {textValuesSchema} from '../i18n/texts';
 import {offerClockSchema} from '../offers/schemas';
+import {agreedPriceSchema} from '../quotes/schemas';
+import {getVariantKey} from '../stock/rules';
 import {calendarDateSchema, timestampSchema} from '../values/dates';
 import {addIssue} from '../values/issues';
 import {amountSchema, currencySchema, priceBasisSchema, priceSchema} from '../values/money';
@@ -21,6 +23,7 @@ import {
   offerStateSchema,
   orderKindSchema,
   orderStatusSchema,
+  stepKindSchema,
   workModeKindSchema,
 } from '../vocabulary/codes';
 
@@ -56,7 +59,7 @@ export type OrderFields = z.infer<typeof orderFieldsSchema>;
 
 function checkBreakdown({breakdown, quantity}: OrderFields, context: z.RefinementCtx) {
   const total = sumBy(breakdown, entry => entry.qty);
-  if (uniqBy(breakdown, ({size, colour}) => `${size}\0${colour}`).length < breakdown.length) {
+  if (uniqBy(breakdown, getVariantKey).length < breakdown.length) {
     addIssue(context, {code: 'duplicate_value', path: ['breakdown']});
   } else if (breakdown.length > 0 && total !== quantity) {
     addIssue(context, {code: 'breakdown_total_mismatch', values: {total}, path: ['quantity']});
@@ -102,6 +105,19 @@ export const orderTermsSchema = z.object({
 });
 export type OrderTerms = z.infer<typeof orderTermsSchema>;
 
+const orderProgressSchema = z.object({
+  doneStepCount: z.number(),
+  currentStep: stepKindSchema.nullable().describe('Null once shipped'),
+  currentStepDate: calendarDateSchema.nullable(),
+  shipDate: calendarDateSchema.describe('Projected, or actual once shipped'),
+});
+export type OrderProgress = z.infer<typeof orderProgressSchema>;
+
+export const fulfilmentSchema = z.object({
+  agreedPrice: agreedPriceSchema,
+  progress: orderProgressSchema.nullable().describe('Null until accepted, and once cancelled'),
+});
+
 export const orderBriefSchema = z.object({
   category: categorySchema,
   workMode: workModeKindSchema,
@@ -114,17 +130,30 @@ export const orderBriefSchema = z.object({
 export const offerSummarySchema = offerClockSchema.extend({
   threadId: idSchema,
   offerState: offerStateSchema,
+  unreadCount: z.number(),
 });
+
+const exchangeEntrySchema = z.object({
+  seq: z.number(),
+  kind: z.enum(['question', 'answer', 'clarification']),
+  text: z.string(),
+  createdAt: timestampSchema,
+});
+export type ExchangeEntry = z.infer<typeof exchangeEntrySchema>;
 
 export const offerDetailSchema = offerSummarySchema.extend({
   sentAt: timestampSchema,
   declineReason: z.string().nullable(),
   releaseReason: z.string().nullable(),
+  exchange: z
+    .array(exchangeEntrySchema)
+    .describe("A live offer's latest questions, answers and clarifications, oldest first"),
 });
 
 const namedRecordSchema = z.object({id: idSchema, name: z.string()});
 
 export const officeOrderSummarySchema = orderTermsSchema.extend({
+  ...fulfilmentSchema.shape,
   number: z.number(),
   status: orderStatusSchema,
   staffOwner: namedRecordSchema,

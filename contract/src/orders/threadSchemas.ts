@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import {orderStatusSchema} from '../vocabulary/codes';
-import {offerDetailSchema, offerSummarySchema, orderBriefSchema, orderTermsSchema} from './schemas';
+import {
+  fulfilmentSchema,
+  offerDetailSchema,
+  offerSummarySchema,
+  orderBriefSchema,
+  orderTermsSchema,
+} from './schemas';
 
 /** The lists of a supplier's Orders tab. */
 export const THREAD_SECTIONS = ['offered', 'active', 'closed'] as const;
@@ -14,6 +20,7 @@ export const threadCountsSchema = z.record(threadSectionSchema, z.number());
 export const threadSummarySchema = z.object({
   ...orderTermsSchema.shape,
   ...offerSummarySchema.shape,
+  ...fulfilmentSchema.shape,
   orderStatus: orderStatusSchema.describe("Stays `offered` when the order is another supplier's"),
 });
 export type ThreadSummary = z.infer<typeof threadSummarySchema>;

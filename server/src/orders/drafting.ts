@@ -10,6 +10,7 @@ import {announceOrderChange} from '../offers/events';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
+import {respreadSteps} from '../steps/planning';
 import {copyTechPack} from '../tech-packs/copying';
 import {recordOrderEvents} from '../threads/events';
 import {insertOrder, selectStockItemSupplier, updateOrderFields} from './queries';
@@ -108,10 +109,13 @@ export function editOrder(
   fields: OrderFields,
 ): Promise<OfficeOrder> {
   return runTransaction(context, async transaction => {
-    await lockOrder(transaction, orderId, isOrderUnassigned);
+    const order = await lockOrder(transaction, orderId, isOrderUnassigned);
     validateDueDate(transaction, fields.dueDate);
     await linkPicture(transaction, actor, orderId, fields.pictureFileId);
     await updateOrderFields(transaction.database, orderId, fields);
+    if (fields.dueDate !== order.dueDate) {
+      await respreadSteps(transaction, orderId);
+    }
     await recordOrderEvents(transaction, [{type: 'order.edited', orderId, actorId: actor.userId}]);
     await announceOrderChange(transaction, orderId, {code: 'order_edited'});
     return getOfficeOrder(transaction, orderId);

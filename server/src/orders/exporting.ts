@@ -25,6 +25,7 @@ export async function exportOrders(
   const orders = await selectOfficeOrders(database, filters, {
     userId,
     limit: MAX_EXPORTED_ORDERS + 1,
+    now: clock.now(),
   });
   if (orders.length > MAX_EXPORTED_ORDERS) {
     throw new ApiError('order_export_too_large', {maximum: MAX_EXPORTED_ORDERS});

@@ -7,6 +7,7 @@ import type {
 import {mapValues} from 'es-toolkit';
 import {buildContainsPattern, type Database} from '../platform/database/database';
 import {
+  buildFulfilmentColumns,
   OFFER_DETAIL_COLUMNS,
   OFFER_SUMMARY_COLUMNS,
   ORDER_BRIEF_COLUMNS,
@@ -21,9 +22,13 @@ const SUMMARY_COLUMNS = `${ORDER_TERMS_COLUMNS}, orders.number, orders.status, o
   (SELECT count(*) FROM threads WHERE order_id = orders.id AND section = 'offered') AS live_offer_count,
   (SELECT count(*) FROM threads WHERE order_id = orders.id AND offer_state = 'asked') AS question_count`;
 
+const WINNING_THREAD_JOIN = `LEFT JOIN threads ON threads.order_id = orders.id AND threads.offer_state = 'accepted'`;
+
 function buildPageSql(column: string, direction: 'ASC' | 'DESC') {
   const comparison = direction === 'ASC' ? '>' : '<';
-  return `SELECT ${SUMMARY_COLUMNS} FROM orders
+  const ordering = `${column} ${direction}, orders.number ${direction}`;
+  return `SELECT ${SUMMARY_COLUMNS}, ${buildFulfilmentColumns('$10')} FROM (
+    SELECT * FROM orders
     WHERE ($1::text IS NULL OR search_text ILIKE $1
         OR winner_business_id = ANY(ARRAY(SELECT id FROM businesses WHERE name ILIKE $1)))
       AND ($2::text IS NULL OR status = $2)
@@ -32,7 +37,8 @@ function buildPageSql(column: string, direction: 'ASC' | 'DESC') {
       AND ($5::uuid IS NULL OR winner_business_id = $5)
       AND ($6::uuid IS NULL OR staff_owner_id = $6)
       AND ($8::integer IS NULL OR (${column}, number) ${comparison} ($7, $8))
-    ORDER BY ${column} ${direction}, orders.number ${direction} LIMIT $9`;
+    ORDER BY ${ordering} LIMIT $9
+  ) orders ${WINNING_THREAD_JOIN} ORDER BY ${ordering}`;
 }
 
 /** One constant statement for each sort column and direction. */
@@ -46,7 +52,7 @@ export type OrderSortKey = [sortValue: string | number, orderNumber: number];
 export function selectOfficeOrders(
   database: Database,
   filters: OrderFilters,
-  {userId, after, limit}: {userId: string; after?: OrderSortKey; limit: number},
+  {userId, after, limit, now}: {userId: string; after?: OrderSortKey; limit: number; now: Date},
 ) {
   return database.queryRows<OfficeOrderSummary>(PAGE_STATEMENTS[filters.sort][filters.direction], [
     filters.search ? buildContainsPattern(filters.search) : null,
@@ -58,26 +64,30 @@ export function selectOfficeOrders(
     after?.[0],
     after?.[1],
     limit,
+    now,
   ]);
 }
 
-export function selectOfficeOrder(database: Database, orderId: string) {
+export function selectOfficeOrder(database: Database, orderId: string, now: Date) {
   return database.queryOptionalRow<OfficeOrder>(
-    `SELECT ${SUMMARY_COLUMNS}, ${ORDER_BRIEF_COLUMNS}, orders.cancel_reason,
+    `SELECT ${SUMMARY_COLUMNS}, ${ORDER_BRIEF_COLUMNS}, ${buildFulfilmentColumns('$2')},
+       orders.cancel_reason,
        (SELECT json_build_object('id', id, 'name', name) FROM businesses WHERE id = orders.exclusive_business_id)
          AS exclusive_supplier,
        array_to_json(ARRAY(
          SELECT row_to_json(thread) FROM threads
-         JOIN businesses ON businesses.id = threads.business_id,
+         JOIN businesses ON businesses.id = threads.business_id
+         LEFT JOIN thread_chats ON thread_chats.thread_id = threads.id,
          LATERAL (
            SELECT ${OFFER_SUMMARY_COLUMNS}, ${OFFER_DETAIL_COLUMNS}, threads.reminded_at AS "remindedAt",
-             businesses.id AS "businessId", businesses.name AS "businessName", businesses.time_zone AS "timeZone"
+             businesses.id AS "businessId", businesses.name AS "businessName", businesses.time_zone AS "timeZone",
+             coalesce(thread_chats.staff_unread_count, 0) AS "unreadCount"
          ) thread
          WHERE threads.order_id = orders.id
          ORDER BY array_position(ARRAY['accepted', 'asked', 'open'], threads.offer_state), businesses.name
        )) AS threads
-     FROM orders WHERE id = $1`,
-    [orderId],
+     FROM orders ${WINNING_THREAD_JOIN} WHERE orders.id = $1`,
+    [orderId, now],
   );
 }
 

@@ -25,26 +25,34 @@ interface PageQuery {
 }
 
 export async function getThreadDetail(
-  {database}: Context,
+  {database, clock}: Context,
   actor: SupplierActor,
   threadId: string,
 ): Promise<ThreadDetail> {
-  return requireFound(await selectThreadDetail(database, threadId, actor.userId));
+  return requireFound(await selectThreadDetail(database, threadId, actor.userId, clock.now()));
 }
 
-export async function getOfficeOrder({database}: Context, orderId: string): Promise<OfficeOrder> {
-  return requireFound(await selectOfficeOrder(database, orderId));
+export async function getOfficeOrder(
+  {database, clock}: Context,
+  orderId: string,
+): Promise<OfficeOrder> {
+  return requireFound(await selectOfficeOrder(database, orderId, clock.now()));
 }
 
 export async function listOfficeOrders(
-  {database}: Context,
+  {database, clock}: Context,
   {userId}: OfficeActor,
   {cursor, limit, ...filters}: OrderFilters & PageQuery,
 ): Promise<Page<OfficeOrderSummary>> {
   const sortField = filters.sort === 'reference' ? 'number' : filters.sort;
   const sortValueSchema = sortField === 'dueDate' ? calendarDateSchema : z.int32();
   const after = parseCursor<OrderSortKey>(z.tuple([sortValueSchema, z.int32()]), cursor);
-  const orders = await selectOfficeOrders(database, filters, {userId, after, limit: limit + 1});
+  const orders = await selectOfficeOrders(database, filters, {
+    userId,
+    after,
+    limit: limit + 1,
+    now: clock.now(),
+  });
   return buildPage(orders, limit, order => [order[sortField], order.number]);
 }
 

@@ -14,8 +14,8 @@ const threadCursorSchema = z.tuple([timestampSchema.startsWith('2'), idSchema]);
 
 export const orderArea: Area = {
   endpoints: [
-    defineQueryEndpoint(orderRoutes.listThreads, ({query}) =>
-      buildThreadPageStatement(query, parseCursor(threadCursorSchema, query.cursor)),
+    defineQueryEndpoint(orderRoutes.listThreads, ({query}, now) =>
+      buildThreadPageStatement(query, now, parseCursor(threadCursorSchema, query.cursor)),
     ),
     defineQueryEndpoint(orderRoutes.countThreads, ({query}) =>
       buildThreadCountsStatement(query.search),

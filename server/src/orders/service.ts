@@ -4,6 +4,7 @@ import {endAcceptedThread, endLiveOffers} from '../offers/queries';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
+import {respreadSteps} from '../steps/planning';
 import {recordOrderEvents} from '../threads/events';
 import {validateDueDate} from './drafting';
 import {updateDueDate, updateStaffOwner} from './queries';
@@ -22,6 +23,7 @@ export function moveDueDate(
     if (dueDate !== order.dueDate) {
       const values = {previousDate: order.dueDate, dueDate};
       await updateDueDate(transaction.database, orderId, dueDate);
+      await respreadSteps(transaction, orderId);
       await recordOrderEvents(transaction, [
         {type: 'order.due_date_moved', orderId, actorId, values},
       ]);

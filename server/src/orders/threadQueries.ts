@@ -7,6 +7,7 @@ import {
 import type {JsonStatement} from '../platform/auth/queries';
 import {buildContainsPattern, type Database} from '../platform/database/database';
 import {
+  buildFulfilmentColumns,
   OFFER_DETAIL_COLUMNS,
   OFFER_SUMMARY_COLUMNS,
   ORDER_BRIEF_COLUMNS,
@@ -18,8 +19,14 @@ const VISIBLE_ORDER_STATUS = `
   CASE WHEN threads.offer_state = 'accepted' OR (threads.offer_state = 'withdrawn' AND orders.status = 'cancelled')
   THEN orders.status ELSE 'offered' END`;
 
+/** `threads` is a row of `thread_viewers`. */
 const SUMMARY_COLUMNS = `${ORDER_TERMS_COLUMNS}, ${OFFER_SUMMARY_COLUMNS},
-  ${VISIBLE_ORDER_STATUS} AS "orderStatus"`;
+  ${VISIBLE_ORDER_STATUS} AS "orderStatus",
+  coalesce((
+    SELECT hq_message_count - coalesce(hq_read_count, 0) FROM thread_chats
+    LEFT JOIN thread_reads ON thread_reads.user_id = threads.user_id AND thread_reads.thread_id = threads.id
+    WHERE thread_chats.thread_id = threads.id
+  ), 0) AS "unreadCount"`;
 
 /** The actor's threads whose order matches the pattern $1, or all of them when $1 is NULL. */
 const MATCHING_THREADS = `
@@ -42,7 +49,8 @@ const THREAD_PAGE_SQL = `
   SELECT json_build_object(
     'items', array_to_json(ARRAY(
       SELECT row_to_json(item) FROM page threads
-      JOIN orders ON orders.id = threads.order_id, LATERAL (SELECT ${SUMMARY_COLUMNS}) item
+      JOIN orders ON orders.id = threads.order_id,
+      LATERAL (SELECT ${SUMMARY_COLUMNS}, ${buildFulfilmentColumns('$6')}) item
       WHERE position <= $5 ORDER BY position
     )),
     'nextCursor', (
@@ -53,9 +61,13 @@ const THREAD_PAGE_SQL = `
 
 export function buildThreadPageStatement(
   {section, search, limit}: {section: ThreadSection; search: string; limit: number},
+  now: Date,
   after = FIRST_SORT_KEY,
 ): JsonStatement {
-  return {sql: THREAD_PAGE_SQL, values: [buildSearchPattern(search), section, ...after, limit]};
+  return {
+    sql: THREAD_PAGE_SQL,
+    values: [buildSearchPattern(search), section, ...after, limit, now],
+  };
 }
 
 export function buildThreadCountsStatement(search: string): JsonStatement {
@@ -67,12 +79,18 @@ export function buildThreadCountsStatement(search: string): JsonStatement {
   };
 }
 
-export function selectThreadDetail(database: Database, threadId: string, userId: string) {
+export function selectThreadDetail(
+  database: Database,
+  threadId: string,
+  userId: string,
+  now: Date,
+) {
   return database.queryOptionalRow<ThreadDetail>(
     `SELECT ${SUMMARY_COLUMNS}, ${ORDER_BRIEF_COLUMNS}, ${OFFER_DETAIL_COLUMNS},
+       ${buildFulfilmentColumns('$3')},
        CASE WHEN ${VISIBLE_ORDER_STATUS} = 'cancelled' THEN orders.cancel_reason END AS cancel_reason
      FROM thread_viewers threads JOIN orders ON orders.id = threads.order_id
      WHERE threads.id = $1 AND threads.user_id = $2`,
-    [threadId, userId],
+    [threadId, userId, now],
   );
 }

@@ -4,6 +4,7 @@ import {emitOfferUpdates} from '../offers/events';
 import {selectParticipatingThreadIds} from '../offers/queries';
 import type {Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
+import {releaseOrderHolds, restoreShippedHolds, shipOrderHolds} from '../stock-requests/holds';
 import {recordOrderEvents} from '../threads/events';
 import {
   selectOrderForUpdate,
@@ -36,6 +37,24 @@ const EVENT_TYPES: Partial<Record<OrderStatus, OrderEventType>> = {
   cancelled: 'order.cancelled',
 };
 
+const isShipmentUndone = (from: OrderStatus, to: OrderStatus) =>
+  from === 'shipped' && to === 'in_progress';
+
+async function updateStockHolds(
+  transaction: Context,
+  orderId: string,
+  from: OrderStatus,
+  to: OrderStatus,
+) {
+  if (to === 'shipped') {
+    await shipOrderHolds(transaction, orderId);
+  } else if (isShipmentUndone(from, to)) {
+    await restoreShippedHolds(transaction, orderId);
+  } else if (to === 'cancelled' || to === 'offered') {
+    await releaseOrderHolds(transaction, orderId);
+  }
+}
+
 /**
  * Changes the order's status, records the change and emits it.
  * Does nothing when the order already has `status`, and throws a 409 error when it cannot reach it.
@@ -56,9 +75,9 @@ export async function transitionOrder(
     return;
   }
   await updateOrderStatus(database, {orderId, status, ...details}, clock.now());
+  await updateStockHolds(transaction, orderId, previousStatus, status);
 
-  const isShipmentUndone = previousStatus === 'shipped' && status === 'in_progress';
-  const type = isShipmentUndone ? 'order.reopened' : EVENT_TYPES[status];
+  const type = isShipmentUndone(previousStatus, status) ? 'order.reopened' : EVENT_TYPES[status];
   if (type) {
     const values = details.cancelReason ? {reason: details.cancelReason} : undefined;
     await recordOrderEvents(transaction, [{type, orderId, actorId, values}]);

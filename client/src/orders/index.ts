@@ -1,0 +1,3 @@
+export * from './texts';
+export * from './tones';
+export * from './useOrderFormat';
