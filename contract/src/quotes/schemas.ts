@@ -83,6 +83,8 @@ export const pricingSchema = z.object({
   target: priceValueSchema,
   agreedPrice: agreedPriceSchema,
   quotes: z.array(quoteStateSchema),
-  priceRequests: z.array(z.object({id: idSchema, isAnswered: z.boolean()})),
+  priceRequests: z
+    .array(z.object({id: idSchema, quantity: z.number(), isAnswered: z.boolean()}))
+    .describe('Oldest first'),
 });
 export type Pricing = z.infer<typeof pricingSchema>;

@@ -20,8 +20,8 @@ export function buildPricingStatement(threadId: string): JsonStatement {
           FROM quotes WHERE thread_id = threads.id
         ),
         'priceRequests', ARRAY(
-          SELECT json_build_object('id', id, 'isAnswered', answered_at IS NOT NULL)
-          FROM price_requests WHERE thread_id = threads.id
+          SELECT json_build_object('id', id, 'quantity', quantity, 'isAnswered', answered_at IS NOT NULL)
+          FROM price_requests WHERE thread_id = threads.id ORDER BY created_at
         )
       )
       FROM threads JOIN orders ON orders.id = threads.order_id

@@ -1,0 +1,90 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Icon, type IconName} from '../../../components/Icon';
+import {Row} from '../../../components/Layout';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useTheme} from '../../../context/themeContext';
+import {applyOpacity, MIN_TOUCH_SIZE, type Tone} from '../../../utils/theme';
+import {useChat} from '../chatContext';
+
+interface ActionChipProps {
+  icon: IconName;
+  label: string;
+  tone: Tone;
+  /** Makes the chip a switch. */
+  isChecked?: boolean;
+  onPress: () => void;
+}
+
+function ActionChip({icon, label, tone, isChecked, onPress}: ActionChipProps) {
+  const {colors, tones} = useTheme();
+  const color = isChecked ? colors.card : tones[tone];
+  const backgroundColor = isChecked ? tones[tone] : applyOpacity(tones[tone]);
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.target}>
+      <Row gap={4} style={[styles.chip, {backgroundColor}]}>
+        <Icon name={icon} size={16} color={color} />
+        <Text variant="smallStrong" style={{color}}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function ComposerActions({
+  isUrgent,
+  onUrgentChange,
+}: {
+  isUrgent: boolean;
+  onUrgentChange: (isUrgent: boolean) => void;
+}) {
+  const {t} = useTranslation(['quotes', 'chat']);
+  const {pricing, canQuote, openOverlay} = useChat();
+  const request = pricing?.priceRequests.find(({isAnswered}) => !isAnswered);
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      {canQuote && request && (
+        <ActionChip
+          icon="tag-outline"
+          tone="warning"
+          label={t('priceRequested')}
+          onPress={() =>
+            openOverlay({type: 'priceReply', requestId: request.id, quantity: request.quantity})
+          }
+        />
+      )}
+      {canQuote && (
+        <ActionChip
+          icon="receipt-text-outline"
+          tone="primary"
+          label={t('newQuote')}
+          onPress={() => openOverlay({type: 'quote'})}
+        />
+      )}
+      <ActionChip
+        icon={isUrgent ? 'lightning-bolt' : 'lightning-bolt-outline'}
+        tone={isUrgent ? 'danger' : 'neutral'}
+        label={t('chat:urgent')}
+        isChecked={isUrgent}
+        onPress={() => onUrgentChange(!isUrgent)}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: 8, paddingLeft: 4},
+  target: {minHeight: MIN_TOUCH_SIZE + 4, justifyContent: 'center'},
+  chip: {minHeight: 32, borderRadius: 20, paddingHorizontal: 12},
+});

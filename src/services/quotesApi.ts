@@ -1,0 +1,26 @@
+import {quoteRoutes} from '@seamlane/contract/quotes';
+import {api} from './api';
+import {createQueryFn} from './callRoute';
+
+function getChangedTags(_result: unknown, _error: unknown, {params}: {params: {threadId: string}}) {
+  return (['Quotes', 'Messages'] as const).map(type => ({type, id: params.threadId}));
+}
+
+const quotesApi = api.injectEndpoints({
+  endpoints: build => ({
+    getPricing: build.query({
+      queryFn: createQueryFn(quoteRoutes.getPricing),
+      providesTags: (_pricing, _error, {params}) => [{type: 'Quotes', id: params.threadId}],
+    }),
+    sendQuote: build.mutation({
+      queryFn: createQueryFn(quoteRoutes.sendQuote),
+      invalidatesTags: getChangedTags,
+    }),
+    replyToPriceRequest: build.mutation({
+      queryFn: createQueryFn(quoteRoutes.replyToPriceRequest),
+      invalidatesTags: getChangedTags,
+    }),
+  }),
+});
+
+export const {useGetPricingQuery, useSendQuoteMutation, useReplyToPriceRequestMutation} = quotesApi;
