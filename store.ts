@@ -17,6 +17,7 @@ import {
   offlineCacheMiddleware,
   offlineCacheTransform,
 } from './src/middleware/offlineCache.middleware';
+import {createOutboxMiddleware} from './src/middleware/outbox.middleware';
 import {api, CACHE_STORAGE_KEY} from './src/services/api';
 
 /** A change to the shape of saved state needs a higher version and a `migrate` step for its slice. */
@@ -58,7 +59,11 @@ export async function loadStore(services: Services) {
         serializableCheck: false,
         immutableCheck: false,
       })
-        .prepend(createAuthMiddleware(services.tokenStore), offlineCacheMiddleware)
+        .prepend(
+          createAuthMiddleware(services.tokenStore),
+          createOutboxMiddleware(services.fileStore),
+          offlineCacheMiddleware,
+        )
         .concat(api.middleware),
   });
   const [token] = await Promise.all([

@@ -19,6 +19,7 @@ export function useCacheInvalidation(): void {
       'Todo',
       'Scorecard',
       {type: 'Order', id},
+      {type: 'Quotes', id},
       {type: 'Steps', id},
       {type: 'TechPack', id},
     ),
