@@ -1,4 +1,5 @@
 import {countCalendarDays} from '../values/dates';
+import type {Profile} from './schemas';
 
 export const CERTIFICATE_WARNING_DAYS = 30;
 
@@ -11,4 +12,29 @@ export function getCertificateStatus(expiresOn: string | null, today: string): C
     return 'expired';
   }
   return remainingDays <= CERTIFICATE_WARNING_DAYS ? 'expiring' : 'valid';
+}
+
+export const CERTIFICATE_STATUS_TONES = {
+  valid: 'success',
+  expiring: 'warning',
+  expired: 'danger',
+} as const satisfies Record<CertificateStatus, string>;
+
+/** The sections that head office needs in order to match orders to a supplier. */
+export const CORE_PROFILE_SECTIONS = [
+  'categories',
+  'workModes',
+  'services',
+  'qualityLevel',
+  'description',
+  'photos',
+] as const;
+
+export function listEmptyCoreSections(profile: Profile) {
+  const contents = {
+    ...profile,
+    description: profile.description.en + profile.description.zh,
+    qualityLevel: profile.qualityLevel ?? '',
+  };
+  return CORE_PROFILE_SECTIONS.filter(section => contents[section].length === 0);
 }

@@ -1,6 +1,6 @@
 import {uniq, uniqBy} from 'es-toolkit';
 import * as z from 'zod';
-import {storedFileSchema} from '../files/schemas';
+import {PHOTO_EXTENSIONS, storedFileSchema} from '../files/schemas';
 import {languageSchema} from '../i18n/texts';
 import {calendarDateSchema, timestampSchema} from '../values/dates';
 import {addIssue} from '../values/issues';
@@ -22,6 +22,9 @@ export const MAX_SITES = 20;
 export const MAX_CERTIFICATES = 30;
 export const MAX_DISPATCH_DAYS = 365;
 export const MAX_DESCRIPTION_LENGTH = 2000;
+
+/** The file types of a certificate, and of a document for AI fill. */
+export const DOCUMENT_EXTENSIONS = [...PHOTO_EXTENSIONS, 'pdf'];
 
 export const legalNameSchema = createRequiredTextSchema(200);
 export const citySchema = createRequiredTextSchema(100);

@@ -1,6 +1,8 @@
 import {profileRoutes} from '@seamlane/contract/profiles';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
+import {defineScheduledJob} from '../platform/jobs/jobs';
+import {notifyExpiringCertificates} from './certificateExpiry';
 import {getSupplier, listSuppliers} from './directory';
 import {selectProfile} from './queries';
 import {addProfilePhoto, updateProfile} from './service';
@@ -22,5 +24,8 @@ export const profileArea: Area = {
     defineEndpoint(profileRoutes.getSupplier, (context, {params}) =>
       getSupplier(context, params.businessId),
     ),
+  ],
+  jobHandlers: [
+    defineScheduledJob('notify_expiring_certificates', '10 * * * *', notifyExpiringCertificates),
   ],
 };
