@@ -65,3 +65,10 @@ CREATE INDEX ON step_progress (current_step_date);
 -- An overdue step cannot be done before today, so it moves the ship date day by day.
 CREATE FUNCTION project_ship_date(progress step_progress, today date) RETURNS date LANGUAGE sql IMMUTABLE
 RETURN greatest(progress.earliest_ship_date, today + progress.remaining_days);
+
+-- Returns the contract's Attribution.
+CREATE FUNCTION get_attribution_json(user_id uuid, instant timestamptz) RETURNS json LANGUAGE sql STABLE
+RETURN (
+  SELECT json_build_object('userName', name, 'isStaff', realm = 'staff', 'at', instant)
+  FROM users WHERE id = user_id
+);

@@ -1,1 +1,4 @@
+export * from './entrySchemas';
 export * from './routes';
+export * from './rules';
+export * from './schemas';

@@ -1,4 +1,5 @@
 import type {StepKind} from '@seamlane/contract';
+import type {PlannedStep} from '@seamlane/contract/steps';
 import type {Database} from '../platform/database/database';
 
 /** Deletes the threads' steps, and returns the ids of the history entries that went with them. */
@@ -45,6 +46,23 @@ export function upsertSteps(
      WHERE threads.id = ANY ($1)
      ON CONFLICT (thread_id, kind) DO UPDATE SET planned_date = excluded.planned_date`,
     [threadIds, JSON.stringify(percentages), now],
+  );
+}
+
+/**
+ * Makes `plan` the baseline for slips. It absorbs earlier delays, and the planned dates of done steps
+ * move so that their lateness is not counted again.
+ */
+export function updatePlannedDates(database: Database, threadId: string, plan: PlannedStep[]) {
+  return database.execute(
+    `WITH plan AS (SELECT * FROM json_to_recordset($2) AS step (kind step_kind, "newDate" date))
+     UPDATE steps SET new_date = NULL, delay_reason = NULL,
+       planned_date = coalesce(
+         (SELECT "newDate" FROM plan WHERE plan.kind = steps.kind),
+         least(greatest(planned_date, done_date), (SELECT min("newDate") FROM plan))
+       )
+     WHERE thread_id = $1`,
+    [threadId, JSON.stringify(plan)],
   );
 }
 
