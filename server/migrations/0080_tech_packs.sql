@@ -7,7 +7,6 @@ CREATE TABLE tech_pack_drafts (
   updated_by uuid NOT NULL REFERENCES users,
   updated_at timestamptz NOT NULL
 );
-CREATE INDEX ON tech_pack_drafts (updated_at);
 
 CREATE TABLE tech_pack_versions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -51,9 +50,11 @@ LEFT JOIN LATERAL (
 ) AS acknowledgement ON true
 WHERE threads.offer_state IN ('open', 'asked', 'accepted');
 
--- The PDFs that are in storage. A key is a hash of everything that its PDF shows.
+-- A cache of rendered PDFs. content_hash covers everything that the PDF shows.
 CREATE TABLE tech_pack_pdfs (
   storage_key text PRIMARY KEY,
+  content_hash text NOT NULL,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX ON tech_pack_pdfs (content_hash);
 CREATE INDEX ON tech_pack_pdfs (created_at);

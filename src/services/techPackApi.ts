@@ -2,11 +2,13 @@ import {techPackRoutes} from '@seamlane/contract/tech-packs';
 import {api} from './api';
 import {createQueryFn} from './callRoute';
 
+export const ACTIVE_TECH_PACKS_TAG = {type: 'TechPack', id: 'active'} as const;
+
 export const techPackApi = api.injectEndpoints({
   endpoints: build => ({
     listActiveTechPacks: build.query({
       queryFn: createQueryFn(techPackRoutes.listActiveTechPacks),
-      providesTags: ['TechPack'],
+      providesTags: [ACTIVE_TECH_PACKS_TAG],
     }),
     getTechPack: build.query({
       queryFn: createQueryFn(techPackRoutes.getTechPack),

@@ -22,10 +22,6 @@ const pdfQuerySchema = z.object({
 });
 export type TechPackPdfQuery = z.infer<typeof pdfQuerySchema>;
 
-export function getTechPackFileName(reference: string, version: number): string {
-  return `${reference}-tech-pack-v${version}.pdf`;
-}
-
 export const techPackRoutes = defineRoutes({
   listActiveTechPacks: {
     method: 'GET',

@@ -28,13 +28,11 @@ export async function requireTechPackThread(
 }
 
 export async function getThreadTechPack(
-  context: Context,
-  actor: Actor,
-  threadId: string,
+  {database}: Context,
+  thread: Thread,
 ): Promise<ThreadTechPack | null> {
-  const {database} = context;
-  const thread = await requireTechPackThread(context, actor, threadId);
-  const latest = await queries.selectLatestVersion(database, thread.orderId);
+  const {threadId, orderId} = thread;
+  const latest = await queries.selectLatestVersion(database, orderId);
   if (!latest) {
     return null;
   }
@@ -43,7 +41,7 @@ export async function getThreadTechPack(
     acknowledgement?.version ?? (await queries.selectOfferedVersionNumber(database, threadId));
   const baseline =
     baselineVersion < latest.version
-      ? await queries.selectVersion(database, thread.orderId, baselineVersion)
+      ? await queries.selectVersion(database, orderId, baselineVersion)
       : undefined;
   return {
     ...latest,

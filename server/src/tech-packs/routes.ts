@@ -2,19 +2,22 @@ import {techPackRoutes} from '@seamlane/contract/tech-packs';
 import type {Area} from '../platform/area';
 import {requireFound} from '../platform/errors';
 import {defineEndpoint} from '../platform/http/endpoint';
+import {defineScheduledJob} from '../platform/jobs/jobs';
 import {getDraft, saveDraft} from './drafts';
+import {deleteExpiredPdfs, downloadThreadPdf, downloadVersionPdf} from './pdfDownloads';
 import {acknowledgeVersion, publishDraft} from './publishing';
 import {selectActiveTechPacks, selectVersion} from './queries';
-import {getTechPackStatus, getThreadTechPack} from './reading';
+import {getTechPackStatus, getThreadTechPack, requireTechPackThread} from './reading';
 
 export const techPackArea: Area = {
   endpoints: [
     defineEndpoint(techPackRoutes.listActiveTechPacks, async ({database}, {actor}) => ({
       items: await selectActiveTechPacks(database, actor.businessId, actor.userId),
     })),
-    defineEndpoint(techPackRoutes.getTechPack, async (context, {actor, params}) => ({
-      techPack: await getThreadTechPack(context, actor, params.threadId),
-    })),
+    defineEndpoint(techPackRoutes.getTechPack, async (context, {actor, params}) => {
+      const thread = await requireTechPackThread(context, actor, params.threadId);
+      return {techPack: await getThreadTechPack(context, thread)};
+    }),
     defineEndpoint(techPackRoutes.acknowledgeTechPack, (context, {actor, params, body}) =>
       acknowledgeVersion(context, actor, params.threadId, body.version),
     ),
@@ -33,5 +36,14 @@ export const techPackArea: Area = {
     defineEndpoint(techPackRoutes.getTechPackVersion, async ({database}, {params}) =>
       requireFound(await selectVersion(database, params.orderId, params.version)),
     ),
+    defineEndpoint(techPackRoutes.downloadTechPack, (context, {actor, params, query}) =>
+      downloadThreadPdf(context, actor, params.threadId, query),
+    ),
+    defineEndpoint(techPackRoutes.downloadTechPackVersion, (context, {actor, params, query}) =>
+      downloadVersionPdf(context, actor, params, query),
+    ),
+  ],
+  jobHandlers: [
+    defineScheduledJob('delete_expired_tech_pack_pdfs', '40 * * * *', deleteExpiredPdfs),
   ],
 };

@@ -1,0 +1,4 @@
+import {serveTask} from '../../platform/tasks/serveTask';
+import {renderPdf} from './renderPdf';
+
+serveTask(renderPdf);

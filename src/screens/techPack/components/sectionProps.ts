@@ -1,0 +1,7 @@
+import type {TechPackChange, TechPackContent} from '@seamlane/contract/tech-packs';
+
+/** A section renders nothing when its part of `content` is empty. */
+export interface SectionProps {
+  content: TechPackContent;
+  changes: TechPackChange[];
+}
