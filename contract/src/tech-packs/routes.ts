@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {defineRoutes} from '../api/route';
 import {languageSchema} from '../i18n/texts';
 import {orderParamsSchema, threadParamsSchema} from '../threads/rules';
-import {idSchema} from '../values/strings';
+import {idSchema, searchTermSchema} from '../values/strings';
 import {lengthUnitSchema} from './lengths';
 import {
   publishTechPackSchema,
@@ -54,6 +54,16 @@ export const techPackRoutes = defineRoutes({
     params: threadParamsSchema,
     query: pdfQuerySchema,
     response: 'binary',
+  },
+  searchTechPacks: {
+    method: 'GET',
+    path: '/office/tech-packs',
+    summary: 'Find the 10 newest orders that have a tech pack, by reference or title',
+    permission: 'office.operate',
+    query: z.object({search: searchTermSchema, excludedOrderId: idSchema.optional()}),
+    response: z.object({
+      items: z.array(z.object({orderId: idSchema, reference: z.string(), title: z.string()})),
+    }),
   },
   getTechPackStatus: {
     method: 'GET',

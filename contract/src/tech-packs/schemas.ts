@@ -6,8 +6,8 @@ import {allowBlank, createRequiredTextSchema, createTextSchema, idSchema} from '
 import {measurementSchema, measurementsSchema} from './measurements';
 
 export const MAX_COMPONENTS = 50;
-export const MAX_LOGOS = 20;
-export const MAX_ARTWORK_FILES = 40;
+const MAX_LOGOS = 20;
+const MAX_ARTWORK_FILES = 40;
 
 export const LOGO_METHODS = [
   'screen_print',
@@ -40,7 +40,7 @@ export const COMPONENT_FIELDS = componentSchema.keyof().options;
 
 const componentsSchema = z.array(componentSchema).max(MAX_COMPONENTS);
 
-export const logoInputSchema = z.object({
+const logoInputSchema = z.object({
   fileId: idSchema,
   method: z.enum(LOGO_METHODS),
   placement: createRequiredTextSchema(200),
@@ -49,7 +49,7 @@ export const logoInputSchema = z.object({
   colour: createTextSchema(100).default(''),
 });
 
-export const artworkInputSchema = z.object({
+const artworkInputSchema = z.object({
   fileId: idSchema,
   source: z.enum(ARTWORK_SOURCES),
   caption: createTextSchema(200).default(''),
@@ -71,10 +71,10 @@ export const TECH_PACK_SECTIONS = techPackInputSchema.keyof().options;
 export type TechPackSection = keyof TechPackInput;
 
 /** The input with each file's details added, so that a response can be saved again as it is. */
-const techPackContentSchema = techPackInputSchema.extend({
+export const techPackContentSchema = techPackInputSchema.extend({
   measurements: z.array(measurementSchema),
-  logos: z.array(logoInputSchema.extend({file: storedFileSchema})),
-  artwork: z.array(artworkInputSchema.extend({file: storedFileSchema})),
+  logos: z.array(logoInputSchema.extend({file: storedFileSchema})).max(MAX_LOGOS),
+  artwork: z.array(artworkInputSchema.extend({file: storedFileSchema})).max(MAX_ARTWORK_FILES),
 });
 export type TechPackContent = z.infer<typeof techPackContentSchema>;
 export type TechPackLogo = TechPackContent['logos'][number];

@@ -7,7 +7,7 @@ import type {
   TechPackStatus,
   TechPackVersion,
 } from '@seamlane/contract/tech-packs';
-import type {Database} from '../platform/database/database';
+import {buildContainsPattern, type Database} from '../platform/database/database';
 
 export interface TechPackOrder {
   reference: string;
@@ -31,6 +31,19 @@ export function lockOrder(database: Database, orderId: string) {
   return database.queryOptionalRow<{status: OrderStatus}>(
     'SELECT status FROM orders WHERE id = $1 FOR NO KEY UPDATE',
     [orderId],
+  );
+}
+
+export function selectOrdersWithDraft(
+  database: Database,
+  search: string,
+  excludedOrderId?: string,
+) {
+  return database.queryRows<{orderId: string; reference: string; title: string}>(
+    `SELECT order_id, reference, title FROM orders JOIN tech_pack_drafts ON order_id = orders.id
+     WHERE search_text ILIKE $1 AND order_id IS DISTINCT FROM $2
+     ORDER BY number DESC LIMIT 10`,
+    [buildContainsPattern(search), excludedOrderId],
   );
 }
 
@@ -166,11 +179,9 @@ export function selectActiveTechPacks(database: Database, businessId: string, us
     `SELECT thread_id, version
      FROM threads
      JOIN thread_tech_packs ON thread_id = threads.id
-     JOIN orders ON orders.id = threads.order_id
-     WHERE threads.business_id = $1 AND threads.offer_state = 'accepted'
-       AND orders.status IN ('accepted', 'in_progress', 'shipped')
+     WHERE threads.business_id = $1 AND threads.section = 'active'
        AND EXISTS (SELECT FROM thread_viewers WHERE thread_id = threads.id AND user_id = $2)
-     ORDER BY threads.sent_at DESC LIMIT 50`,
+     ORDER BY threads.listed_at DESC LIMIT 50`,
     [businessId, userId],
   );
 }

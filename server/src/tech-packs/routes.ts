@@ -6,7 +6,7 @@ import {defineScheduledJob} from '../platform/jobs/jobs';
 import {getDraft, saveDraft} from './drafts';
 import {deleteExpiredPdfs, downloadThreadPdf, downloadVersionPdf} from './pdfDownloads';
 import {acknowledgeVersion, publishDraft} from './publishing';
-import {selectActiveTechPacks, selectVersion} from './queries';
+import {selectActiveTechPacks, selectOrdersWithDraft, selectVersion} from './queries';
 import {getTechPackStatus, getThreadTechPack, requireTechPackThread} from './reading';
 
 export const techPackArea: Area = {
@@ -21,6 +21,9 @@ export const techPackArea: Area = {
     defineEndpoint(techPackRoutes.acknowledgeTechPack, (context, {actor, params, body}) =>
       acknowledgeVersion(context, actor, params.threadId, body.version),
     ),
+    defineEndpoint(techPackRoutes.searchTechPacks, async ({database}, {query}) => ({
+      items: await selectOrdersWithDraft(database, query.search, query.excludedOrderId),
+    })),
     defineEndpoint(techPackRoutes.getTechPackStatus, (context, {params}) =>
       getTechPackStatus(context, params.orderId),
     ),

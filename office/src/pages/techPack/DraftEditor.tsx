@@ -1,0 +1,171 @@
+import {Alert, Badge, Button, Card, Fieldset, Group, Stack, Text} from '@mantine/core';
+import {useLanguage} from '@seamlane/client';
+import {formatTimestamp} from '@seamlane/contract';
+import {
+  COMPONENT_SECTIONS,
+  type TechPackContent,
+  type TechPackDraft,
+  type TechPackStatus,
+} from '@seamlane/contract/tech-packs';
+import {IconCopy} from '@tabler/icons-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextareaField} from '../../components/form/fields';
+import {Form, FormError} from '../../components/form/Form';
+import {UnsavedChangesGuard} from '../../components/form/UnsavedChangesGuard';
+import {Section} from '../../components/Page';
+import {showToast} from '../../components/toasts';
+import {ComponentsEditor} from './ComponentsEditor';
+import {ConflictModal} from './ConflictModal';
+import {CopyModal} from './CopyModal';
+import type {EditorForm} from './editorForm';
+import {ArtworkEditor, LogosEditor} from './FileEditors';
+import {MeasurementsEditor} from './measurements/MeasurementsEditor';
+import {PublishModal} from './PublishModal';
+import {useDraftEditor} from './useDraftEditor';
+
+function TextEditor({form, section}: {form: EditorForm; section: 'fit' | 'construction'}) {
+  const {t} = useTranslation(['techPack', 'labels']);
+  const title = t(`labels:techPackSection.${section}`);
+  return (
+    <Section title={title}>
+      <TextareaField
+        control={form.control}
+        name={section}
+        minRows={2}
+        aria-label={title}
+        placeholder={t(`${section}Placeholder`)}
+      />
+    </Section>
+  );
+}
+
+function EditorSections({form}: {form: EditorForm}) {
+  return (
+    <Stack>
+      <TextEditor form={form} section="fit" />
+      <MeasurementsEditor form={form} />
+      {COMPONENT_SECTIONS.map(section => (
+        <ComponentsEditor key={section} form={form} section={section} />
+      ))}
+      <TextEditor form={form} section="construction" />
+      <LogosEditor form={form} />
+      <ArtworkEditor form={form} />
+    </Stack>
+  );
+}
+
+interface DraftEditorProps {
+  orderId: string;
+  status: TechPackStatus;
+  serverDraft: TechPackDraft;
+}
+
+export function DraftEditor({orderId, status, serverDraft}: DraftEditorProps) {
+  const {t} = useTranslation(['techPack', 'labels', 'errors']);
+  const language = useLanguage();
+  const editor = useDraftEditor(orderId, serverDraft);
+  const {form, isDirty, conflict} = editor;
+  const [openModal, setOpenModal] = useState<'copy' | 'publish' | null>(null);
+  const closeModal = () => setOpenModal(null);
+  const lastEditorName = serverDraft.updatedByName ?? t('labels:role.staff');
+  const canPublish = isDirty || status.hasUnpublishedChanges;
+
+  async function saveDraft(content: TechPackContent, base?: TechPackDraft) {
+    if (await editor.saveContent(content, base)) {
+      showToast('success', t('draftSaved'));
+    }
+  }
+
+  async function reviewDraft(content: TechPackContent) {
+    if (!isDirty || (await editor.saveContent(content))) {
+      setOpenModal('publish');
+    }
+  }
+
+  if (!status.isEditable) {
+    return (
+      <Fieldset disabled variant="unstyled" miw={0}>
+        <Alert color="neutral" mb="md">
+          {t('errors:thread_read_only')}
+        </Alert>
+        <EditorSections form={form} />
+      </Fieldset>
+    );
+  }
+
+  return (
+    <Form form={form} onSubmit={content => saveDraft(content)}>
+      <Card
+        pos="sticky"
+        top="var(--app-shell-header-offset, 0)"
+        p="sm"
+        mb="md"
+        shadow="xs"
+        style={{zIndex: 10}}>
+        <Stack gap="xs">
+          <Group gap="xs">
+            <Stack gap={2} mr="auto">
+              {canPublish && (
+                <Badge color="warning">
+                  {t(isDirty ? 'unsavedChanges' : 'unpublishedChanges')}
+                </Badge>
+              )}
+              {serverDraft.updatedAt && !canPublish && (
+                <Text size="xs" c="dimmed">
+                  {t('savedBy', {
+                    name: lastEditorName,
+                    time: formatTimestamp(serverDraft.updatedAt, language),
+                  })}
+                </Text>
+              )}
+            </Stack>
+            <Button
+              variant="subtle"
+              px="xs"
+              leftSection={<IconCopy aria-hidden size={16} />}
+              onClick={() => setOpenModal('copy')}>
+              {t('copy')}
+            </Button>
+            <Button type="submit" variant="default" disabled={!isDirty} loading={editor.isSaving}>
+              {t('saveDraft')}
+            </Button>
+            <Button disabled={!canPublish} onClick={form.createSubmitHandler(reviewDraft)}>
+              {t('reviewAndPublish')}
+            </Button>
+          </Group>
+          {editor.isOutdated && isDirty && (
+            <Alert color="warning" p="sm">
+              {t('concurrentSave', {name: lastEditorName})}
+            </Alert>
+          )}
+          <FormError control={form.control} />
+        </Stack>
+      </Card>
+      {/* A successful save resets the form, which would drop anything typed during it. */}
+      <div inert={editor.isSaving}>
+        <EditorSections form={form} />
+      </div>
+      <UnsavedChangesGuard hasChanges={isDirty} />
+      {openModal === 'copy' && (
+        <CopyModal targetOrderId={orderId} onCopy={editor.replaceContent} onClose={closeModal} />
+      )}
+      {openModal === 'publish' && (
+        <PublishModal
+          orderId={orderId}
+          draft={editor.baseDraft}
+          latestVersion={status.versions[0]?.version ?? 0}
+          onClose={closeModal}
+        />
+      )}
+      {conflict && (
+        <ConflictModal
+          key={conflict.theirDraft.revision}
+          conflict={conflict}
+          onMerge={content => saveDraft(content, conflict.theirDraft)}
+          onClose={editor.dismissConflict}
+        />
+      )}
+    </Form>
+  );
+}
