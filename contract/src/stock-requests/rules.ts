@@ -76,3 +76,8 @@ export function getRequestTotal({lines}: StockRequest): number {
 export function getRequestStatusLabel({state, holdEndReason}: StockRequest): LabelKey {
   return holdEndReason ? `holdEndReason.${holdEndReason}` : `stockRequestState.${state}`;
 }
+
+/** True when a count has left less on hand than is held of one of an active hold's variants. */
+export function hasShortfall(request: StockRequest): boolean {
+  return isHoldActive(request) && request.lines.some(line => line.qty < line.held);
+}

@@ -43,11 +43,16 @@ export const newHoldSchema = z.object({
 });
 export type NewHold = z.infer<typeof newHoldSchema>;
 
+export const holdAcceptanceSchema = z.object({
+  answer: z.literal('accept'),
+  holdUntil: calendarDateSchema,
+});
+
 export const stockAnswerSchema = z.discriminatedUnion('answer', [
   z.object({answer: z.literal('same')}),
   z.object({answer: z.literal('changed'), counts: variantCountsSchema}),
   z.object({answer: z.literal('out')}),
-  z.object({answer: z.literal('accept'), holdUntil: calendarDateSchema}),
+  holdAcceptanceSchema,
   z.object({answer: z.literal('decline')}),
 ]);
 export type StockAnswer = z.infer<typeof stockAnswerSchema>;

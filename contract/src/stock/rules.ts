@@ -15,6 +15,11 @@ export function getStaleCutoff(now: Date): Date {
   return subDays(now, STALE_AFTER_DAYS);
 }
 
+/** Compares two colours or two sizes, regardless of letter case. */
+export function isSameLabel(left: string, right: string): boolean {
+  return left.toLowerCase() === right.toLowerCase();
+}
+
 /** Identifies a variant inside its item, regardless of letter case. */
 export function getVariantKey({colour, size}: VariantName): string {
   return JSON.stringify([colour.toLowerCase(), size.toLowerCase()]);
@@ -49,7 +54,7 @@ export function groupVariantsByColour<Variant extends VariantName>(variants: Var
   return listVariantAxes(variants).colours.map(colour => ({
     colour,
     variants: variants
-      .filter(variant => variant.colour.toLowerCase() === colour.toLowerCase())
+      .filter(variant => isSameLabel(variant.colour, colour))
       .sort((left, right) => compareSizes(left.size, right.size)),
   }));
 }

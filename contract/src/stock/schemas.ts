@@ -68,7 +68,6 @@ export type ItemDetails = z.infer<typeof itemDetailsSchema>;
 export const newItemSchema = itemDetailsSchema.extend({
   variants: z
     .array(variantNameSchema.extend({qty: quantitySchema}))
-    .min(1)
     .max(MAX_ITEM_VARIANTS, {abort: true})
     .superRefine(rejectDuplicates(getVariantKey)),
 });

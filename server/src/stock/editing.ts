@@ -40,12 +40,22 @@ function linkItemPhotos(
   return linkPhotos(transaction, actor, holder, fileIds);
 }
 
+function assertVariantCount(variantCount: number) {
+  if (variantCount === 0) {
+    throw new ApiError('stock_quantity_required');
+  }
+  if (variantCount > MAX_ITEM_VARIANTS) {
+    throw new ApiError('too_many_variants', {maximum: MAX_ITEM_VARIANTS});
+  }
+}
+
 export function createItem(
   context: Context,
   actor: SupplierActor,
   {variants, ...details}: NewItem,
 ): Promise<StockItem> {
   return runTransaction(context, async transaction => {
+    assertVariantCount(variants.length);
     const {id: itemId} = await queries
       .insertItem(transaction.database, actor.businessId, details, transaction.clock.now())
       .catch(rethrowStyleConflict);
@@ -65,15 +75,6 @@ function assertNotRecounted(changes: ResolvedChange[], styleNumber: string) {
         qty: stored.qty,
       });
     }
-  }
-}
-
-function assertVariantCount(variantCount: number) {
-  if (variantCount === 0) {
-    throw new ApiError('stock_quantity_required');
-  }
-  if (variantCount > MAX_ITEM_VARIANTS) {
-    throw new ApiError('too_many_variants', {maximum: MAX_ITEM_VARIANTS});
   }
 }
 

@@ -1,5 +1,19 @@
+import {useSchemaForm} from '@seamlane/client';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCreateStockItemMutation} from '../../services/stockApi';
 import {Screen} from '../layout/Screen';
+import {ItemEditor} from './editor/ItemEditor';
+import {buildFormValues, itemFormSchema} from './editor/itemForm';
 
 export function NewStockItemScreen() {
-  return <Screen title="NewStockItem" />;
+  const {t} = useTranslation('stock');
+  const [initialValues] = useState(() => buildFormValues());
+  const form = useSchemaForm(itemFormSchema, initialValues);
+  const [createItem] = useCreateStockItemMutation();
+  return (
+    <Screen title={t('newItem')}>
+      <ItemEditor form={form} onSave={body => createItem({body}).unwrap()} />
+    </Screen>
+  );
 }

@@ -1,5 +1,142 @@
+import {STALE_AFTER_DAYS, STOCK_FILTERS, type StockFilter} from '@seamlane/contract/stock';
+import {stockSheetRoutes} from '@seamlane/contract/stock-sheets';
+import {xor} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {IconButton} from '../../components/Button';
+import {ChipTabs} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
+import {FloatingActions} from '../../components/FloatingActions';
+import {Column} from '../../components/Layout';
+import {SearchBar} from '../../components/SearchBar';
+import type {Action} from '../../components/SwipeActions';
+import {showToast} from '../../components/Toast';
+import {usePermission} from '../../context/sessionContext';
+import {useDownload} from '../../hooks/useDownload';
+import {useOpenScreen} from '../../hooks/useOpenScreen';
+import {useToday} from '../../hooks/useServerTime';
+import {useGetStockSummaryQuery, useListStockItemsInfiniteQuery} from '../../services/stockApi';
+import {CARD_GAP, GUTTER} from '../../utils/theme';
 import {Screen} from '../layout/Screen';
+import {ConfirmStalePrompt, OpenRequestsPrompt} from './components/GridPrompts';
+import {ItemGrid} from './components/ItemGrid';
+import {SelectionBar} from './components/SelectionBar';
+
+const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export function StockScreen() {
-  return <Screen isTabRoot title="Stock" />;
+  const {t} = useTranslation(['stock', 'common']);
+  const today = useToday();
+  const openScreen = useOpenScreen();
+  const canEdit = usePermission('stock.edit');
+  const {downloadRoute} = useDownload();
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<StockFilter>('all');
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const itemsQuery = useListStockItemsInfiniteQuery({search, filter});
+  const {itemCounts, openRequestCount = 0} = useGetStockSummaryQuery().data ?? {};
+
+  const importAction: Action = {
+    label: t('importSheet'),
+    icon: 'file-excel-outline',
+    tone: 'success',
+    onPress: () => openScreen('StockImport'),
+  };
+
+  function changeFilter(nextFilter: StockFilter) {
+    setFilter(nextFilter);
+    setSelectedIds(null);
+  }
+
+  function startSelection() {
+    setFilter(filter === 'archived' ? 'all' : filter);
+    setSelectedIds([]);
+  }
+
+  function exportStock() {
+    showToast('primary', t('exporting'));
+    const file = {name: `${t('common:stock')} ${today}.xlsx`, mediaType: XLSX_MEDIA_TYPE};
+    void downloadRoute(stockSheetRoutes.exportStock, {}, file);
+  }
+
+  return (
+    <Screen
+      isTabRoot
+      title={t('common:stock')}
+      headerButtons={
+        <IconButton
+          icon="inbox-outline"
+          tone="onPrimary"
+          label={t('requests')}
+          badgeCount={openRequestCount}
+          onPress={() => openScreen('StockRequests')}
+        />
+      }
+      menuActions={[
+        {label: t('confirmMany'), icon: 'check-all', onPress: startSelection},
+        {label: t('exportSheet'), icon: 'tray-arrow-down', onPress: exportStock},
+      ]}>
+      <Column gap={4} style={styles.filters}>
+        <SearchBar placeholder={t('searchPlaceholder')} onSearch={setSearch} />
+        <ChipTabs
+          value={filter}
+          onChange={changeFilter}
+          options={STOCK_FILTERS.map(value => ({
+            value,
+            label: t(`filter.${value}`),
+            count: itemCounts?.[value],
+          }))}
+        />
+      </Column>
+      <ItemGrid
+        key={`${filter} ${search}`}
+        query={itemsQuery}
+        selectedIds={selectedIds}
+        onToggle={itemId => setSelectedIds(currentIds => xor(currentIds ?? [], [itemId]))}
+        ListHeaderComponent={
+          filter === 'stale' && search === '' ? (
+            <ConfirmStalePrompt staleCount={itemCounts?.stale ?? 0} />
+          ) : (
+            <OpenRequestsPrompt requestCount={openRequestCount} />
+          )
+        }
+        ListEmptyComponent={
+          search === '' ? (
+            <EmptyState
+              icon="hanger"
+              message={t(`empty.${filter}`, {dayCount: STALE_AFTER_DAYS})}
+              action={canEdit && filter === 'all' ? importAction : undefined}
+            />
+          ) : (
+            <EmptyState icon="magnify" message={t('common:noMatches')} />
+          )
+        }
+      />
+      {selectedIds && (
+        <SelectionBar
+          selectedIds={selectedIds}
+          loadedIds={
+            itemsQuery.currentData?.pages.flatMap(page => page.items.map(item => item.id)) ?? []
+          }
+          onChange={setSelectedIds}
+        />
+      )}
+      {canEdit && !selectedIds && (
+        <FloatingActions
+          label={t('addStock')}
+          actions={[
+            {
+              label: t('newItem'),
+              icon: 'tshirt-crew-outline',
+              onPress: () => openScreen('NewStockItem'),
+            },
+            importAction,
+          ]}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({filters: {paddingHorizontal: GUTTER, paddingTop: CARD_GAP}});

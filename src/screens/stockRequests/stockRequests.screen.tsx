@@ -1,5 +1,64 @@
+import {REQUEST_SECTION_FILTERS, type RequestSection} from '@seamlane/client/stock';
+import type {StockRequest} from '@seamlane/contract/stock-requests';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ChipTabs} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
+import {Column} from '../../components/Layout';
+import {OfflineNotice} from '../../components/OfflineNotice';
+import {PagedList} from '../../components/PagedList';
+import {useGetStockSummaryQuery, useListStockRequestsInfiniteQuery} from '../../services/stockApi';
+import {GUTTER} from '../../utils/theme';
 import {Screen} from '../layout/Screen';
+import {RequestCard} from './components/RequestCard';
+import {RequestControls} from './components/RequestControls';
+import {RequestSheet, type RequestSheetKind} from './components/RequestSheet';
 
 export function StockRequestsScreen() {
-  return <Screen title="StockRequests" />;
+  const {t} = useTranslation(['stockRequests', 'stock']);
+  const [section, setSection] = useState<RequestSection>('open');
+  // The screen owns the sheet, so that it stays open when a live update removes its card.
+  const [sheet, setSheet] = useState<{kind: RequestSheetKind; request: StockRequest} | null>(null);
+  const requestsQuery = useListStockRequestsInfiniteQuery(REQUEST_SECTION_FILTERS[section]);
+  const openRequestCount = useGetStockSummaryQuery().data?.openRequestCount;
+
+  return (
+    <Screen title={t('stock:requests')}>
+      <Column gap={4} style={styles.filters}>
+        <ChipTabs<RequestSection>
+          value={section}
+          onChange={setSection}
+          options={[
+            {value: 'open', label: t('section.open'), count: openRequestCount},
+            {value: 'held', label: t('section.held')},
+            {value: 'answered', label: t('section.answered')},
+          ]}
+        />
+        {section === 'open' && <OfflineNotice />}
+      </Column>
+      <PagedList
+        key={section}
+        query={requestsQuery}
+        keyExtractor={request => request.id}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={<EmptyState icon="inbox-outline" message={t(`empty.${section}`)} />}
+        renderItem={({item: request}) => (
+          <RequestCard request={request}>
+            <RequestControls
+              key={request.id}
+              request={request}
+              onOpenSheet={kind => setSheet({kind, request})}
+            />
+          </RequestCard>
+        )}
+      />
+      {sheet && <RequestSheet {...sheet} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: {paddingHorizontal: GUTTER, paddingTop: 8},
+  list: {padding: GUTTER, paddingTop: 8},
+});

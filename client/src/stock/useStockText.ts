@@ -1,0 +1,79 @@
+import {formatMoney, formatQuantity, formatTimestamp, type Unit} from '@seamlane/contract';
+import {
+  formatVariantName,
+  groupVariantsByColour,
+  type LedgerEntry,
+  type StockListItem,
+} from '@seamlane/contract/stock';
+import {getLineQty, isHoldActive, type StockRequest} from '@seamlane/contract/stock-requests';
+import {compact} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {useLanguage} from '../useLanguage';
+
+const MAX_LISTED_CHANGES = 4;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return compact(parts).join(' · ');
+}
+
+/** Returns each colour of a request with text such as `S: 120 · M: 80`. */
+export function summarizeRequestLines({lines}: StockRequest) {
+  return groupVariantsByColour(lines).map(({colour, variants}) => ({
+    colour,
+    quantities: joinDetails(
+      ...variants.map(line =>
+        compact([line.size && `${line.size}:`, formatQuantity(getLineQty(line))]).join(
+          NO_BREAK_SPACE,
+        ),
+      ),
+    ),
+  }));
+}
+
+/** Returns the formatters of stock values. Times are in `timeZone`, which defaults to the device's zone. */
+export function useStockText(timeZone?: string) {
+  const {t} = useTranslation(['stock', 'labels']);
+  const language = useLanguage();
+  const formatUnits = (qty: number, unit: Unit) =>
+    `${formatQuantity(qty)} ${t(`labels:unit.${unit}`)}`;
+
+  return {
+    formatUnits,
+    formatPrice: ({currency, priceBasis}: StockListItem, unitPrice: string) =>
+      compact([
+        formatMoney(unitPrice, currency),
+        priceBasis !== 1 && t(`labels:priceBasis.${priceBasis}`),
+      ]).join(' '),
+    describeLedgerOrigin: (entry: LedgerEntry) =>
+      joinDetails(
+        entry.actorName ?? t(`labels:ledgerActor.${entry.actorKind}`),
+        formatTimestamp(entry.createdAt, language, timeZone),
+      ),
+    /** Returns one line for the entry's hold and one for each of its first changes. */
+    listLedgerDetails: ({changes, holdQty, orderReference}: LedgerEntry, unit: Unit) => {
+      const namedChanges = changes.filter(formatVariantName);
+      const omittedCount = namedChanges.length - MAX_LISTED_CHANGES;
+      return compact([
+        holdQty !== null && joinDetails(formatUnits(holdQty, unit), orderReference),
+        ...namedChanges
+          .slice(0, MAX_LISTED_CHANGES)
+          .map(
+            change =>
+              `${formatVariantName(change)}: ${formatQuantity(change.before)} → ${formatQuantity(change.after)}`,
+          ),
+        omittedCount > 0 && t('moreChanges', {changeCount: omittedCount}),
+      ]);
+    },
+    describeAnswer: (request: StockRequest) => {
+      const {answeredAt, answeredVia, holdUntil} = request;
+      return joinDetails(
+        isHoldActive(request) && t('heldUntil', {day: holdUntil}),
+        answeredAt &&
+          answeredVia &&
+          t(`answeredVia.${answeredVia}`, {time: formatTimestamp(answeredAt, language, timeZone)}),
+      );
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import type {Page, RouteInput} from '@seamlane/contract';
+import {
+  stockRoutes,
+  type LedgerEntry,
+  type StockFilter,
+  type StockListItem,
+} from '@seamlane/contract/stock';
+import {stockRequestRoutes, type StockRequest} from '@seamlane/contract/stock-requests';
+import {api} from './api';
+import {callRoute, createQueryFn} from './callRoute';
+
+const HISTORY_PAGE_SIZE = 10;
+
+type RequestFilter = RouteInput<typeof stockRequestRoutes.listStockRequests>['query'];
+
+const infiniteQueryOptions = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
+};
+
+const stockApi = api.injectEndpoints({
+  endpoints: build => ({
+    getStockSummary: build.query({
+      queryFn: createQueryFn(stockRoutes.getStockSummary),
+      providesTags: ['Stock'],
+    }),
+    listStockItems: build.infiniteQuery<
+      Page<StockListItem>,
+      {search: string; filter: StockFilter},
+      string | null
+    >({
+      infiniteQueryOptions,
+      queryFn: ({queryArg, pageParam}, storeApi) =>
+        callRoute(storeApi, stockRoutes.listStockItems, {
+          query: {...queryArg, cursor: pageParam ?? undefined},
+        }),
+      providesTags: ['Stock'],
+    }),
+    getStockItem: build.query({
+      queryFn: createQueryFn(stockRoutes.getStockItem),
+      providesTags: ['Stock'],
+    }),
+    listStockHistory: build.infiniteQuery<Page<LedgerEntry>, {itemId: string}, string | null>({
+      infiniteQueryOptions,
+      queryFn: ({queryArg, pageParam}, storeApi) =>
+        callRoute(storeApi, stockRoutes.listStockHistory, {
+          params: queryArg,
+          query: {cursor: pageParam ?? undefined, limit: HISTORY_PAGE_SIZE},
+        }),
+      providesTags: ['Stock'],
+    }),
+    createStockItem: build.mutation({
+      queryFn: createQueryFn(stockRoutes.createStockItem),
+      invalidatesTags: ['Stock'],
+    }),
+    updateStockItem: build.mutation({
+      queryFn: createQueryFn(stockRoutes.updateStockItem),
+      invalidatesTags: ['Stock'],
+    }),
+    archiveStockItem: build.mutation({
+      queryFn: createQueryFn(stockRoutes.archiveStockItem),
+      invalidatesTags: ['Stock'],
+    }),
+    restoreStockItem: build.mutation({
+      queryFn: createQueryFn(stockRoutes.restoreStockItem),
+      invalidatesTags: ['Stock'],
+    }),
+    recountStockItem: build.mutation({
+      queryFn: createQueryFn(stockRoutes.recountStockItem),
+      invalidatesTags: ['Stock'],
+    }),
+    confirmStockItems: build.mutation({
+      queryFn: createQueryFn(stockRoutes.confirmStockItems),
+      invalidatesTags: ['Stock'],
+    }),
+    listStockRequests: build.infiniteQuery<Page<StockRequest>, RequestFilter, string | null>({
+      infiniteQueryOptions,
+      queryFn: ({queryArg, pageParam}, storeApi) =>
+        callRoute(storeApi, stockRequestRoutes.listStockRequests, {
+          query: {...queryArg, cursor: pageParam ?? undefined},
+        }),
+      // A request shows its variants' current quantities.
+      providesTags: ['StockRequests', 'Stock'],
+    }),
+    answerStockRequest: build.mutation({
+      queryFn: createQueryFn(stockRequestRoutes.answerStockRequest),
+      invalidatesTags: ['Stock', 'Todo'],
+    }),
+    createWarehouseLink: build.mutation({
+      queryFn: createQueryFn(stockRequestRoutes.createWarehouseLink),
+      invalidatesTags: ['StockRequests'],
+    }),
+  }),
+});
+
+export const {
+  useGetStockSummaryQuery,
+  useListStockItemsInfiniteQuery,
+  useGetStockItemQuery,
+  useListStockHistoryInfiniteQuery,
+  useCreateStockItemMutation,
+  useUpdateStockItemMutation,
+  useArchiveStockItemMutation,
+  useRestoreStockItemMutation,
+  useRecountStockItemMutation,
+  useConfirmStockItemsMutation,
+  useListStockRequestsInfiniteQuery,
+  useAnswerStockRequestMutation,
+  useCreateWarehouseLinkMutation,
+} = stockApi;
