@@ -1,5 +1,54 @@
+import {useNavigation, type NavigationProp} from '@react-navigation/native';
+import {isThreadWritable} from '@seamlane/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ScreenParams, ScreenProps} from '../../../models/navigation';
+import {IconButton} from '../../components/Button';
+import {usePermission} from '../../context/sessionContext';
+import {useGetThreadQuery} from '../../services/ordersApi';
+import {ChatPanel} from '../chat/ChatPanel';
 import {Screen} from '../layout/Screen';
+import {TechPackPanel} from '../techPack/TechPackPanel';
+import {OrderSummaryBar} from './components/OrderSummaryBar';
+import {listOrderTabs, OrderTabs} from './components/OrderTabs';
 
-export function OrderDetailScreen() {
-  return <Screen title="OrderDetail" />;
+const PANELS = {chat: ChatPanel, steps: () => null, 'tech-pack': TechPackPanel};
+
+/** Each panel loads its own data, so it opens even when the order's summary is not cached. */
+export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
+  const {threadId, tab: requestedTab} = route.params;
+  const {t} = useTranslation('orders');
+  const navigation = useNavigation<NavigationProp<ScreenParams, 'OrderDetail'>>();
+  const {currentData: thread} = useGetThreadQuery({params: {threadId}});
+  const canAssign =
+    usePermission('team.manage') && thread !== undefined && isThreadWritable(thread);
+  const [isAssigning, setIsAssigning] = useState(false);
+  const tabs = listOrderTabs(thread);
+  const selectedTab = tabs.includes(requestedTab) ? requestedTab : 'chat';
+  const Panel = PANELS[selectedTab];
+
+  return (
+    <Screen
+      title={thread?.reference ?? t('order')}
+      subtitle={thread?.title}
+      headerButtons={
+        canAssign && (
+          <IconButton
+            icon="account-multiple-plus-outline"
+            tone="onPrimary"
+            label={t('assignMembers')}
+            onPress={() => setIsAssigning(true)}
+          />
+        )
+      }>
+      {thread && <OrderSummaryBar thread={thread} />}
+      <OrderTabs
+        tabs={tabs}
+        selectedTab={selectedTab}
+        unreadCount={thread?.unreadCount ?? 0}
+        onSelect={tab => navigation.setParams({tab})}
+      />
+      <Panel key={threadId} threadId={threadId} />
+    </Screen>
+  );
 }

@@ -1,5 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {ScrollBody} from '../../components/ScrollBody';
+import {useSession} from '../../context/sessionContext';
 import {Screen} from '../layout/Screen';
+import {OrderList} from './components/OrderList';
 
 export function OrdersScreen() {
-  return <Screen isTabRoot title="Orders" />;
+  const {t} = useTranslation(['orders', 'common']);
+  const isApproved = useSession().business?.status === 'approved';
+  return (
+    <Screen isTabRoot title={t('common:orders')}>
+      {isApproved ? (
+        <OrderList />
+      ) : (
+        <ScrollBody>
+          <EmptyState icon="clipboard-text-clock-outline" message={t('emptyUntilApproved')} />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
 }

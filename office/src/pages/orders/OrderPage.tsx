@@ -1,5 +1,62 @@
-import {Page} from '../../components/Page';
+import {Alert, Grid, Group, Stack} from '@mantine/core';
+import {orderRoutes} from '@seamlane/contract/orders';
+import {IconSend} from '@tabler/icons-react';
+import {useTranslation} from 'react-i18next';
+import {useParams} from 'react-router';
+import {useRouteQuery} from '../../api/hooks';
+import {EmptyState} from '../../components/EmptyState';
+import {Page, Section} from '../../components/Page';
+import {QueryView} from '../../components/QueryView';
+import {TechPackSummary} from '../techPack/TechPackSummary';
+import {OrderActions} from './OrderActions';
+import {OrderBadges} from './OrderBadges';
+import {OrderDetails} from './OrderDetails';
+import {OrderHistory} from './OrderHistory';
+import {OrderThreads} from './OrderThreads';
 
 export function OrderPage() {
-  return <Page title="Order" />;
+  const {t} = useTranslation('orders');
+  const {orderId = ''} = useParams();
+  const query = useRouteQuery(orderRoutes.getOfficeOrder, {params: {orderId}});
+  return (
+    <QueryView query={query}>
+      {order => (
+        <Page
+          key={orderId}
+          title={order.title}
+          description={
+            <Group gap="xs">
+              {order.reference}
+              <OrderBadges order={order} />
+            </Group>
+          }
+          actions={<OrderActions order={order} />}>
+          {order.cancelReason && (
+            <Alert color="danger">{t('cancelledBecause', {reason: order.cancelReason})}</Alert>
+          )}
+          <Grid>
+            <Grid.Col span={{base: 12, lg: 7.5}}>
+              <Stack>
+                {order.threads.length > 0 ? (
+                  <OrderThreads order={order} />
+                ) : (
+                  <Section title={t('offers')}>
+                    <EmptyState icon={IconSend} message={t('notOffered')} />
+                  </Section>
+                )}
+              </Stack>
+            </Grid.Col>
+            <Grid.Col span={{base: 12, lg: 4.5}}>
+              <Stack>
+                <OrderDetails order={order} />
+                <TechPackSummary orderId={orderId} />
+
+                <OrderHistory orderId={orderId} />
+              </Stack>
+            </Grid.Col>
+          </Grid>
+        </Page>
+      )}
+    </QueryView>
+  );
 }

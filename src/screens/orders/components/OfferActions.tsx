@@ -1,0 +1,63 @@
+import {isApiFailure, useErrorText} from '@seamlane/client';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Row} from '../../../components/Layout';
+import {OfflineNotice} from '../../../components/OfflineNotice';
+import {ActionBar} from '../../../components/ScrollBody';
+import {useIsOnline} from '../../../context/connectivityContext';
+import {usePermission} from '../../../context/sessionContext';
+import {useAcceptOfferMutation} from '../../../services/ordersApi';
+import {AskSheet} from './AskSheet';
+import {DeclineSheet} from './DeclineSheet';
+
+export function OfferActions({threadId}: {threadId: string}) {
+  const {t} = useTranslation('orders');
+  const {describeFailure} = useErrorText();
+  const isOnline = useIsOnline();
+  const [openSheet, setOpenSheet] = useState<'decline' | 'ask' | null>(null);
+  const [acceptOffer, {isLoading: isAccepting, error}] = useAcceptOfferMutation();
+  const isForbidden = isApiFailure(error) && error.code === 'forbidden';
+  const canRespond = usePermission('offers.respond') && !isForbidden;
+  const isDisabled = !isOnline || isAccepting;
+  const closeSheet = () => setOpenSheet(null);
+
+  if (!canRespond) {
+    return (
+      <ActionBar>
+        <Banner tone="neutral" message={t('ownerResponds')} />
+      </ActionBar>
+    );
+  }
+  return (
+    <ActionBar>
+      <OfflineNotice />
+      {isOnline && error && <Banner tone="danger" message={describeFailure(error)} />}
+      <Row>
+        <Button
+          variant="neutral"
+          label={t('decline')}
+          disabled={isDisabled}
+          onPress={() => setOpenSheet('decline')}
+        />
+        <Button
+          variant="secondary"
+          icon="help-circle-outline"
+          label={t('ask')}
+          disabled={isDisabled}
+          onPress={() => setOpenSheet('ask')}
+        />
+        <Button
+          flex={1}
+          label={t('accept')}
+          disabled={isDisabled}
+          isLoading={isAccepting}
+          onPress={() => acceptOffer({params: {threadId}})}
+        />
+      </Row>
+      {openSheet === 'decline' && <DeclineSheet threadId={threadId} onClose={closeSheet} />}
+      {openSheet === 'ask' && <AskSheet threadId={threadId} onClose={closeSheet} />}
+    </ActionBar>
+  );
+}
