@@ -1,0 +1,4 @@
+import {serveTask} from '../platform/tasks/serveTask';
+import {readImportFile} from './readImportFile';
+
+serveTask(readImportFile);

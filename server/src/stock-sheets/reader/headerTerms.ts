@@ -1,0 +1,111 @@
+import {normalizeTypedText} from '@seamlane/contract';
+import type {ColumnRole} from '@seamlane/contract/stock-sheets';
+
+export interface HeaderMatch {
+  role: ColumnRole;
+  /** Of two headers with one role, the lower rank is the better column. */
+  rank: number;
+}
+
+/** Each pattern matches a whole header in lower case, without spaces, punctuation or brackets. */
+const HEADER_PATTERNS: [ColumnRole, ...RegExp[]][] = [
+  [
+    'style',
+    /^style(no|nr|number|code|id|ref)$/,
+    /^(商品|[产產]品|工[厂廠])?款式?[编編]?[号號码碼]$/,
+  ],
+  ['style', /^styles?$/, /^(商品|[产產]品)?[货貨][号號]$/],
+  [
+    'style',
+    /^(art|article|model|ref|reference)(no|nr|number|code)?$/,
+    /^(item|product|design)(no|nr|number|code|id)$/,
+    /^[型品料][号號]$|^(商品|[产產货貨]品|物料|存[货貨])[编編代][号號码碼]$/,
+  ],
+  ['style', /^(code|sku(no|code|id)?)$/, /^(商家)?[编編][号號码碼]$/],
+  [
+    'name',
+    /^(product|item|style|article)?name$/,
+    /^[品款]名$|^(商品|[产產货貨]品|款式|物料|存[货貨])?名[称稱]$/,
+  ],
+  ['name', /^(product|item|style)?(description|desc|title)$/, /^(商品|[产產货貨]品|款式|描述)$/],
+  ['name', /^(product|item)s?$/],
+  ['colour', /^colou?r(s|name|way)?$/, /^[颜顏]色(名[称稱]|分[类類])?$|^(花色|色名)$/],
+  ['colour', /^(colou?r(code|no)|col|clr|shade)$/, /^色[号號]$|^[颜顏]色[编編代][号號码碼]$/],
+  ['size', /^(sizes?(name)?|sz)$/, /^(尺[码碼寸](名[称稱])?|[码碼][数數]|[号號]型)$/],
+  ['size', /^(spec|specification|size(code|range))$/, /^[规規]格(型[号號])?$/],
+  [
+    'quantity',
+    /^(qty|quantity|stock)?onhand(qty|quantity)?$|^(closing|ending|current|actual)(stock|qty|balance)$/,
+    /^([现現]有|[当當]前|[实實][际際]|期末)[库庫]存([数數]量?)?$|^(期末|(期末)?[结結][存余餘]|[现現]存|[实實][盘盤存])[数數]?量?$/,
+  ],
+  [
+    'quantity',
+    /^(stock|inventory|balance)?(qty|qnty|quantity)$|^(in)?stock$|^(inventory|balance|soh)$/,
+    /^[数數]量$|^([库庫]存|[现現][货貨]|[盘盤][点點])[数數]?量?$/,
+  ],
+  [
+    'quantity',
+    /^(qty|quantity|stock)?avail(able)?(qty|quantity|stock)?$|^(pcs|pieces|units|count|ats)$/,
+    /^件[数數]$|^可[用售]([库庫]存)?[数數]?量?$/,
+  ],
+  [
+    'rowTotal',
+    /^(grand|sub)?(total|ttl|sum)(qty|quantity|pcs|units|stock)?$/,
+    /^[合小总總][计計]([数數]量)?$|^[总總]([数數]量?|件[数數]|[库庫]存)$|^[数數]量[合小][计計]$/,
+  ],
+  ['price', /^(wholesale|fob|exw)(price)?$/, /^(批[发發]?|出[厂廠]|供[货貨]|拿[货貨])[价價]$/],
+  ['price', /^(unit)?price(each|(per)?(pc|pcs|piece|unit))?$/, /^([单單售][价價]|[价價]格)元?$/],
+  ['currency', /^(currency|ccy)$/, /^([币幣][种種别別]|[货貨][币幣])$/],
+  ['unit', /^(unit|uom)$/, /^([计計]量)?[单單]位$/],
+  ['category', /^(product)?(category|type)$/, /^(商品)?([品分大][类類]|[类類][别別目])$/],
+  ['exportedAt', /^exportedat$/, /^导出时间$/],
+];
+
+const BRACKETED_TEXT = /[([【].*?[)\]】]/g;
+const UNIT_SUFFIX = /[\s/,_-](usd|cny|rmb|eur|gbp|pcs|件)$/;
+/** A count of packs is not a count of pieces. */
+const PACK_UNIT = /doz|carton|ctn|box|pack|[打箱包手万萬千]/;
+
+/** Returns the role that a header names. A bilingual header such as `款号 Style` matches by either half. */
+export function matchHeader(header: string): HeaderMatch | undefined {
+  const text = normalizeTypedText(header).toLowerCase();
+  const term = text
+    .replace(BRACKETED_TEXT, '')
+    .replace(UNIT_SUFFIX, '')
+    .replace('#', 'no')
+    .replace(/[^\p{L}\d]/gu, '');
+  // Style numbers such as `ART-12` must not match. Digits occur in no known header.
+  if (term === '' || /\d/.test(term)) {
+    return undefined;
+  }
+  const halves = [term.replace(/[a-z]/g, ''), term.replace(/\p{Script=Han}/gu, '')];
+  const rank = HEADER_PATTERNS.findIndex(([, ...patterns]) =>
+    patterns.some(pattern => halves.some(half => pattern.test(half))),
+  );
+  const role = HEADER_PATTERNS[rank]?.[0];
+  return !role || (role === 'quantity' && PACK_UNIT.test(text)) ? undefined : {role, rank};
+}
+
+const LETTER_SIZE = '(X{0,6}[SL]|M|\\d{1,2}X[SL]?)';
+const LETTER_SIZE_LABEL = new RegExp(`^${LETTER_SIZE}([/-]${LETTER_SIZE})?$`, 'i');
+const SIZE_PATTERNS = [
+  LETTER_SIZE_LABEL,
+  // 165/88A, M/165 and 165/M
+  new RegExp(`^(${LETTER_SIZE}/?)?\\d{2,3}(/\\d{2,3})?[A-FY]?(/?${LETTER_SIZE})?$`),
+  // 8, 38.5, 36-38, 110cm, EU40, 2T, 3-6M and 4岁
+  /^(EU|UK|US)?\d{1,3}([.,]5)?([-~/]\d{1,3})?(CM|[TMYW]|MOS?|MONTHS?|YRS?|YEARS?|[岁歲]|[个個]月)?$/,
+  /^W?\d{2}W?([/X*]?L?\d{2}L?)?$/,
+  /^(F|OS|O\/S|OSFA|NB|NEWBORN|FREE|ONE|(X*|EXTRA)-?(SMALL|LARGE)|MEDIUM|均|(加*|特)[大中小])$/,
+];
+
+export function isSizeLabel(text: string): boolean {
+  const label = normalizeTypedText(text)
+    .toUpperCase()
+    .replace(BRACKETED_TEXT, '')
+    .replace(/\s|SIZE|[码碼号號]$/g, '');
+  return SIZE_PATTERNS.some(pattern => pattern.test(label));
+}
+
+export function capitalizeLetterSize(size: string): string {
+  return LETTER_SIZE_LABEL.test(size) ? size.toUpperCase() : size;
+}

@@ -1,0 +1,4 @@
+import {serveTask} from '../platform/tasks/serveTask';
+import {writeWorkbook} from './writeWorkbook';
+
+serveTask(writeWorkbook);
