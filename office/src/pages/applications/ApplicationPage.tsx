@@ -1,5 +1,77 @@
-import {Page} from '../../components/Page';
+import {Anchor, Button, Grid, Text} from '@mantine/core';
+import {applicationRoutes, type ApplicationSummary} from '@seamlane/contract/applications';
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Link, useParams} from 'react-router';
+import {useRouteQuery} from '../../api/hooks';
+import {Page, Section} from '../../components/Page';
+import {QueryView} from '../../components/QueryView';
+import {useCountryName} from '../../components/useCountryName';
+import {BusinessStatusBadge} from './BusinessStatusBadge';
+import {BusinessTypeBadges} from './BusinessTypeBadges';
+import {ReviewActions} from './ReviewActions';
+import {SubmissionHistory} from './SubmissionHistory';
+
+function LabelledValue({label, children}: PropsWithChildren<{label: string}>) {
+  return (
+    <div>
+      <Text size="xs" fw={700} c="dimmed" mb={4}>
+        {label}
+      </Text>
+      {children}
+    </div>
+  );
+}
+
+function BusinessDetails({application}: {application: ApplicationSummary}) {
+  const {t} = useTranslation('applications');
+  const getCountryName = useCountryName();
+  const {types, city, country, ownerName, ownerEmail} = application;
+  return (
+    <Section title={t('business')}>
+      <LabelledValue label={t('types')}>
+        <BusinessTypeBadges types={types} />
+      </LabelledValue>
+      <LabelledValue label={t('location')}>{`${city} · ${getCountryName(country)}`}</LabelledValue>
+      {ownerEmail !== null && (
+        <LabelledValue label={t('contact')}>
+          <Text>{ownerName}</Text>
+          <Anchor href={`mailto:${ownerEmail}`}>{ownerEmail}</Anchor>
+        </LabelledValue>
+      )}
+    </Section>
+  );
+}
 
 export function ApplicationPage() {
-  return <Page title="Application" />;
+  const {t} = useTranslation('applications');
+  const {businessId = ''} = useParams();
+  const query = useRouteQuery(applicationRoutes.getOfficeApplication, {params: {businessId}});
+
+  return (
+    <QueryView query={query}>
+      {application => (
+        <Page
+          title={application.name}
+          description={<BusinessStatusBadge status={application.status} />}
+          actions={
+            <>
+              <Button component={Link} to={`/suppliers/${businessId}`} variant="default">
+                {t('viewProfile')}
+              </Button>
+              <ReviewActions application={application} />
+            </>
+          }>
+          <Grid>
+            <Grid.Col span={{base: 12, lg: 5}}>
+              <BusinessDetails application={application} />
+            </Grid.Col>
+            <Grid.Col span={{base: 12, lg: 7}}>
+              <SubmissionHistory submissions={application.submissions} />
+            </Grid.Col>
+          </Grid>
+        </Page>
+      )}
+    </QueryView>
+  );
 }

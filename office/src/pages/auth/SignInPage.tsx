@@ -1,49 +1,52 @@
-import {Button, Card, Center, Stack, Title} from '@mantine/core';
-import {useSchemaForm} from '@seamlane/client';
-import {credentialsSchema, sessionRoutes, type Credentials} from '@seamlane/contract/sessions';
+import {Button, Card, Center, Group, Stack, Title} from '@mantine/core';
+import {useDocumentTitle} from '@mantine/hooks';
+import {useLanguage} from '@seamlane/client';
+import {SET_PASSWORD_HASH} from '@seamlane/contract/staff';
+import {IconLanguage} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {callRoute} from '../../api/callRoute';
-import {setToken} from '../../api/token';
-import {TextField} from '../../components/form/fields';
-import {Form, FormError} from '../../components/form/Form';
+import {useLocation, useNavigate} from 'react-router';
 import {Mark} from '../../components/Mark';
-
-async function signIn(body: Credentials) {
-  const {token} = await callRoute(sessionRoutes.signInStaff, {body});
-  setToken(token);
-}
+import {changeLanguage} from '../../i18n';
+import {PasswordSignInForm} from './PasswordSignInForm';
+import {SetPasswordFlow} from './SetPasswordFlow';
 
 export function SignInPage() {
-  const {t} = useTranslation('auth');
-  const form = useSchemaForm(credentialsSchema, {email: '', password: ''});
+  const {t} = useTranslation(['auth', 'labels']);
+  const {pathname, search, hash} = useLocation();
+  const navigate = useNavigate();
+  const otherLanguage = useLanguage() === 'en' ? 'zh' : 'en';
+  const isSettingPassword = hash === SET_PASSWORD_HASH;
+  const replaceHash = (nextHash: string) =>
+    void navigate({pathname, search, hash: nextHash}, {replace: true});
+  useDocumentTitle(t('title'));
+
   return (
     <Center component="main" mih="100dvh" p="md" bg="var(--seamlane-page)">
-      <Stack align="center" w={400}>
+      <Stack align="center" w="100%" maw={420}>
         <Mark size={64} />
-        <Title order={1}>{t('title')}</Title>
-        <Card w="100%">
-          <Form form={form} onSubmit={signIn}>
-            <Stack>
-              <TextField
-                control={form.control}
-                name="email"
-                label={t('email')}
-                autoComplete="email"
-              />
-              <TextField
-                control={form.control}
-                name="password"
-                label={t('password')}
-                type="password"
-                autoComplete="current-password"
-              />
-              <FormError control={form.control} />
-              <Button type="submit" loading={form.formState.isSubmitting}>
-                {t('signIn')}
-              </Button>
-            </Stack>
-          </Form>
+        <Title order={1} ta="center">
+          {t(isSettingPassword ? 'setPasswordTitle' : 'title')}
+        </Title>
+        <Card w="100%" p={24} radius={20}>
+          {isSettingPassword ? (
+            <SetPasswordFlow onComplete={() => replaceHash('')} />
+          ) : (
+            <PasswordSignInForm />
+          )}
         </Card>
+        <Group w="100%" justify="space-between">
+          <Button
+            variant="subtle"
+            onClick={() => replaceHash(isSettingPassword ? '' : SET_PASSWORD_HASH)}>
+            {t(isSettingPassword ? 'backToSignIn' : 'setOrResetPassword')}
+          </Button>
+          <Button
+            variant="subtle"
+            leftSection={<IconLanguage aria-hidden size={16} />}
+            onClick={() => changeLanguage(otherLanguage)}>
+            {t(`labels:language.${otherLanguage}`)}
+          </Button>
+        </Group>
       </Stack>
     </Center>
   );

@@ -1,0 +1,53 @@
+// The server names countries and time zones for the app, because Hermes has no `Intl.DisplayNames`.
+import {timeZoneSchema, type Language} from '@seamlane/contract';
+import type {OptionList} from '@seamlane/contract/accounts';
+import {rawTimeZones} from '@vvo/tzdb';
+import {groupBy, memoize, union} from 'es-toolkit';
+
+/** Major apparel exporters, which are listed first. */
+const COMMON_COUNTRIES = ['CN', 'BD', 'VN', 'IN', 'TR', 'PK', 'KH', 'ID'];
+
+const zonesByCountry = groupBy(rawTimeZones, zone => zone.countryCode);
+
+export function isCountryCode(code: string): boolean {
+  return Object.hasOwn(zonesByCountry, code);
+}
+
+/** Maps an alias that a device reports, such as `Asia/Calcutta`, to the name in `listTimeZones`. */
+export function canonicalizeTimeZone(timeZone: string): string {
+  const listedZone =
+    rawTimeZones.find(zone => zone.name === timeZone) ??
+    rawTimeZones.find(zone => zone.group.includes(timeZone));
+  return listedZone?.name ?? timeZone;
+}
+
+export const listCountries = memoize((language: Language): OptionList => {
+  const displayNames = new Intl.DisplayNames(language, {type: 'region'});
+  const getName = (code: string) => displayNames.of(code) ?? code;
+  const sortedCodes = Object.keys(zonesByCountry).sort((first, second) =>
+    getName(first).localeCompare(getName(second), language),
+  );
+  return {
+    items: union(COMMON_COUNTRIES, sortedCodes).map(code => ({value: code, label: getName(code)})),
+  };
+});
+
+function getTimeZoneName(timeZone: string, language: Language): string {
+  const parts = new Intl.DateTimeFormat(language, {
+    timeZone,
+    timeZoneName: 'longGeneric',
+  }).formatToParts();
+  return parts.find(part => part.type === 'timeZoneName')?.value ?? timeZone;
+}
+
+export const listTimeZones = memoize((language: Language): OptionList => ({
+  items: listCountries(language).items.flatMap(country =>
+    (zonesByCountry[country.value] ?? [])
+      // The package can list a zone that is newer than this Node version's ICU data.
+      .filter(zone => timeZoneSchema.safeParse(zone.name).success)
+      .map(zone => ({
+        value: zone.name,
+        label: `${country.label} · ${getTimeZoneName(zone.name, language)}`,
+      })),
+  ),
+}));

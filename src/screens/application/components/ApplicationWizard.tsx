@@ -1,0 +1,67 @@
+import {useLanguage} from '@seamlane/client';
+import {timeZoneSchema} from '@seamlane/contract';
+import type {ApplicationForm} from '@seamlane/contract/applications';
+import {omit} from 'es-toolkit';
+import {useState} from 'react';
+import {useServices} from '../../../context/servicesContext';
+import {sessionRefreshed} from '../../../features/authSlice';
+import {useAppDispatch} from '../../../hooks/useStore';
+import {useSubmitApplicationMutation} from '../../../services/applicationsApi';
+import {useApplicationDraft} from '../useApplicationDraft';
+import {AgreementStep} from './AgreementStep';
+import {BusinessDetailsStep} from './BusinessDetailsStep';
+import {BusinessTypeStep} from './BusinessTypeStep';
+import {StepIndicator} from './StepIndicator';
+
+export function ApplicationWizard({agreement, submitted}: ApplicationForm) {
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const {locale} = useServices();
+  const [submitApplication] = useSubmitApplicationMutation();
+  const {readDraft, updateDraft, clearDraft} = useApplicationDraft(submitted);
+  const draft = readDraft();
+  const [stepIndex, setStepIndex] = useState(draft.stepIndex);
+
+  function openStep(index: number) {
+    updateDraft({stepIndex: index});
+    setStepIndex(index);
+  }
+
+  async function submitDraft() {
+    const body = {
+      ...omit(readDraft(), ['stepIndex']),
+      timeZone: timeZoneSchema.safeParse(locale.timeZone).data ?? 'UTC',
+      agreementVersion: agreement.version,
+      agreementLanguage: language,
+      isAgreementAccepted: true,
+    };
+    dispatch(sessionRefreshed(await submitApplication({body}).unwrap()));
+    clearDraft();
+  }
+
+  return (
+    <>
+      <StepIndicator stepIndex={stepIndex} />
+      {stepIndex === 0 && (
+        <BusinessTypeStep draft={draft} onChange={updateDraft} onSubmit={() => openStep(1)} />
+      )}
+      {stepIndex === 1 && (
+        <BusinessDetailsStep
+          draft={draft}
+          onChange={updateDraft}
+          onPrevious={() => openStep(0)}
+          onSubmit={() => openStep(2)}
+        />
+      )}
+      {stepIndex === 2 && (
+        <AgreementStep
+          agreement={agreement}
+          draft={draft}
+          onChange={updateDraft}
+          onPrevious={() => openStep(1)}
+          onSubmit={submitDraft}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type {Member} from '@seamlane/contract/team';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pill} from '../../../components/Pill';
+import {RowCard} from '../../../components/RowCard';
+import {SwipeActions, type Action} from '../../../components/SwipeActions';
+import {useOpenScreen} from '../../../hooks/useOpenScreen';
+import {useResendInvitation} from '../useResendInvitation';
+import {RemoveMemberSheet} from './RemoveMemberSheet';
+
+export function MemberRow({member}: {member: Member}) {
+  const {t} = useTranslation(['team', 'common']);
+  const openScreen = useOpenScreen();
+  const {resendInvitation} = useResendInvitation(member);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const isInvited = member.inviteStatus === 'invited';
+  const resendAction: Action = {
+    label: t('resend'),
+    icon: 'email-sync-outline',
+    onPress: resendInvitation,
+  };
+  const removeAction: Action = {
+    label: t('common:remove'),
+    icon: 'account-remove-outline',
+    tone: 'danger',
+    onPress: () => setIsRemoving(true),
+  };
+
+  return (
+    <>
+      <SwipeActions actions={isInvited ? [resendAction, removeAction] : [removeAction]}>
+        <RowCard
+          icon={isInvited ? 'email-outline' : 'account-outline'}
+          tone={isInvited ? 'warning' : 'primary'}
+          title={member.name ?? member.email}
+          detail={isInvited ? t('notJoined') : member.email}
+          trailing={
+            !isInvited && member.seesAllOrders && <Pill tone="success" label={t('allOrders')} />
+          }
+          onPress={() => openScreen('TeamMember', {memberId: member.id})}
+        />
+      </SwipeActions>
+      {isRemoving && <RemoveMemberSheet member={member} onClose={() => setIsRemoving(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import type {Page} from '@seamlane/contract';
+import {teamRoutes, type AssignableThread} from '@seamlane/contract/team';
+import {api} from './api';
+import {callRoute, createQueryFn} from './callRoute';
+
+const teamQueries = api.injectEndpoints({
+  endpoints: build => ({
+    listMembers: build.query({
+      queryFn: createQueryFn(teamRoutes.listMembers),
+      providesTags: ['Team'],
+    }),
+    listAssignees: build.query({
+      queryFn: createQueryFn(teamRoutes.listAssignees),
+      providesTags: ['Team'],
+    }),
+    listInvitations: build.query({
+      queryFn: createQueryFn(teamRoutes.listInvitations),
+      providesTags: ['Team'],
+    }),
+    listAssignableThreads: build.infiniteQuery<
+      Page<AssignableThread>,
+      {memberId: string},
+      string | null
+    >({
+      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      queryFn: ({queryArg, pageParam}, storeApi) =>
+        callRoute(storeApi, teamRoutes.listAssignableThreads, {
+          params: queryArg,
+          query: {cursor: pageParam ?? undefined},
+        }),
+      providesTags: ['Team', 'Orders'],
+    }),
+  }),
+});
+
+function patchSeesAllOrders(memberId: string, seesAllOrders: boolean) {
+  return teamQueries.util.updateQueryData('listMembers', undefined, ({items}) => {
+    const member = items.find(item => item.id === memberId);
+    if (member) {
+      member.seesAllOrders = seesAllOrders;
+    }
+  });
+}
+
+function patchAssignee(threadId: string, memberId: string, isAssigned: boolean) {
+  return teamQueries.util.updateQueryData('listAssignees', {params: {threadId}}, ({items}) => {
+    const assignee = items.find(item => item.id === memberId);
+    if (assignee) {
+      assignee.isAssigned = isAssigned;
+    }
+  });
+}
+
+function patchAssignableThread(threadId: string, memberId: string, isAssigned: boolean) {
+  return teamQueries.util.updateQueryData('listAssignableThreads', {memberId}, ({pages}) => {
+    const thread = pages.flatMap(page => page.items).find(item => item.threadId === threadId);
+    if (thread) {
+      thread.isAssigned = isAssigned;
+    }
+  });
+}
+
+/** The two toggles update the cache optimistically, and revert it when the call fails. */
+const teamMutations = api.injectEndpoints({
+  endpoints: build => ({
+    inviteMember: build.mutation({
+      queryFn: createQueryFn(teamRoutes.inviteMember),
+      invalidatesTags: ['Team'],
+    }),
+    resendInvitation: build.mutation({queryFn: createQueryFn(teamRoutes.resendInvitation)}),
+    removeMember: build.mutation({
+      queryFn: createQueryFn(teamRoutes.removeMember),
+      invalidatesTags: ['Team'],
+    }),
+    acceptInvitation: build.mutation({
+      queryFn: createQueryFn(teamRoutes.acceptInvitation),
+      invalidatesTags: ['Team', 'Session'],
+    }),
+    declineInvitation: build.mutation({
+      queryFn: createQueryFn(teamRoutes.declineInvitation),
+      invalidatesTags: ['Team'],
+    }),
+    updateMember: build.mutation({
+      queryFn: createQueryFn(teamRoutes.updateMember),
+      invalidatesTags: ['Team'],
+      onQueryStarted({params, body}, {dispatch, queryFulfilled}) {
+        const patch = dispatch(patchSeesAllOrders(params.memberId, body.seesAllOrders));
+        queryFulfilled.catch(patch.undo);
+      },
+    }),
+    setAssignment: build.mutation({
+      queryFn: createQueryFn(teamRoutes.setAssignment),
+      invalidatesTags: ['Team'],
+      onQueryStarted({params: {threadId, memberId}, body}, {dispatch, queryFulfilled}) {
+        const patches = [
+          dispatch(patchAssignee(threadId, memberId, body.isAssigned)),
+          dispatch(patchAssignableThread(threadId, memberId, body.isAssigned)),
+        ];
+        queryFulfilled.catch(() => patches.forEach(patch => patch.undo()));
+      },
+    }),
+  }),
+});
+
+export const {
+  useListMembersQuery,
+  useListAssigneesQuery,
+  useListInvitationsQuery,
+  useListAssignableThreadsInfiniteQuery,
+} = teamQueries;
+
+export const {
+  useInviteMemberMutation,
+  useResendInvitationMutation,
+  useRemoveMemberMutation,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
+  useUpdateMemberMutation,
+  useSetAssignmentMutation,
+} = teamMutations;
