@@ -1,8 +1,9 @@
 import {createSampleAccounts} from './accounts';
 import {endSampleOrders, loadOrderSampleData} from './orders';
+import {loadTechPackSampleData, reviseSampleTechPack} from './techPacks';
 
 /** Each loader builds on the records of those before it. */
-const LOADERS = [endSampleOrders];
+const LOADERS = [loadTechPackSampleData, reviseSampleTechPack, endSampleOrders];
 
 /** Loads a season of sample data through the API, unless the database already has a user. */
 export async function loadSampleDataOnce(server) {
