@@ -1,9 +1,15 @@
 import {createSampleAccounts} from './accounts';
 import {endSampleOrders, loadOrderSampleData} from './orders';
+import {loadProfileSampleData} from './profiles';
 import {loadTechPackSampleData, reviseSampleTechPack} from './techPacks';
 
 /** Each loader builds on the records of those before it. */
-const LOADERS = [loadTechPackSampleData, reviseSampleTechPack, endSampleOrders];
+const LOADERS = [
+  loadProfileSampleData,
+  loadTechPackSampleData,
+  reviseSampleTechPack,
+  endSampleOrders,
+];
 
 /** Loads a season of sample data through the API, unless the database already has a user. */
 export async function loadSampleDataOnce(server) {

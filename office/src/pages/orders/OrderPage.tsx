@@ -7,6 +7,7 @@ import {useRouteQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
 import {Page, Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
+import {OrderHolds} from '../stock/OrderHolds';
 import {TechPackSummary} from '../techPack/TechPackSummary';
 import {OrderActions} from './OrderActions';
 import {OrderBadges} from './OrderBadges';
@@ -55,6 +56,7 @@ export function OrderPage() {
               </Stack>
             </Grid.Col>
           </Grid>
+          <OrderHolds orderId={orderId} />
         </Page>
       )}
     </QueryView>

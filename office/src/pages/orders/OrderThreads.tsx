@@ -63,7 +63,7 @@ export function OrderThreads({order}: {order: OfficeOrder}) {
             <Tabs.Panel value="chat">
               <ChatPanel threadId={selected.threadId} />
             </Tabs.Panel>
-            <Tabs.Panel value="steps"></Tabs.Panel>
+            <Tabs.Panel value="steps">{null}</Tabs.Panel>
           </Tabs>
         </Stack>
       )}
