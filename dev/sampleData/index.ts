@@ -1,14 +1,18 @@
 import {createSampleAccounts} from './accounts';
+import {loadNotificationSampleData} from './notifications';
 import {endSampleOrders, loadOrderSampleData} from './orders';
 import {loadProfileSampleData} from './profiles';
+import {loadStepSampleData} from './steps';
 import {loadTechPackSampleData, reviseSampleTechPack} from './techPacks';
 
 /** Each loader builds on the records of those before it. */
 const LOADERS = [
   loadProfileSampleData,
   loadTechPackSampleData,
+  loadStepSampleData,
   reviseSampleTechPack,
   endSampleOrders,
+  loadNotificationSampleData,
 ];
 
 /** Loads a season of sample data through the API, unless the database already has a user. */

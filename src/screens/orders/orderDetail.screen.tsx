@@ -8,11 +8,12 @@ import {usePermission} from '../../context/sessionContext';
 import {useGetThreadQuery} from '../../services/ordersApi';
 import {ChatPanel} from '../chat/ChatPanel';
 import {Screen} from '../layout/Screen';
+import {StepsPanel} from '../steps/StepsPanel';
 import {TechPackPanel} from '../techPack/TechPackPanel';
 import {OrderSummaryBar} from './components/OrderSummaryBar';
 import {listOrderTabs, OrderTabs} from './components/OrderTabs';
 
-const PANELS = {chat: ChatPanel, steps: () => null, 'tech-pack': TechPackPanel};
+const PANELS = {chat: ChatPanel, steps: StepsPanel, 'tech-pack': TechPackPanel};
 
 /** Each panel loads its own data, so it opens even when the order's summary is not cached. */
 export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useListParams} from '../../components/list/useListParams';
 import {Section} from '../../components/Page';
 import {ChatPanel} from '../chat/ChatPanel';
+import {StepsPanel} from '../steps/StepsPanel';
 import {AnswerForm} from './AnswerForm';
 import {OfferRow} from './OfferRow';
 import {ThreadActions} from './ThreadActions';
@@ -63,7 +64,9 @@ export function OrderThreads({order}: {order: OfficeOrder}) {
             <Tabs.Panel value="chat">
               <ChatPanel threadId={selected.threadId} />
             </Tabs.Panel>
-            <Tabs.Panel value="steps">{null}</Tabs.Panel>
+            <Tabs.Panel value="steps">
+              <StepsPanel threadId={selected.threadId} />
+            </Tabs.Panel>
           </Tabs>
         </Stack>
       )}
