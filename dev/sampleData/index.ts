@@ -1,12 +1,16 @@
 import {createSampleAccounts} from './accounts';
+import {loadApplicationSampleData} from './applications';
 import {loadNotificationSampleData} from './notifications';
 import {endSampleOrders, loadOrderSampleData} from './orders';
 import {loadProfileSampleData} from './profiles';
 import {loadStepSampleData} from './steps';
+import {loadTeamSampleData} from './team';
 import {loadTechPackSampleData, reviseSampleTechPack} from './techPacks';
 
 /** Each loader builds on the records of those before it. */
 const LOADERS = [
+  loadApplicationSampleData,
+  loadTeamSampleData,
   loadProfileSampleData,
   loadTechPackSampleData,
   loadStepSampleData,

@@ -2,7 +2,7 @@
 import {timeZoneSchema, type Language} from '@seamlane/contract';
 import type {OptionList} from '@seamlane/contract/accounts';
 import {rawTimeZones} from '@vvo/tzdb';
-import {groupBy, memoize, union} from 'es-toolkit';
+import {countBy, groupBy, memoize, sortBy, union} from 'es-toolkit';
 
 /** Major apparel exporters, which are listed first. */
 const COMMON_COUNTRIES = ['CN', 'BD', 'VN', 'IN', 'TR', 'PK', 'KH', 'ID'];
@@ -40,14 +40,19 @@ function getTimeZoneName(timeZone: string, language: Language): string {
   return parts.find(part => part.type === 'timeZoneName')?.value ?? timeZone;
 }
 
+/** Two zones of a country that have the same name are told apart by their largest city. */
+function listCountryTimeZones(country: OptionList['items'][number], language: Language) {
+  const zones = sortBy(zonesByCountry[country.value] ?? [], ['name'])
+    // The package can list a zone that is newer than this Node version's ICU data.
+    .filter(zone => timeZoneSchema.safeParse(zone.name).success)
+    .map(zone => ({...zone, label: `${country.label} · ${getTimeZoneName(zone.name, language)}`}));
+  const labelCounts = countBy(zones, zone => zone.label);
+  return zones.map(({name, label, mainCities}) => ({
+    value: name,
+    label: labelCounts[label] === 1 ? label : `${label} (${mainCities[0]})`,
+  }));
+}
+
 export const listTimeZones = memoize((language: Language): OptionList => ({
-  items: listCountries(language).items.flatMap(country =>
-    (zonesByCountry[country.value] ?? [])
-      // The package can list a zone that is newer than this Node version's ICU data.
-      .filter(zone => timeZoneSchema.safeParse(zone.name).success)
-      .map(zone => ({
-        value: zone.name,
-        label: `${country.label} · ${getTimeZoneName(zone.name, language)}`,
-      })),
-  ),
+  items: listCountries(language).items.flatMap(country => listCountryTimeZones(country, language)),
 }));

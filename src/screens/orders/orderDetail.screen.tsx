@@ -8,7 +8,11 @@ import {usePermission} from '../../context/sessionContext';
 import {useGetThreadQuery} from '../../services/ordersApi';
 import {ChatPanel} from '../chat/ChatPanel';
 import {Screen} from '../layout/Screen';
+<<<<<<< Updated upstream
 import {StepsPanel} from '../steps/StepsPanel';
+=======
+import {AssigneesSheet} from '../team/components/AssigneesSheet';
+>>>>>>> Stashed changes
 import {TechPackPanel} from '../techPack/TechPackPanel';
 import {OrderSummaryBar} from './components/OrderSummaryBar';
 import {listOrderTabs, OrderTabs} from './components/OrderTabs';
@@ -50,6 +54,7 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
         onSelect={tab => navigation.setParams({tab})}
       />
       <Panel key={threadId} threadId={threadId} />
-    </Screen>
+{isAssigning && <AssigneesSheet threadId={threadId} onClose={() => setIsAssigning(false)} />}
+</Screen>
   );
 }

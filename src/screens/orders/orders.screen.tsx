@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/ScrollBody';
 import {useSession} from '../../context/sessionContext';
+import {ApplicationBanner} from '../application/components/ApplicationBanner';
+import {ApprovalNotice} from '../application/components/ApprovalNotice';
 import {Screen} from '../layout/Screen';
 import {OrderList} from './components/OrderList';
 
@@ -11,9 +13,13 @@ export function OrdersScreen() {
   return (
     <Screen isTabRoot title={t('common:orders')}>
       {isApproved ? (
-        <OrderList />
+        <>
+          <ApprovalNotice />
+          <OrderList />
+        </>
       ) : (
         <ScrollBody>
+          <ApplicationBanner />
           <EmptyState icon="clipboard-text-clock-outline" message={t('emptyUntilApproved')} />
         </ScrollBody>
       )}

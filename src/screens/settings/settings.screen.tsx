@@ -5,6 +5,7 @@ import {LinkRow, SettingsGroup} from '../../components/SettingsGroup';
 import {useOpenScreen} from '../../hooks/useOpenScreen';
 import {Screen} from '../layout/Screen';
 import {SignOutSheet} from '../layout/SignOutSheet';
+import {NotificationSettings} from '../notifications/components/NotificationSettings';
 import {AccountSettings} from './components/AccountSettings';
 import {PreferenceSettings} from './components/PreferenceSettings';
 
@@ -18,6 +19,7 @@ export function SettingsScreen() {
       <ScrollBody>
         <AccountSettings />
         <PreferenceSettings />
+        <NotificationSettings />
         <SettingsGroup title={t('leave')}>
           <LinkRow
             icon="logout"

@@ -85,7 +85,7 @@ test('a removed colleague’s live orders pass to the remover', async () => {
   await sendRemoval(staff, colleague);
 
   const order = await staff.call(orderRoutes.getOfficeOrder, {params: {orderId}});
-  expect(order.staffOwnerId).toBe(staff.userId);
+  expect(order.staffOwner.id).toBe(staff.userId);
 });
 
 test('staff cannot remove themselves', async () => {

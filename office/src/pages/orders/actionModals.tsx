@@ -120,7 +120,7 @@ export function ClarifyModal({order: {orderId}, onClose}: OrderModalProps) {
 export function ChangeOwnerModal({order: {orderId, staffOwner}, onClose}: OrderModalProps) {
   const {t} = useTranslation(['orders', 'common', 'labels']);
   const form = useSchemaForm(orderRoutes.setStaffOwner.body, {staffOwnerId: staffOwner.id});
-  const staff = [staffOwner];
+  const staff = useRouteQuery(staffRoutes.listStaff, {}).data?.items ?? [];
   const {mutateAsync} = useRouteMutation(orderRoutes.setStaffOwner);
   const options = unionBy([staffOwner], staff, user => user.id).map(({id, name}) => ({
     value: id,

@@ -1,13 +1,13 @@
 import type {ScreenName} from '@seamlane/contract';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import type {IconName} from '../../../components/Icon';
 import {NoticeCard} from '../../../components/NoticeCard';
 import {usePermission, useSession} from '../../../context/sessionContext';
-import {useDraft} from '../../../hooks/useDraft';
 import {useOpenScreen} from '../../../hooks/useOpenScreen';
 import type {Tone} from '../../../utils/theme';
+import {useAwaitsApproval} from '../useAwaitsApproval';
 import {useOpenInvitations} from '../useOpenInvitations';
 
 const NOTICES = {
@@ -17,32 +17,7 @@ const NOTICES = {
   rejected: {icon: 'alert-circle-outline', tone: 'danger', screen: 'Application'},
 } as const satisfies Record<string, {icon: IconName; tone: Tone; screen: ScreenName}>;
 
-/** True from when this device shows a pending review until the user dismisses the approval. */
-const useAwaitsApproval = () => useDraft<boolean>('application.awaitsApproval');
-
-function ApprovalNotice() {
-  const {t} = useTranslation('application');
-  const awaitsApproval = useAwaitsApproval();
-  const [isVisible, setIsVisible] = useState(awaitsApproval.read);
-
-  function dismissNotice() {
-    awaitsApproval.clear();
-    setIsVisible(false);
-  }
-
-  return isVisible ? (
-    <NoticeCard
-      isHighlighted
-      icon="check-decagram-outline"
-      tone="success"
-      title={t('title.approved')}
-      detail={t('detail.approved')}>
-      <Button isCompact variant="secondary" label={t('dismiss')} onPress={dismissNotice} />
-    </NoticeCard>
-  ) : null;
-}
-
-function UnapprovedNotice({state}: {state: keyof typeof NOTICES}) {
+function StatusNotice({state}: {state: keyof typeof NOTICES}) {
   const {t} = useTranslation('application');
   const openScreen = useOpenScreen();
   const canEdit = usePermission('application.edit');
@@ -75,16 +50,13 @@ function UnapprovedNotice({state}: {state: keyof typeof NOTICES}) {
   );
 }
 
-/** The application's status and next action. It renders nothing once an approval has been dismissed. */
+/** The application's status and next action. It renders nothing for an approved business. */
 export function ApplicationBanner() {
   const status = useSession().business?.status ?? 'draft';
   const {invitations} = useOpenInvitations();
 
-  if (status === 'closed') {
+  if (status === 'approved' || status === 'closed') {
     return null;
   }
-  if (status === 'approved') {
-    return <ApprovalNotice />;
-  }
-  return <UnapprovedNotice state={invitations.length > 0 ? 'invited' : status} />;
+  return <StatusNotice state={invitations.length > 0 ? 'invited' : status} />;
 }

@@ -6,6 +6,7 @@ import {Column} from '../../../components/Layout';
 import {CountBadge} from '../../../components/Pill';
 import {RowCard} from '../../../components/RowCard';
 import {usePermission} from '../../../context/sessionContext';
+import {AssigneesSheet} from '../../team/components/AssigneesSheet';
 import {useThreadNavigation} from '../useThreadNavigation';
 
 export function ThreadLinks({thread}: {thread: ThreadDetail}) {
@@ -43,6 +44,9 @@ export function ThreadLinks({thread}: {thread: ThreadDetail}) {
           detail={t('assignMembersHint')}
           onPress={() => setIsAssigning(true)}
         />
+      )}
+      {isAssigning && (
+        <AssigneesSheet threadId={thread.threadId} onClose={() => setIsAssigning(false)} />
       )}
     </Column>
   );

@@ -1,0 +1,191 @@
+import {randomUUID} from 'node:crypto';
+import {accountRoutes} from '@seamlane/contract/accounts';
+import {chatRoutes} from '@seamlane/contract/chat';
+import {fileRoutes} from '@seamlane/contract/files';
+import {notificationRoutes} from '@seamlane/contract/notifications';
+import {orderRoutes} from '@seamlane/contract/orders';
+import {sessionRoutes} from '@seamlane/contract/sessions';
+import {teamRoutes} from '@seamlane/contract/team';
+import {expect, test} from 'vitest';
+import {createMember, createOwner, createStaff, TEST_PASSWORD} from '../../../dev/support/accounts';
+import {requestCode, requestConfirmationCode} from '../../support/codes';
+import {createAcceptedThread, offerOrder} from '../../support/orders';
+import {updateProfile} from '../../support/profiles';
+import {setUpTestServer} from '../../support/serverFixture';
+import {uploadPhoto} from '../../support/uploads';
+
+const server = setUpTestServer();
+
+function sendDeletion(user, overrides = {}) {
+  return user.send(accountRoutes.deleteAccount, {
+    body: {proofKind: 'password', proof: TEST_PASSWORD, ...overrides},
+  });
+}
+
+function closeBusiness(owner) {
+  return sendDeletion(owner, {businessOutcome: {kind: 'close'}});
+}
+
+function postText(user, threadId, body) {
+  return user.call(chatRoutes.sendMessage, {
+    params: {threadId},
+    body: {clientId: randomUUID(), body},
+  });
+}
+
+async function listTablesContaining(text) {
+  const {database} = server.context;
+  const tables = await database.queryRows(
+    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`,
+  );
+  const rowCounts = await Promise.all(
+    tables.map(({name}) =>
+      database.execute(`SELECT FROM ${name} entry WHERE strpos(entry::text, $1) > 0`, [text]),
+    ),
+  );
+  return tables.filter((_table, index) => rowCounts[index] > 0).map(table => table.name);
+}
+
+test('deletion needs the right password', async () => {
+  const member = await createMember(server, await createOwner(server));
+
+  const {status} = await sendDeletion(member, {proof: 'wrong-password'});
+
+  expect(status).toBe(422);
+  expect((await member.send(sessionRoutes.getSession)).status).toBe(200);
+});
+
+test('deletion accepts a mailed code', async () => {
+  const member = await createMember(server, await createOwner(server));
+
+  await sendDeletion(member, {
+    proofKind: 'code',
+    proof: await requestConfirmationCode(server, member),
+  });
+
+  expect((await member.send(sessionRoutes.getSession)).status).toBe(401);
+});
+
+test('deletion leaves the name, address and push token in no table', async () => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner, {name: 'Erased Person', seesAllOrders: true});
+  const {threadId} = await createAcceptedThread(await createStaff(server), owner);
+  const rival = await createOwner(server);
+  await postText(member, threadId, 'Cutting starts tomorrow');
+  await member.call(notificationRoutes.registerDevice, {body: {pushToken: 'erased-push-token'}});
+  await rival.call(teamRoutes.inviteMember, {
+    body: {email: member.email, seesAllOrders: false, language: 'en'},
+  });
+  await requestCode(server, member.email, 'sign_in');
+
+  await sendDeletion(member);
+
+  expect(await listTablesContaining(member.name)).toEqual([]);
+  expect(await listTablesContaining(member.email)).toEqual([]);
+  expect(await listTablesContaining('erased-push-token')).toEqual([]);
+});
+
+test('a deleted member’s messages stay without a sender name', async () => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner, {seesAllOrders: true});
+  const {threadId} = await createAcceptedThread(await createStaff(server), owner);
+  await postText(member, threadId, 'Cutting starts tomorrow');
+
+  await sendDeletion(member);
+
+  const {items} = await owner.call(chatRoutes.listMessages, {params: {threadId}, query: {}});
+  expect(items).toContainEqual(
+    expect.objectContaining({body: 'Cutting starts tomorrow', senderName: null}),
+  );
+});
+
+test('an owner must transfer or close the business', async () => {
+  const owner = await createOwner(server);
+
+  const {body} = await sendDeletion(owner);
+
+  expect(body.error.code).toBe('business_outcome_required');
+  expect((await owner.call(sessionRoutes.getSession)).role).toBe('owner');
+});
+
+test('an owner transfers the business to a member', async () => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner);
+
+  await sendDeletion(owner, {businessOutcome: {kind: 'transfer', memberId: member.memberId}});
+
+  expect(await member.call(sessionRoutes.getSession)).toMatchObject({
+    role: 'owner',
+    business: {id: owner.businessId, status: 'approved'},
+  });
+});
+
+test('a business cannot be transferred to a rival’s member', async () => {
+  const owner = await createOwner(server);
+  const {memberId} = await createMember(server, await createOwner(server));
+
+  const {body} = await sendDeletion(owner, {businessOutcome: {kind: 'transfer', memberId}});
+
+  expect(body.error.code).toBe('successor_unavailable');
+});
+
+test('a transfer racing the successor’s deletion leaves one owner', async () => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner);
+
+  await Promise.all([
+    sendDeletion(owner, {businessOutcome: {kind: 'transfer', memberId: member.memberId}}),
+    sendDeletion(member),
+  ]);
+
+  const sessions = await Promise.all(
+    [owner, member].map(user => user.send(sessionRoutes.getSession)),
+  );
+  expect(sessions.filter(({body}) => body.role === 'owner')).toHaveLength(1);
+});
+
+test('closing a business signs its members out', async () => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner);
+
+  await closeBusiness(owner);
+
+  expect((await member.send(sessionRoutes.getSession)).status).toBe(401);
+});
+
+test('closing a business withdraws its offers', async () => {
+  const owner = await createOwner(server);
+  const staff = await createStaff(server);
+  const {orderId} = await offerOrder(staff, [owner]);
+
+  await closeBusiness(owner);
+
+  const {threads} = await staff.call(orderRoutes.getOfficeOrder, {params: {orderId}});
+  expect(threads).toMatchObject([{offerState: 'withdrawn'}]);
+});
+
+test('closing a business flags its live orders to head office', async () => {
+  const owner = await createOwner(server);
+  const {orderId} = await createAcceptedThread(await createStaff(server), owner);
+
+  await closeBusiness(owner);
+
+  const events = await server.context.database.queryRows(
+    'SELECT type FROM order_events WHERE order_id = $1',
+    [orderId],
+  );
+  expect(events).toContainEqual({type: 'order.supplier_closed'});
+});
+
+test('closing a business withdraws its profile files', async () => {
+  const owner = await createOwner(server);
+  const staff = await createStaff(server);
+  const photo = await uploadPhoto(owner);
+  const params = {fileId: photo.id, variant: 'original'};
+  await updateProfile(owner, {photos: [photo]});
+  await staff.call(fileRoutes.downloadOfficeFile, {params});
+
+  await closeBusiness(owner);
+
+  expect((await staff.send(fileRoutes.downloadOfficeFile, {params})).status).toBe(404);
+});
