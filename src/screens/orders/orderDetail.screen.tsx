@@ -8,11 +8,8 @@ import {usePermission} from '../../context/sessionContext';
 import {useGetThreadQuery} from '../../services/ordersApi';
 import {ChatPanel} from '../chat/ChatPanel';
 import {Screen} from '../layout/Screen';
-<<<<<<< Updated upstream
 import {StepsPanel} from '../steps/StepsPanel';
-=======
 import {AssigneesSheet} from '../team/components/AssigneesSheet';
->>>>>>> Stashed changes
 import {TechPackPanel} from '../techPack/TechPackPanel';
 import {OrderSummaryBar} from './components/OrderSummaryBar';
 import {listOrderTabs, OrderTabs} from './components/OrderTabs';
@@ -54,7 +51,7 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
         onSelect={tab => navigation.setParams({tab})}
       />
       <Panel key={threadId} threadId={threadId} />
-{isAssigning && <AssigneesSheet threadId={threadId} onClose={() => setIsAssigning(false)} />}
-</Screen>
+      {isAssigning && <AssigneesSheet threadId={threadId} onClose={() => setIsAssigning(false)} />}
+    </Screen>
   );
 }
