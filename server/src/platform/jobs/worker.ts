@@ -43,6 +43,8 @@ export async function startWorker(context: Context, handlers: JobHandler[]) {
     pgPool: pool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Only batched results are retried after a lost connection and awaited by `stop`.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(
       handlers.map(handler => [handler.name, createTask(context, handler)]),
