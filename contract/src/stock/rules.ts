@@ -15,14 +15,22 @@ export function getStaleCutoff(now: Date): Date {
   return subDays(now, STALE_AFTER_DAYS);
 }
 
+/**
+ * Lowers text as PostgreSQL's `lower` does. `toLowerCase` alone would give İ a combining dot and
+ * turn a final Σ into ς.
+ */
+export function foldCase(text: string): string {
+  return text.replaceAll('İ', 'i').replaceAll('Σ', 'σ').toLowerCase();
+}
+
 /** Compares two colours or two sizes, regardless of letter case. */
 export function isSameLabel(left: string, right: string): boolean {
-  return left.toLowerCase() === right.toLowerCase();
+  return foldCase(left) === foldCase(right);
 }
 
 /** Identifies a variant inside its item, regardless of letter case. */
 export function getVariantKey({colour, size}: VariantName): string {
-  return JSON.stringify([colour.toLowerCase(), size.toLowerCase()]);
+  return JSON.stringify([foldCase(colour), foldCase(size)]);
 }
 
 export function indexVariants<Variant extends VariantName>(variants: Variant[]) {
@@ -44,7 +52,7 @@ export function listVariantAxes(variants: VariantName[]) {
   const listDistinct = (axis: keyof VariantName) =>
     uniqBy(
       variants.map(variant => variant[axis]),
-      label => label.toLowerCase(),
+      foldCase,
     );
   return {colours: listDistinct('colour'), sizes: listDistinct('size').sort(compareSizes)};
 }

@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@seamlane/contract';
 import {
+  foldCase,
   MAX_ITEM_PHOTOS,
   type ItemListQuery,
   type LedgerEntry,
@@ -32,7 +33,7 @@ const FIRST_SORT_KEY: queries.ItemSortKey = ['', '00000000-0000-0000-0000-000000
 export const positionSortKeySchema = z.tuple([createIntegerSchema(0, Number.MAX_SAFE_INTEGER)]);
 
 function buildItemPageRequest({search, cursor, limit}: ItemListQuery | StockSearchQuery) {
-  const words = compact(normalizeTypedText(search).toLowerCase().split(/\s+/));
+  const words = compact(foldCase(normalizeTypedText(search)).split(/\s+/));
   return {
     // The longest word is the most selective, so it goes first.
     patterns: words.sort((left, right) => right.length - left.length).map(buildContainsPattern),
