@@ -168,11 +168,11 @@ export async function loadOrderSampleData(server, sample) {
 }
 
 /** Runs last, because an order that has ended is read-only. */
-export async function endSampleOrders(server, {secondStaff, orders}) {
+export async function endSampleOrders(server, {staff, secondStaff, orders}) {
   server.clock.setTime(subHours(Date.now(), 20 * 24));
   await secondStaff.call(orderRoutes.cancelOrder, {
     params: {orderId: orders.cancelledDress.orderId},
     body: {reason: 'The customer dropped this style from the range.'},
   });
-  server.clock.reset();
+  await staff.call(orderRoutes.closeOrder, {params: {orderId: orders.closedSocks.orderId}});
 }

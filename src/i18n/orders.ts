@@ -55,8 +55,8 @@ export const orders = defineTexts({
   },
   clockRunning: {en: 'The first supplier to accept gets the order.', zh: '先接单者得。'},
   clockPaused: {
-    en: 'The clock waits for head office’s answer. Asking reserves nothing, so another supplier can still accept.',
-    zh: '总部答复前暂停计时。提问不会保留订单，其他供应商仍可接单。',
+    en: 'Waiting for head office’s answer. Another supplier can still accept.',
+    zh: '等待总部答复，其他供应商仍可接单。',
   },
   ownerResponds: {en: 'Only the owner can respond to this offer.', zh: '仅管理员可以回复该派单。'},
   exchange: {en: 'Questions and answers', zh: '提问与答复'},

@@ -1,4 +1,5 @@
 import {addCalendarDays, getCalendarDate} from '@seamlane/contract';
+import {notificationRoutes} from '@seamlane/contract/notifications';
 import {offerRoutes} from '@seamlane/contract/offers';
 import {orderRoutes} from '@seamlane/contract/orders';
 
@@ -44,4 +45,15 @@ export async function createAcceptedThread(staff, owner, overrides = {}) {
   const [threadId] = threadIds;
   await owner.call(offerRoutes.acceptOffer, {params: {threadId}});
   return {orderId, reference, threadId};
+}
+
+/** Returns the codes of the user's notifications, newest first. */
+export async function listNotificationCodes(user) {
+  const {items} = await user.call(notificationRoutes.listNotifications, {query: {}});
+  return items.map(notification => notification.code);
+}
+
+export async function listThreadIds(user, section, search = '') {
+  const {items} = await user.call(orderRoutes.listThreads, {query: {section, search}});
+  return items.map(thread => thread.threadId);
 }

@@ -18,7 +18,7 @@ export const commonOrderTexts = defineTexts({
   unreadCount: {en: '{{count}} unread', zh: '{{count}} 条未读'},
   daysAndHours: {en: '{{days}}d {{hours}}h', zh: '{{days}}天{{hours}}小时'},
   timeLeft: {en: '{{time}} left', zh: '剩余 {{time}}'},
-  timePaused: {en: 'Paused at {{time}}', zh: '已暂停 {{time}}'},
+  timePaused: {en: 'Paused · {{time}}', zh: '已暂停 · {{time}}'},
   shippedLate_one: {en: 'Shipped {{count}} day late', zh: '延迟 {{count}} 天发货'},
   shippedLate_other: {en: 'Shipped {{count}} days late', zh: '延迟 {{count}} 天发货'},
 });

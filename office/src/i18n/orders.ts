@@ -86,6 +86,8 @@ export const orders = defineTexts({
 
   details: {en: 'Details', zh: '订单详情'},
   offers: {en: 'Offers', zh: '派单情况'},
+  'offerState.asked': {en: 'Question waiting', zh: '待答复'},
+  'offerState.lost': {en: 'Lost', zh: '未接到'},
   notOffered: {en: 'This order has not been offered yet.', zh: '该订单尚未派单。'},
   localTime: {en: '{{time}} local time', zh: '当地时间 {{time}}'},
   supplierProfile: {en: 'Profile', zh: '企业资料'},

@@ -1,4 +1,4 @@
-import {Button, Group, Paper, Stack, Text} from '@mantine/core';
+import {Button, Card, Group, Stack, Text} from '@mantine/core';
 import {useSchemaForm} from '@seamlane/client';
 import {offerMessageSchema, offerRoutes} from '@seamlane/contract/offers';
 import type {OfficeThread} from '@seamlane/contract/orders';
@@ -23,7 +23,7 @@ export function AnswerForm({thread: {threadId, exchange}}: {thread: OfficeThread
   }
 
   return (
-    <Paper p="md" bg="var(--mantine-color-warning-light)">
+    <Card padding="md" bd="1px solid var(--mantine-color-warning-text)">
       <Form form={form} onSubmit={sendAnswer}>
         <Stack gap="xs">
           <Group gap={6} c="warning">
@@ -44,6 +44,6 @@ export function AnswerForm({thread: {threadId, exchange}}: {thread: OfficeThread
           </Button>
         </Stack>
       </Form>
-    </Paper>
+    </Card>
   );
 }

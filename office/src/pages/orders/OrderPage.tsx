@@ -1,5 +1,5 @@
 import {Alert, Grid, Group, Stack} from '@mantine/core';
-import {orderRoutes} from '@seamlane/contract/orders';
+import {orderRoutes, type OfficeOrder} from '@seamlane/contract/orders';
 import {IconSend} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
@@ -9,11 +9,39 @@ import {Page, Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {OrderHolds} from '../stock/OrderHolds';
 import {TechPackSummary} from '../techPack/TechPackSummary';
+import {OfferList} from './OfferList';
 import {OrderActions} from './OrderActions';
 import {OrderBadges} from './OrderBadges';
 import {OrderDetails} from './OrderDetails';
 import {OrderHistory} from './OrderHistory';
-import {OrderThreads} from './OrderThreads';
+import {ThreadPanels} from './ThreadPanels';
+import {useSelectedThread} from './useSelectedThread';
+
+function OrderColumns({order}: {order: OfficeOrder}) {
+  const {t} = useTranslation('orders');
+  const thread = useSelectedThread(order.threads);
+  return (
+    <Grid>
+      <Grid.Col span={{base: 12, lg: 7.5}}>
+        {thread ? (
+          <ThreadPanels key={thread.threadId} thread={thread} orderStatus={order.status} />
+        ) : (
+          <Section title={t('offers')}>
+            <EmptyState icon={IconSend} message={t('notOffered')} />
+          </Section>
+        )}
+      </Grid.Col>
+      <Grid.Col span={{base: 12, lg: 4.5}}>
+        <Stack>
+          {thread && <OfferList threads={order.threads} selectedThreadId={thread.threadId} />}
+          <OrderDetails order={order} />
+          <TechPackSummary orderId={order.orderId} />
+          <OrderHistory orderId={order.orderId} />
+        </Stack>
+      </Grid.Col>
+    </Grid>
+  );
+}
 
 export function OrderPage() {
   const {t} = useTranslation('orders');
@@ -35,27 +63,7 @@ export function OrderPage() {
           {order.cancelReason && (
             <Alert color="danger">{t('cancelledBecause', {reason: order.cancelReason})}</Alert>
           )}
-          <Grid>
-            <Grid.Col span={{base: 12, lg: 7.5}}>
-              <Stack>
-                {order.threads.length > 0 ? (
-                  <OrderThreads order={order} />
-                ) : (
-                  <Section title={t('offers')}>
-                    <EmptyState icon={IconSend} message={t('notOffered')} />
-                  </Section>
-                )}
-              </Stack>
-            </Grid.Col>
-            <Grid.Col span={{base: 12, lg: 4.5}}>
-              <Stack>
-                <OrderDetails order={order} />
-                <TechPackSummary orderId={orderId} />
-
-                <OrderHistory orderId={orderId} />
-              </Stack>
-            </Grid.Col>
-          </Grid>
+          <OrderColumns order={order} />
           <OrderHolds orderId={orderId} />
         </Page>
       )}

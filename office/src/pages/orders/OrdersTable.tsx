@@ -82,7 +82,7 @@ function OrderRow({order}: {order: OfficeOrderSummary}) {
   const currentStep = order.progress?.currentStep;
   return (
     <Table.Tr>
-      <Table.Td w="28%">
+      <Table.Td miw={250}>
         <OrderCell order={order} />
       </Table.Td>
       <Table.Td>
@@ -90,7 +90,7 @@ function OrderRow({order}: {order: OfficeOrderSummary}) {
           <OrderBadges order={order} />
         </Group>
       </Table.Td>
-      <Table.Td w="18%">
+      <Table.Td miw={140}>
         {order.winner?.name}
         <Text size="xs" c="dimmed">
           {currentStep && t(`labels:step.${currentStep}`)}
@@ -100,14 +100,14 @@ function OrderRow({order}: {order: OfficeOrderSummary}) {
       <Table.Td ta="right" style={NO_WRAP}>
         {formatOrderQuantity(order)}
       </Table.Td>
-      <Table.Td ta="right">
+      <Table.Td ta="right" miw={116}>
         {formatPrice(order.agreedPrice ?? getTargetPrice(order))}
         <Text size="xs" c={order.agreedPrice ? 'success' : 'dimmed'}>
           {t(order.agreedPrice ? 'agreedPrice' : 'targetPrice')}
         </Text>
       </Table.Td>
       <Table.Td style={NO_WRAP}>{formatCalendarDate(order.dueDate, language)}</Table.Td>
-      <Table.Td>{order.staffOwner.name || t('labels:role.former_member')}</Table.Td>
+      <Table.Td miw={112}>{order.staffOwner.name || t('labels:role.former_member')}</Table.Td>
     </Table.Tr>
   );
 }

@@ -2,7 +2,6 @@ import {useSchemaForm} from '@seamlane/client';
 import {reasonRequestSchema} from '@seamlane/contract/offers';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
@@ -31,7 +30,7 @@ export function DeclineSheet({threadId, onClose}: {threadId: string; onClose: ()
       onClose={onClose}>
       <TextField control={form.control} name="reason" kind="multiline" label={t('reason')} />
       {!hasOwnReason && (
-        <Row wrap role="radiogroup" aria-label={t('commonReasons')} style={styles.reasons}>
+        <Row wrap role="radiogroup" aria-label={t('commonReasons')} gap={4}>
           {commonReasons.map(reason => (
             <Chip
               key={reason}
@@ -46,5 +45,3 @@ export function DeclineSheet({threadId, onClose}: {threadId: string; onClose: ()
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({reasons: {rowGap: 0}});

@@ -15,31 +15,33 @@ import {useTheme} from '../../../context/themeContext';
 import {usePrefetchThread} from '../../../services/ordersApi';
 import {usePriceText} from '../usePriceText';
 import {useThreadNavigation} from '../useThreadNavigation';
-import {StatusPills} from './StatusPills';
+import {StatusPill} from './StatusPills';
 
 const PICTURE_SIZE = 68;
 
 function IconFact({icon, text}: {icon: IconName; text: string}) {
   return (
-    <Row gap={5}>
+    <Row gap={5} style={styles.fact}>
       <Icon name={icon} size={16} />
       <Text variant="smallStrong">{text}</Text>
     </Row>
   );
 }
 
-function StepProgress({progress}: {progress: OrderProgress}) {
+function StepProgress({progress, lateness}: {progress: OrderProgress; lateness?: string}) {
   const {t} = useTranslation('orders');
   const {currentStep, currentStepDate, doneStepCount, shipDate} = progress;
   return (
     <Column gap={6}>
-      <Row justify="space-between">
+      <Row wrap gap={4} justify="space-between">
         <Text variant="caption" tone="muted">
           {currentStep
             ? t('stepDue', {step: `step.${currentStep}`, date: currentStepDate})
             : t('shippedOn', {date: shipDate})}
         </Text>
-        <Text variant="captionStrong" tone="muted">{`${doneStepCount}/${STEP_KINDS.length}`}</Text>
+        <Text variant="captionStrong" tone={lateness ? 'danger' : 'muted'}>
+          {lateness ?? `${doneStepCount}/${STEP_KINDS.length}`}
+        </Text>
       </Row>
       <ProgressBar
         label={t('progress')}
@@ -54,7 +56,7 @@ export const OrderCard = memo(function OrderCard({thread}: {thread: ThreadSummar
   const {threadId, pictureFileId, unreadCount, progress} = thread;
   const {t} = useTranslation(['orders', 'labels']);
   const {colors} = useTheme();
-  const {formatOrderQuantity} = useOrderFormat();
+  const {formatOrderQuantity, formatLateness} = useOrderFormat();
   const {openOffer, openTab} = useThreadNavigation(threadId);
   const priceText = usePriceText(thread);
   const prefetchThread = usePrefetchThread();
@@ -96,16 +98,18 @@ export const OrderCard = memo(function OrderCard({thread}: {thread: ThreadSummar
           </View>
         )}
       </Row>
-      <Row wrap style={styles.facts}>
+      <Row wrap>
         <IconFact icon="package-variant-closed" text={formatOrderQuantity(thread)} />
         <IconFact icon="calendar-outline" text={t('dueOn', {date: thread.dueDate})} />
       </Row>
-      {progress && isOngoing && <StepProgress progress={progress} />}
+      {progress && isOngoing && (
+        <StepProgress progress={progress} lateness={formatLateness(thread)} />
+      )}
       <Row wrap>
         <Text variant="price" tone="primary" style={styles.price}>
           {priceText}
         </Text>
-        <StatusPills thread={thread} />
+        <StatusPill thread={thread} />
       </Row>
     </Card>
   );
@@ -114,6 +118,6 @@ export const OrderCard = memo(function OrderCard({thread}: {thread: ThreadSummar
 const styles = StyleSheet.create({
   picture: {width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: 14},
   unread: {alignSelf: 'flex-start'},
-  facts: {columnGap: 16},
+  fact: {marginRight: 8},
   price: {flexGrow: 1},
 });

@@ -10,7 +10,7 @@ import {useTheme} from '../../../context/themeContext';
 import {GUTTER} from '../../../utils/theme';
 import {usePriceText} from '../usePriceText';
 import {useThreadNavigation} from '../useThreadNavigation';
-import {StatusPills} from './StatusPills';
+import {LatenessPill, StatusPill} from './StatusPills';
 
 /** The order's status and terms above its tabs. It opens the brief. */
 export function OrderSummaryBar({thread}: {thread: ThreadSummary}) {
@@ -23,7 +23,8 @@ export function OrderSummaryBar({thread}: {thread: ThreadSummary}) {
     <Touchable onPress={openOffer} style={[styles.bar, {backgroundColor: colors.card}]}>
       <Row gap={0}>
         <Row wrap flex={1} gap={6}>
-          <StatusPills thread={thread} />
+          <StatusPill thread={thread} />
+          <LatenessPill thread={thread} />
         </Row>
         <Text variant="smallStrong" tone="primary">
           {t('details')}

@@ -20,18 +20,18 @@ function CountdownPill({clock}: {clock: OfferClock}) {
   );
 }
 
-/** A live offer's countdown, or the thread's status with any lateness. */
-export function StatusPills({thread}: {thread: ThreadSummary}) {
+/** A live offer's countdown, or the thread's status. */
+export function StatusPill({thread}: {thread: ThreadSummary}) {
   const {t} = useTranslation('labels');
-  const lateness = useOrderFormat().formatLateness(thread);
   if (isOfferLive(thread.offerState)) {
     return <CountdownPill clock={thread} />;
   }
   const {labelKey, tone} = getThreadStatus(thread);
-  return (
-    <>
-      <Pill label={t(labelKey)} tone={tone} />
-      {lateness !== undefined && <Pill icon="alert-outline" tone="danger" label={lateness} />}
-    </>
-  );
+  return <Pill label={t(labelKey)} tone={tone} />;
+}
+
+/** It renders nothing for an order that is on time. */
+export function LatenessPill({thread}: {thread: ThreadSummary}) {
+  const lateness = useOrderFormat().formatLateness(thread);
+  return lateness ? <Pill icon="alert-outline" tone="danger" label={lateness} /> : null;
 }

@@ -1,0 +1,133 @@
+import {randomUUID} from 'node:crypto';
+import {offerRoutes} from '@seamlane/contract/offers';
+import {orderRoutes} from '@seamlane/contract/orders';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {addHours} from 'date-fns';
+import {OfferDetailScreen} from '../../src/screens/orders/offerDetail.screen';
+import {OrdersScreen} from '../../src/screens/orders/orders.screen';
+import {createFakeServices} from '../support/fakeServices';
+import {buildSession, renderScreen} from '../support/renderScreen';
+
+const THREAD_REFERENCE = {threadId: randomUUID(), orderId: randomUUID()};
+
+function buildThread(overrides = {}) {
+  return {
+    ...THREAD_REFERENCE,
+    reference: 'SL-1001',
+    title: 'Crew tee',
+    kind: 'custom',
+    category: 't_shirts',
+    workMode: 'custom',
+    brief: '',
+    quantity: 1200,
+    unit: 'pcs',
+    breakdown: [],
+    dueDate: '2030-03-15',
+    targetPrice: '4.20',
+    currency: 'USD',
+    priceBasis: 1,
+    pictureFileId: null,
+    picture: null,
+    offerState: 'open',
+    orderStatus: 'offered',
+    sentAt: new Date().toISOString(),
+    deadline: addHours(Date.now(), 2).toISOString(),
+    pausedAt: null,
+    pausedTotalSeconds: 0,
+    unreadCount: 0,
+    exchange: [],
+    agreedPrice: null,
+    progress: null,
+    cancelReason: null,
+    declineReason: null,
+    releaseReason: null,
+    ...overrides,
+  };
+}
+
+async function renderWithOffer(component, session = buildSession()) {
+  const services = createFakeServices();
+  const thread = buildThread();
+  services.apiClient.respondWith(orderRoutes.getThread, thread);
+  services.apiClient.respondWith(orderRoutes.listThreads, {items: [thread], nextCursor: null});
+  await renderScreen(component, services, {params: {threadId: thread.threadId}, session});
+  return services;
+}
+
+const findAcceptButton = () => screen.findByRole('button', {name: 'Accept'});
+const queryAcceptButton = () => screen.queryByRole('button', {name: 'Accept'});
+
+test('a card counts down', async () => {
+  await renderWithOffer(OrdersScreen);
+  await screen.findByText('2:00:00 left');
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(screen.getByText('1:59:55 left')).toBeOnTheScreen();
+});
+
+test('the list stays visible during a slow refetch', async () => {
+  const {apiClient, socket} = await renderWithOffer(OrdersScreen);
+  await screen.findByText('Crew tee');
+  apiClient.delayResponses(orderRoutes.listThreads);
+
+  await act(async () => socket.emitEvent('offer.updated', {...THREAD_REFERENCE, state: 'open'}));
+
+  expect(apiClient.listInputs(orderRoutes.listThreads)).toHaveLength(2);
+  expect(screen.getByText('Crew tee')).toBeOnTheScreen();
+});
+
+test('a business under review sees an empty state', async () => {
+  await renderWithOffer(OrdersScreen, buildSession('owner', 'pending_review'));
+
+  expect(await screen.findByText(/once your business is approved/)).toBeOnTheScreen();
+});
+
+test('a member sees no Accept', async () => {
+  await renderWithOffer(OfferDetailScreen, buildSession('member'));
+
+  await screen.findByText('Only the owner can respond to this offer.');
+
+  expect(queryAcceptButton()).toBeNull();
+});
+
+test('a slow Accept disables the other responses', async () => {
+  const {apiClient} = await renderWithOffer(OfferDetailScreen);
+  apiClient.delayResponses(offerRoutes.acceptOffer);
+
+  fireEvent.press(await findAcceptButton());
+
+  expect(await screen.findByRole('button', {name: 'Decline', disabled: true})).toBeOnTheScreen();
+});
+
+test('a 409 shows that the order was taken, even when the refetch is slow', async () => {
+  const {apiClient} = await renderWithOffer(OfferDetailScreen);
+  const acceptButton = await findAcceptButton();
+  apiClient.failWith(offerRoutes.acceptOffer, 'offer_taken');
+  apiClient.delayResponses(orderRoutes.getThread);
+
+  fireEvent.press(acceptButton);
+
+  expect(await screen.findByText('Taken by another supplier')).toBeOnTheScreen();
+});
+
+test('a 403 hides the responses', async () => {
+  const {apiClient} = await renderWithOffer(OfferDetailScreen);
+  apiClient.failWith(offerRoutes.acceptOffer, 'forbidden');
+
+  fireEvent.press(await findAcceptButton());
+
+  await screen.findByText('Only the owner can respond to this offer.');
+  expect(queryAcceptButton()).toBeNull();
+});
+
+test('an unreachable server disables Accept with a notice', async () => {
+  const {apiClient, socket} = await renderWithOffer(OfferDetailScreen);
+  await findAcceptButton();
+  apiClient.failWith(orderRoutes.getThread, 'server_unreachable');
+
+  await act(async () => socket.emitEvent('quote.updated', THREAD_REFERENCE));
+
+  await screen.findByText(/This needs a connection/);
+  expect(queryAcceptButton()).toBeDisabled();
+});
