@@ -1,6 +1,7 @@
 import {createSampleAccounts} from './accounts';
 import {loadApplicationSampleData} from './applications';
 import {loadNotificationSampleData} from './notifications';
+import {finishSampleChats, loadChatSampleData} from './chat';
 import {endSampleOrders, loadOrderSampleData} from './orders';
 import {loadProfileSampleData} from './profiles';
 import {loadStepSampleData} from './steps';
@@ -11,11 +12,13 @@ import {loadTechPackSampleData, reviseSampleTechPack} from './techPacks';
 const LOADERS = [
   loadApplicationSampleData,
   loadTeamSampleData,
+  loadChatSampleData,
   loadProfileSampleData,
   loadTechPackSampleData,
   loadStepSampleData,
   reviseSampleTechPack,
   endSampleOrders,
+  finishSampleChats,
   loadNotificationSampleData,
 ];
 

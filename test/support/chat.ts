@@ -50,3 +50,23 @@ export async function sendQuote(owner, threadId, overrides = {}) {
   });
   return message.payload.quoteId;
 }
+
+export async function markAllRead(user, threadId) {
+  const {lastSeq: seq} = await getMessagePage(user, threadId);
+  const route = user.businessId ? chatRoutes.markThreadRead : chatRoutes.markOfficeThreadRead;
+  await user.call(route, {params: {threadId}, body: {seq}});
+}
+
+/** Appends "Message 1" to "Message <count>" from `staff`, to a thread that already has a message. */
+export function insertMessageHistory(server, staff, threadId, count) {
+  return server.context.database.execute(
+    `WITH chat AS (
+       UPDATE thread_chats SET last_seq = last_seq + $3, hq_message_count = hq_message_count + $3
+       WHERE thread_id = $1 RETURNING last_seq - $3 AS previous_seq
+     )
+     INSERT INTO messages (thread_id, seq, sender_kind, sender_id, kind, body, urgent, created_at)
+     SELECT $1, previous_seq + number, 'hq', $2, 'text', 'Message ' || number, false, $4
+     FROM chat, generate_series(1, $3) AS number`,
+    [threadId, staff.userId, count, server.clock.now()],
+  );
+}
