@@ -8,6 +8,7 @@ export const MARGIN = 32;
 export const CONTENT_TOP = 76;
 export const FOOTER_HEIGHT = 42;
 
+const PARAGRAPH_GAP = 2;
 const SECTION_GAP = 14;
 const SECTION_TITLE_HEIGHT = 22;
 
@@ -70,10 +71,12 @@ export function drawTextSection(
     for (const line of wrapText(document, text, flow.width, style)) {
       const box = flow.allocateBlock(lineHeight);
       if (isChanged) {
-        document.rect(box.x - 3, box.y, box.width + 6, lineHeight).fill(COLORS.highlight);
+        document
+          .rect(box.x - 3, box.y, box.width + 6, lineHeight + PARAGRAPH_GAP)
+          .fill(COLORS.highlight);
       }
       drawLines(document, [line], box, style);
     }
-    flow.y += 2;
+    flow.y += PARAGRAPH_GAP;
   }
 }

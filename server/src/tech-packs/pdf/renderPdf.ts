@@ -37,8 +37,10 @@ interface Rendering extends PdfSource {
 
 const MAX_PORTRAIT_SIZES = 8;
 const MAX_LANDSCAPE_SIZES = 14;
-const MIN_POINT_WIDTH = 146;
+const MIN_POINT_WIDTH = 126;
 const MAX_VALUE_WIDTH = 58;
+/** Widens the space in `11 1/2`, which could be misread as `111/2`. */
+const FRACTION_SPACING = 1.5;
 const MAX_LISTED_CHANGES = 16;
 const COMPONENT_WIDTH_RATIOS = {name: 0.2, specification: 0.4, colour: 0.19, placement: 0.21};
 
@@ -88,7 +90,7 @@ function drawMeasurements(
   for (const sizes of chunk(table.sizes, Math.ceil(table.sizes.length / tableCount))) {
     const valueColumnCount = sizes.length + 1;
     const width = Math.min(MAX_VALUE_WIDTH, (flow.width - MIN_POINT_WIDTH) / valueColumnCount);
-    const valueColumn = {width, align: 'center'} as const;
+    const valueColumn = {width, align: 'center', wordSpacing: FRACTION_SPACING} as const;
     const columns = [
       {
         heading: getLabel('techPackField.point'),

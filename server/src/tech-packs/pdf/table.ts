@@ -2,7 +2,7 @@ import {sum} from 'es-toolkit';
 import {CHANGED_STYLE, COLORS, drawSectionTitle, type PageFlow} from './flow';
 import {drawLines, getLineHeight, wrapText, type TextStyle} from './typography';
 
-interface Column extends Pick<TextStyle, 'align' | 'isBold' | 'color'> {
+interface Column extends Omit<TextStyle, 'size'> {
   heading: string;
   width: number;
 }
@@ -25,9 +25,9 @@ const MIN_ROWS_AFTER_TITLE = 3;
 const getHorizontalPadding = ({align}: TextStyle) => (align === 'center' ? 1 : 6);
 
 function layOutRow(flow: PageFlow, columns: Column[], row: Cell[], background: string): RowLayout {
-  const cells = columns.map(({width, align, isBold, color}, index) => {
+  const cells = columns.map(({heading, width, ...columnStyle}, index) => {
     const {text = '', isChanged = false} = row[index] ?? {};
-    const style = {...CELL_STYLE, align, isBold, color, ...(isChanged && CHANGED_STYLE)};
+    const style = {...CELL_STYLE, ...columnStyle, ...(isChanged && CHANGED_STYLE)};
     const lines = wrapText(flow.document, text, width - 2 * getHorizontalPadding(style), style);
     return {lines, width, style, background: isChanged ? COLORS.highlight : background};
   });

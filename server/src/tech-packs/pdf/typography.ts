@@ -9,6 +9,7 @@ export interface TextStyle {
   size: number;
   isBold?: boolean;
   color?: string;
+  wordSpacing?: number;
   align?: 'left' | 'center' | 'right';
 }
 
@@ -62,9 +63,11 @@ function splitFontRuns(text: string, {isBold}: TextStyle) {
 }
 
 function measureWidth(document: PDFKit.PDFDocument, text: string, style: TextStyle): number {
-  return sumBy(splitFontRuns(text, style), run =>
+  const glyphWidth = sumBy(splitFontRuns(text, style), run =>
     document.font(run.font, style.size).widthOfString(run.text),
   );
+  const spaceCount = text.split(' ').length - 1;
+  return glyphWidth + spaceCount * (style.wordSpacing ?? 0);
 }
 
 function splitAtBreakOpportunities(text: string): string[] {
@@ -110,7 +113,7 @@ export function drawLines(
   box: TextBox,
   style: TextStyle,
 ): number {
-  const {size, color = PALETTES.light.text, align = 'left'} = style;
+  const {size, color = PALETTES.light.text, align = 'left', wordSpacing} = style;
   document.fillColor(color);
   for (const [index, line] of lines.entries()) {
     const baselineY = box.y + index * getLineHeight(style) + size * BASELINE_RATIO;
@@ -118,8 +121,8 @@ export function drawLines(
     for (const run of splitFontRuns(line, style)) {
       document
         .font(run.font, size)
-        .text(run.text, x, baselineY, {lineBreak: false, baseline: 'alphabetic'});
-      x += document.widthOfString(run.text);
+        .text(run.text, x, baselineY, {lineBreak: false, baseline: 'alphabetic', wordSpacing});
+      x += measureWidth(document, run.text, style);
     }
   }
   return box.y + lines.length * getLineHeight(style);

@@ -3,7 +3,7 @@ import {normalizeTypedText} from '@seamlane/contract';
 export type HeadingKind =
   'name' | 'tolerance' | 'ignored' | 'namedSize' | 'numericSize' | 'unknown' | 'blank';
 
-const LETTER_SIZE = String.raw`(\d?x{0,5}[sl]|m|\dx)`;
+const LETTER_SIZE = String.raw`(\d?x{0,5}[sl]|m|\dx|(x+-?|extra )?(small|large)|medium)`;
 
 /** The first match wins. Patterns see a lower-case heading without its unit or brackets. */
 const HEADING_PATTERNS: [HeadingKind, RegExp][] = [
@@ -23,7 +23,7 @@ const HEADING_PATTERNS: [HeadingKind, RegExp][] = [
   ['numericSize', /^\d{1,3}([.,]5|[/x-]\d{1,3})?$/],
   [
     'name',
-    /\b(poms?|points?|measure(ments?)?|description|specs?|sizes?|name|item|part|position|code|ref)\b|部位|名称|项目|尺码|尺碼|码数|尺寸|规格|号型|编号|代码|代号/,
+    /^((poms?|points?|of|measure|measurements?|description|specs?|sizes?|name|item|part|position|code|ref|测量|成衣|成品|部位|名称|项目|尺码|尺碼|码数|尺寸|规格|号型|编号|代码|代号)[ /\\]*)+$/,
   ],
 ];
 

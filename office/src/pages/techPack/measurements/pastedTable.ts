@@ -26,6 +26,7 @@ interface Layout {
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const MAX_TITLE_ROWS = 30;
+const TOTAL_LABEL = /^(total|合计|总计)[:：]?$/i;
 const FRACTION = /\d\s*[/⁄]\s*\d|[¼-¾⅛-⅞]/;
 
 /** A row of values also looks like numeric sizes, so words count for more. */
@@ -59,25 +60,24 @@ function transposeGrid(grid: string[][]): string[][] {
 }
 
 const isSizeColumn = ({kind}: Column) => kind === 'namedSize' || kind === 'numericSize';
-const isLength = (text = '') => parseLength(text.replace(/^(\d{4})$/, '$1 mm'), 'cm') !== undefined;
+/** Millimetres admit the widest range of numbers. */
+const isLength = (text: string) => parseLength(text, 'mm') !== undefined;
+const isPointName = (text: string) => /\p{L}/u.test(text) && classifyHeading(text) === 'unknown';
 const selectCells = (row: string[], columns: Column[]) =>
   columns.map(({index}) => row[index] ?? '');
 
-/** A header has sizes above lengths, after a column of points, and is not itself a row of values. */
+/** A header has sizes above rows of a point and its lengths, and is not itself such a row. */
 function isPlausibleHeader({grid, headerIndex, columns}: Layout): boolean {
-  const bodyRows = grid.slice(headerIndex + 1);
-  const firstSize = columns.find(isSizeColumn);
-  if (!firstSize || !bodyRows.some(row => isLength(row[firstSize.index]))) {
-    return false;
-  }
-  const hasPoints = bodyRows.some(row =>
-    row.slice(0, firstSize.index).some(cell => /\p{L}/u.test(cell)),
-  );
   const kinds = columns.map(column => column.kind);
   const hasKeyword = kinds.some(
     kind => kind === 'namedSize' || kind === 'name' || kind === 'tolerance',
   );
-  return hasPoints && (hasKeyword || !kinds.includes('unknown'));
+  const sizeColumns = columns.filter(isSizeColumn);
+  const valueRows = grid
+    .slice(headerIndex + 1)
+    .filter(row => selectCells(row, sizeColumns).some(isLength));
+  const namedRows = valueRows.filter(row => row.slice(0, sizeColumns[0]?.index).some(isPointName));
+  return namedRows.length > valueRows.length / 2 && (hasKeyword || !kinds.includes('unknown'));
 }
 
 /** Tries each delimiter, with sizes across and with sizes down, and keeps the likeliest header. */
