@@ -11,7 +11,7 @@ import {
   IconUsers,
 } from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {Outlet, NavLink as RouterLink} from 'react-router';
+import {Outlet, NavLink as RouterLink, ScrollRestoration} from 'react-router';
 import {useLiveUpdates} from '../api/socket';
 import {Mark} from '../components/Mark';
 import {AccountMenu} from './AccountMenu';
@@ -78,6 +78,7 @@ export function SignedInLayout({token}: {token: string}) {
       </AppShell.Navbar>
       <AppShell.Main bg="var(--seamlane-page)">
         <Outlet />
+        <ScrollRestoration getKey={location => location.pathname} />
       </AppShell.Main>
     </AppShell>
   );
