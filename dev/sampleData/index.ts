@@ -5,6 +5,7 @@ import {finishSampleChats, loadChatSampleData} from './chat';
 import {endSampleOrders, loadOrderSampleData} from './orders';
 import {loadProfileSampleData} from './profiles';
 import {loadStepSampleData} from './steps';
+import {loadStockSampleData} from './stock';
 import {loadTeamSampleData} from './team';
 import {loadTechPackSampleData, reviseSampleTechPack} from './techPacks';
 
@@ -17,6 +18,7 @@ const LOADERS = [
   loadTechPackSampleData,
   loadStepSampleData,
   reviseSampleTechPack,
+  loadStockSampleData,
   endSampleOrders,
   finishSampleChats,
   loadNotificationSampleData,

@@ -1,4 +1,4 @@
-import {formatMoney, formatQuantity, formatTimestamp, type Unit} from '@seamlane/contract';
+import {formatQuantity, formatTimestamp, type Unit} from '@seamlane/contract';
 import {
   formatVariantName,
   groupVariantsByColour,
@@ -8,6 +8,7 @@ import {
 import {getLineQty, isHoldActive, type StockRequest} from '@seamlane/contract/stock-requests';
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
+import {useOrderFormat} from '../orders';
 import {useLanguage} from '../useLanguage';
 
 const MAX_LISTED_CHANGES = 4;
@@ -36,16 +37,13 @@ export function summarizeRequestLines({lines}: StockRequest) {
 export function useStockText(timeZone?: string) {
   const {t} = useTranslation(['stock', 'labels']);
   const language = useLanguage();
-  const formatUnits = (qty: number, unit: Unit) =>
-    `${formatQuantity(qty)} ${t(`labels:unit.${unit}`)}`;
+  const {formatOrderQuantity, formatPrice} = useOrderFormat();
+  const formatUnits = (quantity: number, unit: Unit) => formatOrderQuantity({quantity, unit});
 
   return {
     formatUnits,
     formatPrice: ({currency, priceBasis}: StockListItem, unitPrice: string) =>
-      compact([
-        formatMoney(unitPrice, currency),
-        priceBasis !== 1 && t(`labels:priceBasis.${priceBasis}`),
-      ]).join(' '),
+      formatPrice({unitPrice, currency, priceBasis}),
     describeLedgerOrigin: (entry: LedgerEntry) =>
       joinDetails(
         entry.actorName ?? t(`labels:ledgerActor.${entry.actorKind}`),

@@ -64,6 +64,11 @@ export function isHoldActive({state, holdEndReason}: StockRequest): boolean {
   return state === 'hold_accepted' && holdEndReason === null;
 }
 
+/** True for an open request and for an active hold, which are those that head office can end. */
+export function isRequestLive(request: StockRequest): boolean {
+  return request.state === 'open' || isHoldActive(request);
+}
+
 /** Returns the amount that a line is about: requested for a hold, counted or on hand for a check. */
 export function getLineQty(line: RequestLine): number {
   return line.requestedQty ?? line.countedQty ?? line.qty;

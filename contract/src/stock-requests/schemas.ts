@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {storedFileSchema} from '../files/schemas';
-import {rejectDuplicates, variantCountsSchema} from '../stock/schemas';
+import {MAX_ITEM_VARIANTS, rejectDuplicates, variantCountsSchema} from '../stock/schemas';
 import {calendarDateSchema, timestampSchema} from '../values/dates';
 import {positiveQuantitySchema, unitSchema} from '../values/quantities';
 import {createTextSchema, idSchema} from '../values/strings';
@@ -10,7 +10,7 @@ export const LINK_VALIDITY_HOURS = 72;
 export const MAX_REQUEST_LINES = 100;
 const MAX_CHECKED_ITEMS = 100;
 
-export const requestNoteSchema = createTextSchema(500).default('');
+const requestNoteSchema = createTextSchema(500).default('');
 
 export const newChecksSchema = z.object({
   items: z
@@ -20,7 +20,7 @@ export const newChecksSchema = z.object({
         variantIds: z
           .array(idSchema)
           .min(1)
-          .max(MAX_REQUEST_LINES)
+          .max(MAX_ITEM_VARIANTS)
           .optional()
           .describe('Defaults to every variant'),
       }),

@@ -15,6 +15,8 @@ import {categorySchema} from '../vocabulary/codes';
 import {getVariantKey} from './rules';
 
 export const MAX_ITEM_VARIANTS = 600;
+/** One save can remove every variant and add as many. The server limits the resulting count. */
+const MAX_SAVED_VARIANTS = 2 * MAX_ITEM_VARIANTS;
 export const MAX_ITEM_PHOTOS = 6;
 export const MAX_PRICE_TIERS = 8;
 export const MAX_CONFIRMED_ITEMS = 5000;
@@ -68,7 +70,7 @@ export type ItemDetails = z.infer<typeof itemDetailsSchema>;
 export const newItemSchema = itemDetailsSchema.extend({
   variants: z
     .array(variantNameSchema.extend({qty: quantitySchema}))
-    .max(MAX_ITEM_VARIANTS, {abort: true})
+    .max(MAX_SAVED_VARIANTS, {abort: true})
     .superRefine(rejectDuplicates(getVariantKey)),
 });
 export type NewItem = z.infer<typeof newItemSchema>;
@@ -84,8 +86,7 @@ export type VariantChange = z.infer<typeof variantChangeSchema>;
 export const itemUpdateSchema = itemDetailsSchema.extend({
   variantChanges: z
     .array(variantChangeSchema)
-    // Renaming a colour removes and adds each of its variants.
-    .max(2 * MAX_ITEM_VARIANTS, {abort: true})
+    .max(MAX_SAVED_VARIANTS, {abort: true})
     .superRefine(rejectDuplicates(getVariantKey))
     .default([]),
 });

@@ -49,6 +49,10 @@ export const stock = defineTexts({
     en: 'No confirmed order found. A hold needs an order that is accepted and not yet shipped.',
     zh: '未找到可留货的订单。只能为已接单且尚未发货的订单留货。',
   },
+  repeatedHold: {
+    en: 'This order already has a hold on this item. A new one adds to it.',
+    zh: '该订单已对此商品请求过留货，新的留货会在此基础上累加。',
+  },
   holdQuantities: {en: 'Quantities to hold', zh: '留货数量'},
   ofAvailable: {en: 'of {{qty, quantity}}', zh: '可用 {{qty, quantity}}'},
   startOrder: {en: 'Start a catalog order', zh: '创建现货订单'},

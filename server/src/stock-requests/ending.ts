@@ -1,6 +1,6 @@
 import {buildAppPath} from '@seamlane/contract';
 import {
-  isHoldActive,
+  isRequestLive,
   type HoldEndReason,
   type StockRequest,
 } from '@seamlane/contract/stock-requests';
@@ -55,7 +55,7 @@ export function releaseRequest(
 ): Promise<StockRequest> {
   return runTransaction(context, async transaction => {
     const request = await lockRequest(transaction, requestId);
-    if (request.state === 'open' || isHoldActive(request)) {
+    if (isRequestLive(request)) {
       await endRequests(transaction, [request], 'released', actor.userId);
     }
     return getRequest(transaction, requestId);

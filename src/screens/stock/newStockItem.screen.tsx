@@ -1,4 +1,4 @@
-import {useSchemaForm} from '@seamlane/client';
+import {useLanguage, useSchemaForm} from '@seamlane/client';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCreateStockItemMutation} from '../../services/stockApi';
@@ -8,7 +8,8 @@ import {buildFormValues, itemFormSchema} from './editor/itemForm';
 
 export function NewStockItemScreen() {
   const {t} = useTranslation('stock');
-  const [initialValues] = useState(() => buildFormValues());
+  const currency = useLanguage() === 'zh' ? 'CNY' : 'USD';
+  const [initialValues] = useState(() => ({...buildFormValues(), currency}));
   const form = useSchemaForm(itemFormSchema, initialValues);
   const [createItem] = useCreateStockItemMutation();
   return (

@@ -10,7 +10,7 @@ export function ItemGridSkeleton() {
         <Row key={rowIndex} gap={CARD_GAP}>
           {range(2).map(columnIndex => (
             <Column key={columnIndex} flex={1} gap={8}>
-              <SkeletonBlock height={140} radius={16} />
+              <SkeletonBlock height={156} radius={16} />
               <SkeletonBlock width="50%" />
               <SkeletonBlock width="80%" />
             </Column>

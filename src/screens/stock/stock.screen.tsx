@@ -1,5 +1,4 @@
 import {STALE_AFTER_DAYS, STOCK_FILTERS, type StockFilter} from '@seamlane/contract/stock';
-import {stockSheetRoutes} from '@seamlane/contract/stock-sheets';
 import {xor} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,24 +12,20 @@ import {SearchBar} from '../../components/SearchBar';
 import type {Action} from '../../components/SwipeActions';
 import {showToast} from '../../components/Toast';
 import {usePermission} from '../../context/sessionContext';
-import {useDownload} from '../../hooks/useDownload';
 import {useOpenScreen} from '../../hooks/useOpenScreen';
-import {useToday} from '../../hooks/useServerTime';
 import {useGetStockSummaryQuery, useListStockItemsInfiniteQuery} from '../../services/stockApi';
 import {CARD_GAP, GUTTER} from '../../utils/theme';
 import {Screen} from '../layout/Screen';
+import {useStockExport} from '../stockImport/useStockExport';
 import {ConfirmStalePrompt, OpenRequestsPrompt} from './components/GridPrompts';
 import {ItemGrid} from './components/ItemGrid';
 import {SelectionBar} from './components/SelectionBar';
 
-const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 export function StockScreen() {
   const {t} = useTranslation(['stock', 'common']);
-  const today = useToday();
   const openScreen = useOpenScreen();
   const canEdit = usePermission('stock.edit');
-  const {downloadRoute} = useDownload();
+  const {exportStock} = useStockExport();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<StockFilter>('all');
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
@@ -54,10 +49,9 @@ export function StockScreen() {
     setSelectedIds([]);
   }
 
-  function exportStock() {
+  function startExport() {
     showToast('primary', t('exporting'));
-    const file = {name: `${t('common:stock')} ${today}.xlsx`, mediaType: XLSX_MEDIA_TYPE};
-    void downloadRoute(stockSheetRoutes.exportStock, {}, file);
+    exportStock();
   }
 
   return (
@@ -75,7 +69,7 @@ export function StockScreen() {
       }
       menuActions={[
         {label: t('confirmMany'), icon: 'check-all', onPress: startSelection},
-        {label: t('exportSheet'), icon: 'tray-arrow-down', onPress: exportStock},
+        {label: t('exportSheet'), icon: 'tray-arrow-down', onPress: startExport},
       ]}>
       <Column gap={4} style={styles.filters}>
         <SearchBar placeholder={t('searchPlaceholder')} onSearch={setSearch} />

@@ -59,6 +59,6 @@ export function StockRequestsScreen() {
 }
 
 const styles = StyleSheet.create({
-  filters: {paddingHorizontal: GUTTER, paddingTop: 8},
-  list: {padding: GUTTER, paddingTop: 8},
+  filters: {paddingHorizontal: GUTTER, paddingVertical: 8},
+  list: {padding: GUTTER, paddingTop: 0},
 });

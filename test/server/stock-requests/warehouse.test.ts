@@ -20,7 +20,7 @@ import {uploadPhoto} from '../../support/uploads';
 
 const logLines = [];
 const server = setUpTestServer({
-  logger: createLogger('debug', {write: line => logLines.push(line)}),
+  logger: createLogger('debug', {destination: {write: line => logLines.push(line)}}),
 });
 let owner;
 let staff;
@@ -105,7 +105,7 @@ describe('a link', () => {
   test.each([
     {hours: 71, expectedText: 'Thank you'},
     {hours: 72, expectedText: 'Link expired'},
-  ])('answers "$expectedText" after $hours hours', async ({hours, expectedText}) => {
+  ])('answers $expectedText after $hours hours', async ({hours, expectedText}) => {
     server.clock.advance({hours});
 
     const {html} = await postForm(url, {answer: 'same'});

@@ -1,4 +1,4 @@
-import {Input, Text} from '@mantine/core';
+import {Alert, Input, Text} from '@mantine/core';
 import {useSchemaForm} from '@seamlane/client';
 import {addIssue, allowBlank, quantitySchema} from '@seamlane/contract';
 import {orderRoutes} from '@seamlane/contract/orders';
@@ -9,12 +9,18 @@ import {
   indexVariants,
   type StockItem,
 } from '@seamlane/contract/stock';
-import {newHoldSchema, stockRequestRoutes, type NewHold} from '@seamlane/contract/stock-requests';
-import {useFormState} from 'react-hook-form';
+import {
+  isRequestLive,
+  MAX_REQUEST_LINES,
+  newHoldSchema,
+  stockRequestRoutes,
+  type NewHold,
+} from '@seamlane/contract/stock-requests';
+import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {callRoute} from '../../api/callRoute';
-import {useRouteMutation} from '../../api/hooks';
+import {useRouteMutation, useRouteQuery} from '../../api/hooks';
 import {TextareaField, TextField} from '../../components/form/fields';
 import {FormModal} from '../../components/form/FormModal';
 import {showToast, useShowFailure} from '../../components/toasts';
@@ -29,10 +35,31 @@ const holdFormSchema = newHoldSchema
     const lines = Object.entries(quantities).flatMap(([variantId, qty]) =>
       qty ? {variantId, qty} : [],
     );
-    return lines.length > 0
-      ? {...hold, lines}
-      : addIssue(context, {code: 'required', path: ['quantities', 'root']});
+    const path = ['quantities', 'root'];
+    if (lines.length > MAX_REQUEST_LINES) {
+      return addIssue(context, {
+        code: 'too_many_items',
+        values: {maximum: MAX_REQUEST_LINES},
+        path,
+      });
+    }
+    return lines.length > 0 ? {...hold, lines} : addIssue(context, {code: 'required', path});
   });
+
+/** Shipping deducts every hold of an order, so a repeated one would deduct twice. */
+function RepeatedHoldWarning({itemId, orderId}: {itemId: string; orderId: string}) {
+  const {t} = useTranslation('stock');
+  const {data} = useRouteQuery(stockRequestRoutes.listOfficeStockRequests, {
+    query: {itemId, orderId},
+  });
+  return (
+    data?.items.some(isRequestLive) && (
+      <Alert color="warning" p="sm">
+        {t('repeatedHold')}
+      </Alert>
+    )
+  );
+}
 
 export function HoldModal({item, onClose}: {item: StockItem; onClose: () => void}) {
   const {t} = useTranslation('stock');
@@ -44,6 +71,7 @@ export function HoldModal({item, onClose}: {item: StockItem; onClose: () => void
     quantities: Object.fromEntries(item.variants.map(variant => [variant.id, ''])),
   });
   const {errors} = useFormState({control: form.control});
+  const selectedOrderId = useWatch({control: form.control, name: 'orderId'});
 
   /** Copies the order's size × colour breakdown into the boxes that the user has not touched. */
   async function selectOrder(orderId: string) {
@@ -78,6 +106,7 @@ export function HoldModal({item, onClose}: {item: StockItem; onClose: () => void
         error={errors.orderId?.message}
         onSelect={orderId => selectOrder(orderId).catch(showFailure)}
       />
+      {selectedOrderId !== '' && <RepeatedHoldWarning itemId={item.id} orderId={selectedOrderId} />}
       <div>
         <Text size="sm" fw={500}>
           {t('holdQuantities')}

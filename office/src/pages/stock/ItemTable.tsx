@@ -76,7 +76,7 @@ export function ItemTable({items, pricedQty, selectedIds, onSelect}: ItemTablePr
                 onChange={() => onSelect(isPageSelected ? [] : items.map(item => item.id))}
               />
             </Table.Th>
-            <Table.Th>{t('item')}</Table.Th>
+            <Table.Th miw={240}>{t('item')}</Table.Th>
             <Table.Th>{t('supplier')}</Table.Th>
             <Table.Th>{t('range')}</Table.Th>
             <Table.Th ta="right" miw={120}>

@@ -6,7 +6,7 @@ import {
   getRequestStatusLabel,
   getRequestTotal,
   hasShortfall,
-  isHoldActive,
+  isRequestLive,
   stockRequestRoutes,
   type StockRequest,
 } from '@seamlane/contract/stock-requests';
@@ -128,7 +128,7 @@ export function RequestTable({
               )}
               <RequestCells request={request} />
               <Table.Td ta="right">
-                {(request.state === 'open' || isHoldActive(request)) && (
+                {isRequestLive(request) && (
                   <Button variant="default" size="xs" onClick={() => setEndingRequest(request)}>
                     {t(`${getEndAction(request)}.action`)}
                   </Button>

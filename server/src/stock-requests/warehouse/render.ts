@@ -13,6 +13,9 @@ import {getQuantityFieldName, type FormFields} from './form';
 import {renderCheckTemplate, renderHoldTemplate, renderOutcomeTemplate} from './templates';
 import {translatePageText} from './texts';
 
+/** A quantity of this size no longer fits a narrow cell. */
+const MIN_WIDE_QTY = 10_000;
+
 export type Outcome = 'thanks' | 'answered' | 'expired' | 'failed';
 
 /** A refused answer: what was typed, and why it was refused. */
@@ -37,6 +40,13 @@ function buildLayoutView(language: Language, title: string) {
 function getFieldError({language, refusal}: FormPage, name: string): string | undefined {
   const fieldError = refusal?.error.fields?.find(field => field.path === name);
   return fieldError && translateError(language, fieldError);
+}
+
+function getGridClass({lines}: StockRequest) {
+  if (lines.length === 1) {
+    return 'single';
+  }
+  return lines.some(line => getLineQty(line) >= MIN_WIDE_QTY) ? 'wide' : '';
 }
 
 function buildColourGroups(page: FormPage) {
@@ -69,7 +79,7 @@ export function renderFormPage(page: FormPage): string {
       unit: `unit.${item.unit}`,
     }),
     groups: buildColourGroups(page),
-    isSingleLine: request.lines.length === 1,
+    gridClass: getGridClass(request),
     error: refusal && translateError(language, refusal.error),
   };
   if (request.kind === 'check') {

@@ -28,11 +28,12 @@ h2{font-size:1.125rem;font-weight:800}
 .centered{justify-items:center;text-align:center}
 fieldset{min-width:0;padding:0;border:0}
 legend{padding:0 0 4px;font-weight:800}
-.sizes{display:grid;grid-template-columns:repeat(auto-fill,minmax(88px,1fr));gap:8px}
+.sizes{display:grid;grid-template-columns:repeat(auto-fill,minmax(68px,1fr));gap:6px;text-align:center}
+.wide .sizes{grid-template-columns:1fr 1fr}
 .single .sizes{grid-template-columns:1fr}
 label,.sizes p{color:var(--muted);font-size:.875rem;font-weight:700}
-input,.sizes b{display:block;width:100%;min-height:52px;padding:11px 4px;border-radius:12px;
-  color:var(--text);font:inherit;font-size:1.25rem;text-align:center}
+input,.sizes b{display:block;width:100%;min-height:52px;padding:12px 0;border-radius:12px;
+  color:var(--text);font:inherit;font-size:1.125rem;text-align:center}
 input{border:1px solid var(--inputBorder);background:var(--card)}
 input[aria-invalid]{border:2px solid var(--danger)}
 .sizes b{background:var(--raised)}

@@ -47,7 +47,7 @@ export const renderCheckTemplate = handlebars.compile(`{{#> layout}}
 {{> item}}
 <form method="post" action="?lang={{language}}">
 <button disabled hidden></button>
-<section class="card{{#if isSingleLine}} single{{/if}}">
+<section class="card {{gridClass}}">
 <div><h2>{{t "checkPrompt"}}</h2><p class="muted">{{t "checkHint"}}</p></div>
 {{#each groups}}
 <fieldset>{{#if colour}}<legend>{{colour}}</legend>{{/if}}<div class="sizes">
@@ -69,7 +69,7 @@ export const renderCheckTemplate = handlebars.compile(`{{#> layout}}
 export const renderHoldTemplate = handlebars.compile(`{{#> layout}}
 {{> item}}
 <form method="post" action="?lang={{language}}" novalidate>
-<section class="card{{#if isSingleLine}} single{{/if}}">
+<section class="card {{gridClass}}">
 <h2>{{t "holdPrompt"}}</h2>
 {{#each groups}}
 <fieldset>{{#if colour}}<legend>{{colour}}</legend>{{/if}}<div class="sizes">

@@ -116,7 +116,7 @@ export function ItemCard({item, today, isSelected, ...pressHandlers}: ItemCardPr
 
 const styles = StyleSheet.create({
   card: {borderRadius: 16, borderWidth: 1, overflow: 'hidden'},
-  photo: {height: 140},
+  photo: {height: 156},
   marks: {position: 'absolute', top: 8, left: 8},
   quantity: {position: 'absolute', right: 8, bottom: 8},
   checkMark: {position: 'absolute', top: 6, right: 6, borderRadius: 13},

@@ -12,7 +12,7 @@ import {SectionTitle} from '../../../components/SectionTitle';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/themeContext';
 import {useListStockRequestsInfiniteQuery} from '../../../services/stockApi';
-import {VariantGrid} from './VariantGrid';
+import {MIN_WIDE_QTY, VariantGrid} from './VariantGrid';
 
 function QuantityTile({variant: {qty, held}}: {variant: StockVariant}) {
   const {t} = useTranslation('stock');
@@ -45,6 +45,7 @@ export function ItemQuantities({item}: {item: StockItem}) {
         <Card>
           <VariantGrid
             variants={item.variants}
+            hasWideCells={item.onHand >= MIN_WIDE_QTY}
             renderCell={variant => <QuantityTile variant={variant} />}
             renderTotal={variants => formatQuantity(sumBy(variants, variant => variant.qty))}
           />

@@ -18,7 +18,7 @@ import {Input} from '../../../components/form/Input';
 import {TextField} from '../../../components/form/TextField';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import {VariantGrid} from './VariantGrid';
+import {MIN_WIDE_QTY, VariantGrid} from './VariantGrid';
 
 /** A variant with the form field that holds its quantity. */
 type QuantityCell<Values extends FieldValues> = VariantName & {name: FieldPath<Values>};
@@ -26,6 +26,10 @@ type QuantityCell<Values extends FieldValues> = VariantName & {name: FieldPath<V
 interface CellsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   cells: QuantityCell<Values>[];
+}
+
+function parseTypedQty(text: unknown): number {
+  return quantitySchema.safeParse(text || 0).data ?? 0;
 }
 
 function CellInput<Values extends FieldValues, Output>({
@@ -58,7 +62,7 @@ function LiveTotal<Values extends FieldValues, Output>({
   cells,
 }: CellsProps<Values, Output>) {
   const texts: unknown[] = useWatch({control, name: cells.map(cell => cell.name)});
-  return formatQuantity(sumBy(texts, text => quantitySchema.safeParse(text).data ?? 0));
+  return formatQuantity(sumBy(texts, parseTypedQty));
 }
 
 /** A cell is too narrow for its message, so the first error is named below the grid. */
@@ -85,6 +89,11 @@ export function QuantityFields<Values extends FieldValues, Output>({
   cells,
 }: CellsProps<Values, Output>) {
   const {t} = useTranslation('stock');
+  const hasWideCells = useWatch({
+    control,
+    name: cells.map(cell => cell.name),
+    compute: (texts: unknown[]) => texts.some(text => parseTypedQty(text) >= MIN_WIDE_QTY),
+  });
   const [firstCell] = cells;
   if (firstCell && cells.length === 1) {
     return (
@@ -102,6 +111,7 @@ export function QuantityFields<Values extends FieldValues, Output>({
     <Column gap={6}>
       <VariantGrid
         variants={cells}
+        hasWideCells={hasWideCells}
         renderCell={cell => <CellInput key={cell.name} control={control} cell={cell} />}
         renderTotal={summedCells => <LiveTotal control={control} cells={summedCells} />}
       />

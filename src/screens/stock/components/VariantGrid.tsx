@@ -11,24 +11,26 @@ import {Column, Divider, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 
 const MAX_COLUMN_COUNT = 5;
+const MAX_WIDE_COLUMN_COUNT = 3;
+/** A quantity of this size no longer fits a narrow cell. */
+export const MIN_WIDE_QTY = 100_000;
 const CELL_GAP = 6;
 
 /** Spreads the sizes evenly over the fewest rows: six sizes make two rows of three. */
-function getColumnCount(sizeCount: number, fontScale: number): number {
-  const maxColumnCount = Math.max(Math.floor(MAX_COLUMN_COUNT / fontScale), 1);
-  return Math.ceil(sizeCount / Math.ceil(sizeCount / maxColumnCount));
+function getColumnCount(sizeCount: number, maxColumnCount: number): number {
+  const rowCount = Math.ceil(sizeCount / Math.max(Math.floor(maxColumnCount), 1));
+  return Math.ceil(sizeCount / rowCount);
 }
 
 interface GridRowProps {
   title: string;
   total: ReactNode;
-  sizeCount: number;
+  columnCount: number;
   cells: {size: string; content: ReactNode}[];
 }
 
-function GridRow({title, total, sizeCount, cells}: GridRowProps) {
-  const {fontScale} = useWindowDimensions();
-  const width = `${100 / getColumnCount(sizeCount, fontScale)}%` as const;
+function GridRow({title, total, columnCount, cells}: GridRowProps) {
+  const width = `${100 / columnCount}%` as const;
   return (
     <Column gap={4}>
       <Row justify="space-between">
@@ -55,6 +57,7 @@ function GridRow({title, total, sizeCount, cells}: GridRowProps) {
 
 interface VariantGridProps<Variant> {
   variants: Variant[];
+  hasWideCells: boolean;
   renderCell: (variant: Variant) => ReactNode;
   /** Returns the text of the sum of `variants`. */
   renderTotal: (variants: Variant[]) => ReactNode;
@@ -63,12 +66,16 @@ interface VariantGridProps<Variant> {
 /** A size × colour grid with totals. Sizes wrap under each colour, so a phone never scrolls sideways. */
 export function VariantGrid<Variant extends VariantName>({
   variants,
+  hasWideCells,
   renderCell,
   renderTotal,
 }: VariantGridProps<Variant>) {
   const {t} = useTranslation('stock');
   const groups = groupVariantsByColour(variants);
   const {sizes} = listVariantAxes(variants);
+  const {fontScale} = useWindowDimensions();
+  const maxColumnCount = hasWideCells ? MAX_WIDE_COLUMN_COUNT : MAX_COLUMN_COUNT;
+  const columnCount = getColumnCount(sizes.length, maxColumnCount / fontScale);
 
   const buildSizeTotal = (size: string) => ({
     size,
@@ -86,7 +93,7 @@ export function VariantGrid<Variant extends VariantName>({
           key={group.colour}
           title={group.colour || t('quantity')}
           total={renderTotal(group.variants)}
-          sizeCount={sizes.length}
+          columnCount={columnCount}
           cells={group.variants.map(variant => ({
             size: variant.size,
             content: renderCell(variant),
@@ -99,7 +106,7 @@ export function VariantGrid<Variant extends VariantName>({
           <GridRow
             title={t('total')}
             total={renderTotal(variants)}
-            sizeCount={sizes.length}
+            columnCount={columnCount}
             cells={sizes.length > 1 ? sizes.map(buildSizeTotal) : []}
           />
         </>
