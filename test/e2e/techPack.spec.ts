@@ -147,13 +147,11 @@ test('an uploaded logo is saved with its placement and size', async ({server, op
   const page = await openOffice(staff, `/orders/${orderId}/tech-pack`);
   const branding = page.getByRole('region', {name: 'Branding'});
 
-  await branding
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: '商标.png',
-      mimeType: 'image/png',
-      buffer: await createImage().png().toBuffer(),
-    });
+  await branding.locator('input[type=file]').setInputFiles({
+    name: '商标.png',
+    mimeType: 'image/png',
+    buffer: await createImage().png().toBuffer(),
+  });
   await branding.getByLabel('Placement').fill('Left chest');
   await branding.getByLabel('Width (mm)').fill('６０');
 
@@ -161,4 +159,16 @@ test('an uploaded logo is saved with its placement and size', async ({server, op
   expect(logos).toMatchObject([
     {placement: 'Left chest', widthMm: 60, heightMm: null, file: {name: '商标.png'}},
   ]);
+});
+
+test('Discard brings back a removed point', async ({server, openOffice}) => {
+  const {staff, orderId} = await createActiveOrder(server);
+  await saveTechPackDraft(staff, orderId);
+  const page = await openOffice(staff, `/orders/${orderId}/tech-pack`);
+  await page.getByRole('button', {name: 'Remove row 1'}).click();
+
+  await page.getByRole('button', {name: 'Discard'}).click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Discard'}).click();
+
+  await expect(page.getByLabel('Chest, M')).toHaveValue('52');
 });

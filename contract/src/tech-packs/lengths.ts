@@ -46,7 +46,7 @@ function parseNumber(text: string): number | undefined {
  * Parses `52.5`, `52,5`, `21 1/2` or `21½` into centimetres. A unit in `text` overrides `unit`.
  * Returns undefined for other text and for a length above `MAX_LENGTH_CM`.
  */
-export function parseLength(text: string, unit: LengthUnit): number | undefined {
+export function parseLength(text: string, unit: LengthUnit | 'mm'): number | undefined {
   const normalized = normalizeLengthText(text);
   const suffix = UNIT_SUFFIXES.find(({pattern}) => pattern.test(normalized));
   const value = parseNumber(suffix ? normalized.replace(suffix.pattern, '') : normalized);

@@ -10,6 +10,7 @@ import {formatLength, formatTolerance, type LengthUnit} from './lengths';
 import {buildMeasurementTable, getMeasurementKey, type Measurement} from './measurements';
 import {techPackTexts} from './texts';
 
+const NO_BREAK_SPACE = '\u00a0';
 const {labels} = techPackTexts;
 
 /** Formats a pair of lengths in `unit`, or in centimetres when they round to the same fraction. */
@@ -20,7 +21,8 @@ function formatLengthPair(
 ): string[] {
   const formatAll = (displayUnit: LengthUnit) =>
     lengthsCm.map(lengthCm => (lengthCm === null ? '' : format(lengthCm, displayUnit)));
-  const texts = formatAll(unit);
+  // A line break inside `1 3/16` would leave a different number at the end of the line.
+  const texts = formatAll(unit).map(text => text.replace(' ', NO_BREAK_SPACE));
   return texts[0] === texts[1] ? formatAll('cm').map(text => `${text} cm`) : texts;
 }
 

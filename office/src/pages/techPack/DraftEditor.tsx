@@ -10,6 +10,7 @@ import {
 import {IconCopy} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ConfirmModal} from '../../components/ConfirmModal';
 import {TextareaField} from '../../components/form/fields';
 import {Form, FormError} from '../../components/form/Form';
 import {UnsavedChangesGuard} from '../../components/form/UnsavedChangesGuard';
@@ -62,11 +63,11 @@ interface DraftEditorProps {
 }
 
 export function DraftEditor({orderId, status, serverDraft}: DraftEditorProps) {
-  const {t} = useTranslation(['techPack', 'labels', 'errors']);
+  const {t} = useTranslation(['techPack', 'labels', 'errors', 'common']);
   const language = useLanguage();
   const editor = useDraftEditor(orderId, serverDraft);
   const {form, isDirty, conflict} = editor;
-  const [openModal, setOpenModal] = useState<'copy' | 'publish' | null>(null);
+  const [openModal, setOpenModal] = useState<'copy' | 'discard' | 'publish' | null>(null);
   const closeModal = () => setOpenModal(null);
   const lastEditorName = serverDraft.updatedByName ?? t('labels:role.staff');
   const canPublish = isDirty || status.hasUnpublishedChanges;
@@ -105,7 +106,7 @@ export function DraftEditor({orderId, status, serverDraft}: DraftEditorProps) {
         style={{zIndex: 10}}>
         <Stack gap="xs">
           <Group gap="xs">
-            <Stack gap={2} mr="auto">
+            <Group gap={4} mr="auto">
               {canPublish && (
                 <Badge color="warning">
                   {t(isDirty ? 'unsavedChanges' : 'unpublishedChanges')}
@@ -119,7 +120,16 @@ export function DraftEditor({orderId, status, serverDraft}: DraftEditorProps) {
                   })}
                 </Text>
               )}
-            </Stack>
+              {isDirty && (
+                <Button
+                  variant="subtle"
+                  color="neutral"
+                  px="xs"
+                  onClick={() => setOpenModal('discard')}>
+                  {t('common:discard')}
+                </Button>
+              )}
+            </Group>
             <Button
               variant="subtle"
               px="xs"
@@ -149,6 +159,16 @@ export function DraftEditor({orderId, status, serverDraft}: DraftEditorProps) {
       <UnsavedChangesGuard hasChanges={isDirty} />
       {openModal === 'copy' && (
         <CopyModal targetOrderId={orderId} onCopy={editor.replaceContent} onClose={closeModal} />
+      )}
+      {openModal === 'discard' && (
+        <ConfirmModal
+          isDestructive
+          title={t('common:discardTitle')}
+          message={t('common:discardMessage')}
+          confirmLabel={t('common:discard')}
+          onConfirm={editor.discardChanges}
+          onClose={closeModal}
+        />
       )}
       {openModal === 'publish' && (
         <PublishModal

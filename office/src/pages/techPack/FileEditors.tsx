@@ -1,6 +1,6 @@
-import {Alert, Group, SimpleGrid, Stack} from '@mantine/core';
+import {Alert, Center, Group, SimpleGrid, Stack} from '@mantine/core';
 import type {StoredFile} from '@seamlane/contract/files';
-import {ARTWORK_SOURCES, LOGO_METHODS} from '@seamlane/contract/tech-packs';
+import {ARTWORK_SOURCES, getFileTypeLabel, LOGO_METHODS} from '@seamlane/contract/tech-packs';
 import type {PropsWithChildren} from 'react';
 import {useFieldArray, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +10,8 @@ import {Section} from '../../components/Page';
 import {UploadButton} from '../../components/UploadButton';
 import type {EditorForm} from './editorForm';
 import {RemoveRowButton} from './RemoveRowButton';
+
+const PREVIEW_SIZE = 88;
 
 interface FileRowProps extends PropsWithChildren {
   file: StoredFile;
@@ -27,7 +29,19 @@ function FileRow({file, rowIndex, onReplace, onRemove, children}: FileRowProps) 
       pt="md"
       style={{borderTop: '1px solid var(--seamlane-divider)'}}>
       <Stack gap={4} w={104} align="center" flex="none">
-        {file.hasPreview && <FilePreview file={file} />}
+        {file.hasPreview ? (
+          <FilePreview file={file} size={PREVIEW_SIZE} />
+        ) : (
+          <Center
+            w={PREVIEW_SIZE}
+            h={PREVIEW_SIZE}
+            bdrs="md"
+            bg="var(--seamlane-raised)"
+            c="dimmed"
+            fw={800}>
+            {getFileTypeLabel(file)}
+          </Center>
+        )}
         <UploadButton
           kind="document"
           variant="subtle"

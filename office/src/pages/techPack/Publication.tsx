@@ -82,20 +82,16 @@ export function VersionList({
     );
   }
   return versions.map(({version, note, publishedAt, publishedByName}) => (
-    <Group key={version} justify="space-between" align="flex-start" wrap="nowrap">
-      <Box miw={0} style={{overflowWrap: 'anywhere'}}>
+    <Stack key={version} gap={2} style={{overflowWrap: 'anywhere'}}>
+      <Group justify="space-between">
         <Text size="sm" fw={700}>
           {t('version', {version})}
         </Text>
-        <Attribution name={publishedByName} timestamp={publishedAt} />
-        {note !== '' && (
-          <Text size="sm" mt={4}>
-            {note}
-          </Text>
-        )}
-      </Box>
-      <PdfMenu orderId={orderId} reference={reference} version={version} />
-    </Group>
+        <PdfMenu orderId={orderId} reference={reference} version={version} />
+      </Group>
+      <Attribution name={publishedByName} timestamp={publishedAt} />
+      {note !== '' && <Text size="sm">{note}</Text>}
+    </Stack>
   ));
 }
 

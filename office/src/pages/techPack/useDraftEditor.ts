@@ -68,6 +68,7 @@ export function useDraftEditor(orderId: string, serverDraft: TechPackDraft) {
     saveContent,
     /** A newer conflict, from saving the merged content, stays open. */
     dismissConflict: () => setConflict(current => (current === conflict ? null : current)),
+    discardChanges: () => reset(),
     replaceContent: (content: TechPackContent) =>
       reset(buildEditorValues(content), {keepDefaultValues: true}),
   };

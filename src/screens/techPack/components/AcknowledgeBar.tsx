@@ -14,11 +14,14 @@ export function AcknowledgeBar({threadId, version}: {threadId: string; version: 
   const isOnline = useIsOnline();
   const canAcknowledge = usePermission('techPack.acknowledge');
   const showFailure = useShowFailure();
-  const [acknowledgeTechPack, {isLoading, error}] = useAcknowledgeTechPackMutation();
+  const [acknowledgeTechPack, {isLoading, isSuccess, originalArgs, error}] =
+    useAcknowledgeTechPackMutation();
   if (!canAcknowledge || (isApiFailure(error) && error.status === 403)) {
     return null;
   }
 
+  // The bar stays mounted until the tech pack has been fetched again.
+  const isAcknowledged = isSuccess && originalArgs?.body.version === version;
   const acknowledgeVersion = () =>
     acknowledgeTechPack({params: {threadId}, body: {version}})
       .unwrap()
@@ -30,7 +33,7 @@ export function AcknowledgeBar({threadId, version}: {threadId: string; version: 
       <Button
         icon="check"
         label={t('acknowledge', {version})}
-        disabled={!isOnline}
+        disabled={!isOnline || isAcknowledged}
         isLoading={isLoading}
         onPress={acknowledgeVersion}
       />

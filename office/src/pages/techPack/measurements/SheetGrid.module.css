@@ -49,9 +49,25 @@
   border-right: 0;
 }
 
+.sizeHeading {
+  position: relative;
+}
+
+.removeSize {
+  position: absolute;
+  top: 7px;
+  right: 0;
+}
+
+@media (hover: hover) {
+  .sizeHeading:not(:hover, :focus-within) .removeSize {
+    opacity: 0;
+  }
+}
+
 .input {
+  display: block;
   width: 100%;
-  min-width: 52px;
   height: 38px;
   padding: 0;
   border: 0;

@@ -1,4 +1,4 @@
-import {CloseButton, Group} from '@mantine/core';
+import {CloseButton} from '@mantine/core';
 import {useErrorText} from '@seamlane/client';
 import {isEqual} from 'es-toolkit';
 import {memo, type ClipboardEvent, type KeyboardEvent} from 'react';
@@ -134,28 +134,27 @@ export function SheetGrid({
             <th>{t('labels:techPackField.point')}</th>
             <th>{`${t('labels:techPackField.tolerance')} ±`}</th>
             {sizes.map((size, index) => (
-              <th key={index}>
-                <Group gap={0} wrap="nowrap">
-                  <CellInput
-                    label={t('sizeColumn', {column: index + 1})}
-                    text={size}
-                    issue={listRowIssues(HEADER_ROW_INDEX).find(
-                      issue => issue.columnIndex === FIRST_SIZE_COLUMN_INDEX + index,
-                    )}
-                    onChange={text =>
-                      callbacks.onUpdate(sheet => ({
-                        ...sheet,
-                        sizes: sheet.sizes.with(index, text),
-                      }))
-                    }
-                  />
-                  <CloseButton
-                    size={24}
-                    iconSize={14}
-                    aria-label={t('removeSize', {size})}
-                    onClick={() => callbacks.onUpdate(sheet => removeSize(sheet, index))}
-                  />
-                </Group>
+              <th key={index} className={classes.sizeHeading}>
+                <CellInput
+                  label={t('sizeColumn', {column: index + 1})}
+                  text={size}
+                  issue={listRowIssues(HEADER_ROW_INDEX).find(
+                    issue => issue.columnIndex === FIRST_SIZE_COLUMN_INDEX + index,
+                  )}
+                  onChange={text =>
+                    callbacks.onUpdate(sheet => ({
+                      ...sheet,
+                      sizes: sheet.sizes.with(index, text),
+                    }))
+                  }
+                />
+                <CloseButton
+                  className={classes.removeSize}
+                  size={24}
+                  iconSize={14}
+                  aria-label={t('removeSize', {size})}
+                  onClick={() => callbacks.onUpdate(sheet => removeSize(sheet, index))}
+                />
               </th>
             ))}
             <td />
