@@ -109,7 +109,7 @@ const HISTORIES = {
       decideSample,
       {
         status: 'changes_requested',
-        comment: 'One point is 2.5 cm over. Correct the pattern and use the bulk shade.',
+        comment: 'The chest is 2.5 cm over. Correct the pattern and use the bulk shade.',
       },
     ],
     [

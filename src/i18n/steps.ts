@@ -7,6 +7,12 @@ export const steps = defineTexts({
     en: 'You can start on the sample now. It does not reserve the order.',
     zh: '现在即可开始打样，但打样不代表已锁定订单。',
   },
+  offlineNotice: {en: 'Updating steps needs a connection.', zh: '更新进度需要联网。'},
+  approvalHint: {
+    en: 'Mark this done yourself only if head office has approved the sample another way.',
+    zh: '仅当总部已通过其他方式确认样品时，才自行标记完成。',
+  },
+  photosShared: {en: 'Photos shared with head office', zh: '照片已发送给总部'},
   markDone: {en: 'Mark done', zh: '标记完成'},
   reportDelay: {en: 'Report delay', zh: '报告延期'},
   addPhotos: {en: 'Add photos', zh: '添加照片'},

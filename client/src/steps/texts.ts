@@ -19,9 +19,9 @@ export const timelineTexts = defineTexts({
   overdue_one: {en: '1 day overdue', zh: '逾期 1 天'},
   overdue_other: {en: '{{count}} days overdue', zh: '逾期 {{count}} 天'},
   plannedFor: {en: 'Planned for {{date, calendarDate}}', zh: '计划 {{date, calendarDate}}'},
-  movedTo: {
-    en: 'Now {{date, calendarDate}}, first planned for {{firstDate, calendarDate}}',
-    zh: '现计划 {{date, calendarDate}}，原计划 {{firstDate, calendarDate}}',
+  firstPlannedFor: {
+    en: 'First planned for {{date, calendarDate}}',
+    zh: '原计划 {{date, calendarDate}}',
   },
 
   'entry.done': {en: 'Marked done', zh: '标记完成'},

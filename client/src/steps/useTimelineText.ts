@@ -7,6 +7,7 @@ import {
   type Timeline,
 } from '@seamlane/contract/steps';
 import {formatLength, isWithinTolerance, type LengthUnit} from '@seamlane/contract/tech-packs';
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../useLanguage';
 
@@ -14,6 +15,8 @@ export interface StatusLabel {
   label: string;
   tone: 'primary' | 'success' | 'warning' | 'danger' | 'neutral';
 }
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const STEP_TONES: Record<Step['status'], StatusLabel['tone']> = {
   pending: 'neutral',
@@ -61,12 +64,16 @@ export function useTimelineText() {
       return {label: t(`status.${step.status}`), tone: STEP_TONES[step.status]};
     },
 
-    describePlan: ({expectedDate: date, firstPlannedDate: firstDate}: Step): string =>
-      t(date === firstDate ? 'plannedFor' : 'movedTo', {date, firstDate}),
+    describePlan: ({expectedDate, firstPlannedDate}: Step): string[] =>
+      compact([
+        t('plannedFor', {date: expectedDate}),
+        firstPlannedDate !== expectedDate && t('firstPlannedFor', {date: firstPlannedDate}),
+      ]),
 
     describeAttribution: ({userName, isStaff, at}: Attribution): string => {
       const name = userName ?? t('labels:role.former_member');
-      return `${isStaff ? t('staffName', {name}) : name} · ${formatTimestamp(at, language)}`;
+      const time = formatTimestamp(at, language).replaceAll(' ', NO_BREAK_SPACE);
+      return `${isStaff ? t('staffName', {name}) : name} · ${time}`;
     },
 
     describeShipment: ({shipment, quantity, unit}: Timeline) =>

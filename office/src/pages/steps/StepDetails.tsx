@@ -21,7 +21,12 @@ function HistoryEntry({threadId, timeline, entry}: ThreadTimeline & {entry: Step
   const round = timeline.sampleRounds.find(({id}) => id === entry.id);
 
   return (
-    <Stack gap="xs" p="sm" bdrs="md" bd="1px solid var(--seamlane-divider)">
+    <Stack
+      gap="xs"
+      p="sm"
+      bg="var(--mantine-color-body)"
+      bdrs="md"
+      bd="1px solid var(--seamlane-divider)">
       <Group gap="xs">
         <Text size="sm" fw={700} c={entry.type === 'delayed' ? 'warning' : undefined}>
           {round
@@ -72,7 +77,7 @@ export function StepDetails({threadId, timeline, step}: ThreadTimeline & {step: 
           )}
         </Group>
         <Text size="sm" c="dimmed">
-          {describePlan(step)}
+          {describePlan(step).join(' · ')}
         </Text>
       </div>
       {shipmentDetails && (

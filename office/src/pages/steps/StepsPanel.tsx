@@ -19,7 +19,12 @@ function Forecast({threadId, timeline}: {threadId: string; timeline: Timeline}) 
   const [isEditingPlan, planModal] = useDisclosure();
 
   return (
-    <Group justify="space-between" p="md" bdrs="md" bd="1px solid var(--seamlane-card-border)">
+    <Group
+      justify="space-between"
+      p="md"
+      bg="var(--mantine-color-body)"
+      bdrs="lg"
+      bd="1px solid var(--seamlane-card-border)">
       <div>
         <Text size="xs" fw={800} tt="uppercase" c="dimmed">
           {t(timeline.shipment ? 'shipDate' : 'projectedShipDate')}
@@ -63,19 +68,11 @@ export function StepsPanel({threadId}: {threadId: string}) {
             color="success"
             bulletSize={26}
             lineWidth={2}>
-            {timeline.steps.map((step, index) => (
+            {timeline.steps.map(step => (
               <TimelineList.Item
                 key={step.kind}
                 data-testid={`step-${step.kind}`}
-                bullet={
-                  step.status === 'done' ? (
-                    <IconCheck aria-hidden size={16} stroke={3} />
-                  ) : (
-                    <Text size="xs" fw={700} c="dimmed">
-                      {index + 1}
-                    </Text>
-                  )
-                }>
+                bullet={step.status === 'done' && <IconCheck aria-hidden size={16} stroke={3} />}>
                 <StepDetails threadId={threadId} timeline={timeline} step={step} />
               </TimelineList.Item>
             ))}

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {PhotoGridEditor} from '../../../components/files/PhotoGridEditor';
 import {FormSheet} from '../../../components/form/FormSheet';
+import {showToast} from '../../../components/Toast';
 import {useUploads} from '../../../hooks/useUploads';
 import {useAddStepPhotosMutation} from '../../../services/stepsApi';
 import type {StepSheetProps} from './stepSheet';
@@ -21,6 +22,11 @@ export function PhotosSheet({threadId, step, onClose}: StepSheetProps) {
   const form = useSchemaForm(formSchema, {photos: []});
   const {field} = useController({control: form.control, name: 'photos'});
 
+  async function sharePhotos(body: {photoIds: string[]}) {
+    await addStepPhotos({params: {threadId, stepKind: step.kind}, body}).unwrap();
+    showToast('success', t('photosShared'));
+  }
+
   return (
     <FormSheet
       form={form}
@@ -29,7 +35,7 @@ export function PhotosSheet({threadId, step, onClose}: StepSheetProps) {
       subtitle={t(`labels:step.${step.kind}`)}
       submitLabel={t('sharePhotos')}
       isSubmitDisabled={field.value.length === 0 || uploads.progress !== null}
-      onSubmit={body => addStepPhotos({params: {threadId, stepKind: step.kind}, body}).unwrap()}
+      onSubmit={sharePhotos}
       onClose={onClose}>
       <PhotoGridEditor
         photos={field.value}

@@ -100,9 +100,21 @@ export function StepActions({threadId, timeline, step, onOpenSheet}: StepActions
       </>
     );
   }
+  const isApproval = step.kind === 'sample_approval';
   return (
     <>
-      <Button isCompact {...done} isLoading={isLoading} disabled={isOffline} />
+      {isApproval && (
+        <Text variant="caption" tone="muted">
+          {t('approvalHint')}
+        </Text>
+      )}
+      <Button
+        isCompact
+        {...done}
+        variant={isApproval ? 'secondary' : 'primary'}
+        isLoading={isLoading}
+        disabled={isOffline}
+      />
       <ActionFooter actions={[delay, photos]} disabled={isOffline} />
     </>
   );

@@ -1,9 +1,8 @@
 import {useTimelineText} from '@seamlane/client/steps';
 import {isThreadWritable, type StepKind} from '@seamlane/contract';
 import {findCurrentStep, type Step, type Timeline} from '@seamlane/contract/steps';
-import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon, type IconName} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Layout';
@@ -45,19 +44,20 @@ function StepMarker({step, isCurrent}: {step: Step; isCurrent: boolean}) {
   );
 }
 
+interface StepItemProps extends Pick<ViewProps, 'children' | 'onLayout'> {
+  timeline: Timeline;
+  step: Step;
+}
+
 /** One step of the timeline. `children` are its actions. */
-export function StepItem({
-  timeline,
-  step,
-  children,
-}: PropsWithChildren<{timeline: Timeline; step: Step}>) {
+export function StepItem({timeline, step, onLayout, children}: StepItemProps) {
   const {t} = useTranslation('labels');
   const {colors} = useTheme();
   const {describeStatus, describePlan} = useTimelineText();
   const isCurrent = isThreadWritable(timeline) && findCurrentStep(timeline) === step;
 
   return (
-    <Row role="listitem" testID={`step-${step.kind}`} align="stretch">
+    <Row role="listitem" testID={`step-${step.kind}`} align="stretch" onLayout={onLayout}>
       <StepMarker step={step} isCurrent={isCurrent} />
       <Card style={[styles.card, isCurrent && {borderColor: colors.primaryText}]}>
         <Column gap={2}>
@@ -68,7 +68,7 @@ export function StepItem({
             <Pill {...describeStatus(timeline, step)} />
           </Row>
           <Text variant="small" tone="muted">
-            {describePlan(step)}
+            {describePlan(step).join('\n')}
           </Text>
         </Column>
         <StepHistory timeline={timeline} step={step} />
