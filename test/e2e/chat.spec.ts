@@ -151,6 +151,20 @@ test('both sides see messages and read marks live', async ({server, openApp, ope
   await expect(getMessage(page, 'Since Monday')).toContainText('Read');
 });
 
+test('a chat opens at its first unread message, and sending returns to the end', async ({
+  server,
+  openApp,
+}) => {
+  const {owner, staff, threadId} = await createChat(server);
+  await insertMessageHistory(server, staff, threadId, 30);
+
+  const page = await openApp(owner, `/orders/${threadId}/chat`);
+  await expect(page.getByText('New messages')).toBeInViewport();
+
+  await sendText(page, 'Caught up');
+  await expect(getMessage(page, 'Caught up')).toBeInViewport({ratio: 1});
+});
+
 test.describe('in a chat of 10,000 messages', () => {
   async function openLongChat(server, openApp) {
     const {owner, staff, threadId} = await createChat(server);

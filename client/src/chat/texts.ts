@@ -23,7 +23,6 @@ export const sharedChatTexts = defineTexts({
   },
   removeFile: {en: 'Remove {{name}}', zh: '移除 {{name}}'},
   searchChat: {en: 'Search this chat', zh: '搜索聊天记录'},
-  closeSearch: {en: 'Close search', zh: '关闭搜索'},
   searchHint: {en: 'Find a message by its words or a file’s name.', zh: '按文字或文件名查找消息。'},
   showLatest: {en: 'Go to the latest message', zh: '回到最新消息'},
   loadFailed: {en: 'Some messages did not load. Try again', zh: '部分消息未能加载，点击重试'},

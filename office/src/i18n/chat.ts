@@ -9,6 +9,7 @@ export const chat = defineTexts({
   },
   addPhotos: {en: 'Photos', zh: '照片'},
   addFiles: {en: 'Files', zh: '文件'},
+  closeSearch: {en: 'Close search', zh: '关闭搜索'},
   showOlderResults: {en: 'Show older results', zh: '显示更早的结果'},
   urgentHint: {
     en: 'Also sent by e-mail if it is not seen within five minutes.',

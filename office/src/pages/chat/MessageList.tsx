@@ -57,6 +57,14 @@ export function MessageList({
     return <EmptyState icon={IconMessages} message={t('empty')} />;
   }
 
+  function trackScroll(scroller: HTMLElement) {
+    setIsScrolledBack(-scroller.scrollTop > LATEST_BUTTON_DISTANCE);
+    // At offset 0 the browser follows appended rows, which would skip over the next page.
+    if (hasNewer && scroller.scrollTop > -1) {
+      scroller.scrollTop = -1;
+    }
+  }
+
   return (
     <>
       {retryLoad && (
@@ -70,11 +78,9 @@ export function MessageList({
         aria-label={t('messages')}
         tabIndex={0}
         className={classes.scroller}
-        onScroll={event =>
-          setIsScrolledBack(-event.currentTarget.scrollTop > LATEST_BUTTON_DISTANCE)
-        }>
+        onScroll={event => trackScroll(event.currentTarget)}>
         <Box pb="xs">
-          {hasOlder && <PageLoader onLoad={loadOlder} />}
+          {hasOlder && <PageLoader key={`older-${messages.length}`} onLoad={loadOlder} />}
           {messages.map((message, index) => (
             <MessageRow
               key={message.seq}
@@ -87,7 +93,7 @@ export function MessageList({
               isInitiallyVisible={message.seq === initialSeq}
             />
           ))}
-          {hasNewer && <PageLoader onLoad={loadNewer} />}
+          {hasNewer && <PageLoader key={`newer-${messages.length}`} onLoad={loadNewer} />}
         </Box>
       </div>
       {(isScrolledBack || matchedSeq !== undefined) && (

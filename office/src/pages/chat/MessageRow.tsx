@@ -140,8 +140,13 @@ function Separator({label, color}: {label: string; color: string}) {
   );
 }
 
-function scrollIntoView(row: HTMLElement | null) {
-  row?.scrollIntoView({block: 'nearest'});
+/** `scrollIntoView` would scroll the page as well as the list. */
+function scrollListToRow(row: HTMLElement | null) {
+  const list = row?.closest('[role=log]');
+  if (row && list) {
+    const rowOffset = row.getBoundingClientRect().top - list.getBoundingClientRect().top;
+    list.scrollBy({top: rowOffset - list.clientHeight / 4});
+  }
 }
 
 export const MessageRow = memo(function MessageRow({
@@ -150,13 +155,16 @@ export const MessageRow = memo(function MessageRow({
   isInitiallyVisible,
   ...props
 }: UserMessageProps & Grouping & {isFirstUnread: boolean; isInitiallyVisible: boolean}) {
-  const {t} = useTranslation('chat');
-  const {describeDay, describeSystemMessage} = useMessageText();
+  const {describeSeparator, describeSystemMessage} = useMessageText();
   const {message} = props;
   return (
-    <div ref={isInitiallyVisible ? scrollIntoView : undefined} className={classes.row}>
-      {startsDay && <Separator label={describeDay(message.createdAt)} color="dimmed" />}
-      {isFirstUnread && <Separator label={t('unreadMarker')} color="primary" />}
+    <div ref={isInitiallyVisible ? scrollListToRow : undefined} className={classes.row}>
+      {(startsDay || isFirstUnread) && (
+        <Separator
+          label={describeSeparator(message.createdAt, {startsDay, isFirstUnread})}
+          color={isFirstUnread ? 'primary' : 'dimmed'}
+        />
+      )}
       {message.kind === 'system' ? (
         <Text size="xs" c="dimmed" className={classes.systemLine}>
           {`${formatTime(message.createdAt)} · ${describeSystemMessage(message)}`}

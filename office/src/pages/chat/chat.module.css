@@ -1,5 +1,5 @@
 .panel {
-  height: clamp(440px, 100dvh - 260px, 860px);
+  height: clamp(440px, 100dvh - 210px, 860px);
 }
 
 .history {
@@ -26,7 +26,6 @@
 .row {
   display: flex;
   flex-direction: column;
-  scroll-margin-top: 80px;
 }
 
 .row .systemLine {

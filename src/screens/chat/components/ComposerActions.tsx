@@ -54,6 +54,13 @@ export function ComposerActions({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
+      <ActionChip
+        icon={isUrgent ? 'lightning-bolt' : 'lightning-bolt-outline'}
+        tone={isUrgent ? 'danger' : 'neutral'}
+        label={t('chat:urgent')}
+        isChecked={isUrgent}
+        onPress={() => onUrgentChange(!isUrgent)}
+      />
       {canQuote && request && (
         <ActionChip
           icon="tag-outline"
@@ -72,13 +79,6 @@ export function ComposerActions({
           onPress={() => openOverlay({type: 'quote'})}
         />
       )}
-      <ActionChip
-        icon={isUrgent ? 'lightning-bolt' : 'lightning-bolt-outline'}
-        tone={isUrgent ? 'danger' : 'neutral'}
-        label={t('chat:urgent')}
-        isChecked={isUrgent}
-        onPress={() => onUrgentChange(!isUrgent)}
-      />
     </ScrollView>
   );
 }

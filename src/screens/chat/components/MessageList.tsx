@@ -61,6 +61,7 @@ export function MessageList({
   const {t} = useTranslation(['chat', 'common']);
   const {colors} = useTheme();
   const list = useRef<FlashListRef<Entry>>(null);
+  const listHeight = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [initialIndex] = useState(() =>
     messages.findIndex(({seq}) => seq === (matchedSeq ?? firstUnreadSeq)),
@@ -72,6 +73,14 @@ export function MessageList({
   const entries: Entry[] = [...messages, ...queuedMessages];
   if (entries.length === 0) {
     return <EmptyState icon="chat-outline" message={t('empty')} />;
+  }
+
+  /** The keyboard and a growing composer shrink the list from below. */
+  function keepEndVisible(height: number) {
+    if (isFollowing && height < listHeight.current) {
+      scrollToEnd();
+    }
+    listHeight.current = height;
   }
 
   function renderEntry({item: entry, index}: ListRenderItemInfo<Entry>) {
@@ -105,8 +114,7 @@ export function MessageList({
         onEndReached={loadNewer}
         onEndReachedThreshold={1}
         onScroll={event => setIsAtEnd(isNearEnd(event.nativeEvent))}
-        // The keyboard and a growing composer shrink the list from below.
-        onLayout={() => isFollowing && scrollToEnd()}
+        onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}
         ListHeaderComponent={
           <View style={styles.header}>
             {hasOlder && !retryLoad && (

@@ -17,7 +17,7 @@ import {useTheme} from '../../../context/themeContext';
 import {applyOpacity} from '../../../utils/theme';
 import {StoredAttachments} from './Attachments';
 import {PriceCard} from './PriceCard';
-import {DaySeparator, MessageFrame, Separator, TextBubble} from './RowParts';
+import {MessageFrame, Separator, TextBubble} from './RowParts';
 
 interface UserMessageProps {
   message: Message;
@@ -87,13 +87,17 @@ export const MessageRow = memo(function MessageRow({
   isHighlighted,
   ...props
 }: UserMessageProps & Grouping & {isFirstUnread: boolean; isHighlighted: boolean}) {
-  const {t} = useTranslation('chat');
   const {tones} = useTheme();
   const {message} = props;
   return (
     <View>
-      {startsDay && <DaySeparator instant={message.createdAt} />}
-      {isFirstUnread && <Separator label={t('unreadMarker')} tone="primary" />}
+      {(startsDay || isFirstUnread) && (
+        <Separator
+          instant={message.createdAt}
+          startsDay={startsDay}
+          isFirstUnread={isFirstUnread}
+        />
+      )}
       <View style={isHighlighted && {backgroundColor: applyOpacity(tones.primary, 0.12)}}>
         {message.kind === 'system' ? <SystemLine message={message} /> : <UserMessage {...props} />}
       </View>

@@ -5,7 +5,7 @@ import type {Message} from '@seamlane/contract/chat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {IconButton} from '../../../components/Button';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Column, Row} from '../../../components/Layout';
@@ -67,7 +67,7 @@ export function MessageSearch({threadId, onSelect, onClose}: MessageSearchProps)
         <Column flex={1}>
           <SearchBar autoFocus placeholder={t('searchChat')} onSearch={setTerm} />
         </Column>
-        <IconButton icon="close" label={t('closeSearch')} onPress={onClose} />
+        <Button variant="link" label={t('common:cancel')} onPress={onClose} />
       </Row>
       {term === '' ? (
         <EmptyState icon="text-search" message={t('searchHint')} />

@@ -10,7 +10,7 @@ import {messageRetried, type QueuedMessage} from '../../../features/outboxSlice'
 import {useAppDispatch} from '../../../hooks/useStore';
 import {useChat} from '../chatContext';
 import {QueuedAttachments} from './Attachments';
-import {DaySeparator, MessageFrame, TextBubble} from './RowParts';
+import {MessageFrame, Separator, TextBubble} from './RowParts';
 
 function DeliveryStatus({message}: {message: QueuedMessage}) {
   const {t} = useTranslation('chat');
@@ -60,7 +60,7 @@ export function QueuedMessageRow({
 }: Grouping & {message: QueuedMessage}) {
   return (
     <View>
-      {startsDay && <DaySeparator instant={message.createdAt} />}
+      {startsDay && <Separator startsDay instant={message.createdAt} />}
       <MessageFrame isOutgoing isUrgent={message.urgent} startsGroup={startsGroup}>
         <QueuedAttachments attachments={message.attachments} />
         <TextBubble message={message} isOutgoing />

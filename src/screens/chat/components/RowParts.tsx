@@ -7,11 +7,22 @@ import {Pill} from '../../../components/Pill';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useTheme} from '../../../context/themeContext';
-import {applyOpacity, GUTTER, MIN_TOUCH_SIZE, type Tone} from '../../../utils/theme';
+import {applyOpacity, GUTTER, MIN_TOUCH_SIZE} from '../../../utils/theme';
 import {useChat} from '../chatContext';
 
-export function Separator({label, tone}: {label: string; tone: Tone}) {
-  const lineStyle = [styles.line, {backgroundColor: applyOpacity(useTheme().tones[tone], 0.2)}];
+/** The line above the first message of a day and above the first unread message. */
+export function Separator({
+  instant,
+  ...flags
+}: {
+  instant: string;
+  startsDay: boolean;
+  isFirstUnread?: boolean;
+}) {
+  const {tones} = useTheme();
+  const label = useMessageText().describeSeparator(instant, flags);
+  const tone = flags.isFirstUnread ? 'primary' : 'neutral';
+  const lineStyle = [styles.line, {backgroundColor: applyOpacity(tones[tone], 0.2)}];
   return (
     <Row gap={12} style={styles.separator}>
       <View style={lineStyle} />
@@ -21,10 +32,6 @@ export function Separator({label, tone}: {label: string; tone: Tone}) {
       <View style={lineStyle} />
     </Row>
   );
-}
-
-export function DaySeparator({instant}: {instant: string}) {
-  return <Separator label={useMessageText().describeDay(instant)} tone="neutral" />;
 }
 
 /** Aligns the parts of one message to its sender's side. */
