@@ -1,6 +1,10 @@
+import type {RouteInput, RouteOutput} from '@seamlane/contract';
 import {techPackRoutes} from '@seamlane/contract/tech-packs';
 import {api} from './api';
 import {createQueryFn} from './callRoute';
+
+type GetRoute = typeof techPackRoutes.getTechPack;
+type AcknowledgeRoute = typeof techPackRoutes.acknowledgeTechPack;
 
 export const ACTIVE_TECH_PACKS_TAG = {type: 'TechPack', id: 'active'} as const;
 
@@ -10,11 +14,11 @@ export const techPackApi = api.injectEndpoints({
       queryFn: createQueryFn(techPackRoutes.listActiveTechPacks),
       providesTags: [ACTIVE_TECH_PACKS_TAG],
     }),
-    getTechPack: build.query({
+    getTechPack: build.query<RouteOutput<GetRoute>, RouteInput<GetRoute>>({
       queryFn: createQueryFn(techPackRoutes.getTechPack),
       providesTags: (_result, _error, {params}) => [{type: 'TechPack', id: params.threadId}],
     }),
-    acknowledgeTechPack: build.mutation({
+    acknowledgeTechPack: build.mutation<void, RouteInput<AcknowledgeRoute>>({
       queryFn: createQueryFn(techPackRoutes.acknowledgeTechPack),
       invalidatesTags: (_result, _error, {params}) => [
         'Todo',

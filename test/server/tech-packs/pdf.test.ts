@@ -52,6 +52,15 @@ test('羊毛 and İşğ can be extracted from the PDF', async () => {
   expect(text).toContain('羊毛 İşğ Łódź 羊毛 İşğ');
 });
 
+test('a letter can be extracted after an earlier PDF used only its accented form', async () => {
+  await renderPageTexts({fit: 'ŽŴÝ'});
+  order = await createAcceptedThread(staff, owner);
+
+  const [text] = await renderPageTexts({fit: 'ZWY'});
+
+  expect(text).toContain('ZWY');
+});
+
 test("headings are in the reader's language", async () => {
   const [text] = await renderPageTexts({}, {language: 'zh'});
 

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {PALETTES} from '@seamlane/contract';
-import {memoize, sumBy} from 'es-toolkit';
+import {mapValues, sumBy} from 'es-toolkit';
 import {create as createFont, type Font} from 'fontkit';
 import {LineBreaker} from 'linebreak';
 
@@ -32,12 +32,16 @@ const BASELINE_RATIO = 1.06;
 const ALIGNMENT_RATIOS = {left: 0, center: 0.5, right: 1};
 
 const {resolve: resolveModule} = createRequire(import.meta.url);
-const readFont = memoize((specifier: string) => readFileSync(resolveModule(specifier)));
-const latinFont = createFont(readFont(FONT_FILES.latinRegular)) as Font;
+/** Parsed once per process, because parsing takes about a third of the time of a PDF. */
+const FONTS = mapValues(
+  FONT_FILES,
+  specifier => createFont(readFileSync(resolveModule(specifier))) as Font,
+);
 
 export function registerFonts(document: PDFKit.PDFDocument): void {
-  for (const [name, specifier] of Object.entries(FONT_FILES)) {
-    document.registerFont(name, readFont(specifier));
+  for (const [name, font] of Object.entries(FONTS)) {
+    // @ts-expect-error pdfkit accepts a parsed fontkit font, which @types/pdfkit does not declare yet.
+    document.registerFont(name, font);
   }
 }
 
@@ -48,7 +52,7 @@ export function getLineHeight({size}: TextStyle): number {
 function splitFontRuns(text: string, {isBold}: TextStyle) {
   const runs: {font: keyof typeof FONT_FILES; text: string}[] = [];
   for (const character of text) {
-    const script = latinFont.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)
+    const script = FONTS.latinRegular.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)
       ? 'latin'
       : 'chinese';
     const font = `${script}${isBold ? 'Bold' : 'Regular'}` as const;

@@ -153,8 +153,9 @@ export function readPastedTable(text: string): PastedTable | undefined {
   const header = grid[headerIndex] ?? [];
   const bodyRows = grid.slice(headerIndex + 1).filter(row => !isEqual(row, header));
   const {names, sizes, tolerances, omitted} = assignColumns(completeHeadings(layout), bodyRows);
-  const [textRows, valueRows] = partition(bodyRows, row =>
-    selectCells(row, sizes).every(isBlankCell),
+  const [textRows, valueRows] = partition(
+    bodyRows,
+    row => selectCells(row, sizes).every(isBlankCell) || row.some(cell => TOTAL_LABEL.test(cell)),
   );
 
   const namedUnit =
