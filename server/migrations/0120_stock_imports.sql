@@ -33,3 +33,11 @@ CREATE TABLE stock_import_entries (
   CHECK ((outcome = 'faulty') = (fault IS NOT NULL)),
   CHECK (outcome = 'faulty' OR qty IS NOT NULL)
 );
+
+-- Returns an object from style_key to item id. An import looks styles up in it instead of joining
+-- stock_items, whose statistics miss the thousands of rows that the import has just added.
+CREATE FUNCTION get_stock_item_ids_by_style(owner_business_id uuid) RETURNS jsonb LANGUAGE sql STABLE
+RETURN (
+  SELECT jsonb_object_agg(style_key, id) FROM stock_items
+  WHERE business_id = owner_business_id AND archived_at IS NULL
+);

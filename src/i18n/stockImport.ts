@@ -12,8 +12,8 @@ export const stockImport = defineTexts({
 
   chooseFile: {en: 'Choose a spreadsheet', zh: '选择库存表'},
   fileLimits: {
-    en: 'Excel (.xlsx) or CSV, up to {{megabytes}} MB and {{quantities, quantity}} quantities',
-    zh: 'Excel（.xlsx）或 CSV，最大 {{megabytes}} MB、{{quantities, quantity}} 个数量',
+    en: 'Excel (.xlsx) or CSV\nUp to {{megabytes}} MB and {{quantities, quantity}} quantities',
+    zh: 'Excel（.xlsx）或 CSV\n最多 {{megabytes}} MB、{{quantities, quantity}} 条库存',
   },
   readingFile: {en: 'Reading the file', zh: '正在读取文件'},
   layoutsTitle: {en: 'Use the sheet you already keep', zh: '现有的库存表直接用'},

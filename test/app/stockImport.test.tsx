@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {SHEET_LIMITS, stockSheetRoutes} from '@seamlane/contract/stock-sheets';
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 import {StockImportScreen} from '../../src/screens/stockImport/stockImport.screen';
 import {createFakeServices} from '../support/fakeServices';
 import {renderScreen} from '../support/renderScreen';
@@ -71,7 +71,8 @@ test('a refused file shows how to fix it', async () => {
 test('a slow import shows the progress that the server reports', async () => {
   const {apiClient, socket} = await renderPreview();
   apiClient.delayResponses(stockSheetRoutes.applyStockImport);
-  await pressText('Import 2 changes');
+  fireEvent.press(screen.getByText('Import 2 changes'));
+  await screen.findByText('Importing');
 
   act(() => socket.emitEvent('stockImport.progressed', {importId: IMPORT_ID, fraction: 0.4}));
 

@@ -25,7 +25,7 @@ export const stockSheetTexts = defineAreaTexts({
     sheet_too_large: {
       status: 413,
       en: 'This file holds too much. Split it into files of at most {{quantities, quantity}} quantities, {{columns}} columns and {{tables}} sheets.',
-      zh: '文件内容过多，请拆分：每个文件最多 {{quantities, quantity}} 个数量、{{columns}} 列、{{tables}} 个工作表。',
+      zh: '文件内容过多，请拆分：每个文件最多 {{quantities, quantity}} 条库存、{{columns}} 列、{{tables}} 个工作表。',
     },
     sheet_empty: {
       status: 422,
@@ -99,8 +99,8 @@ export const stockSheetTexts = defineAreaTexts({
     },
     sheet_quantity_invalid: {
       status: 422,
-      en: '“{{value}}” is not a quantity. Type a whole number from 0 to {{maximum, quantity}}, or leave it blank.',
-      zh: '“{{value}}”不是有效数量。请填写 0 到 {{maximum, quantity}} 的整数，或留空。',
+      en: '“{{value}}” is not a quantity. Type a whole number like 120, 0 if it is out, or nothing to keep it as it is.',
+      zh: '“{{value}}”不是有效数量。请填写整数（如 120）；断货填 0，不变则留空。',
     },
     sheet_quantity_merged: {
       status: 422,

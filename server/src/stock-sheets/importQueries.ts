@@ -75,25 +75,28 @@ export function insertEntries(
  * Compares each readable entry with the stock on hand. A variant that changed after the preview is
  * always a conflict. One that changed after the export is a conflict unless `ignoreExportTime`.
  */
-export function updateOutcomes(database: Database, importId: string, ignoreExportTime: boolean) {
+export function updateOutcomes(
+  database: Database,
+  stockImport: ImportRow,
+  ignoreExportTime: boolean,
+) {
   return database.execute(
     `UPDATE stock_import_entries entries SET (current_qty, outcome) = (
        SELECT variants.qty, CASE
          WHEN variants.id IS NULL THEN 'new'
          WHEN variants.qty = entries.qty THEN 'unchanged'
          WHEN variants.changed_at > imports.previewed_at THEN 'conflict'
-         WHEN variants.changed_at > entries.exported_at AND NOT $2 THEN 'conflict'
+         WHEN variants.changed_at > entries.exported_at AND NOT $3 THEN 'conflict'
          ELSE 'changed'
        END
        FROM (SELECT) AS always_one_row
-       LEFT JOIN stock_items items ON items.business_id = imports.business_id
-         AND items.style_key = lower(entries.style) AND items.archived_at IS NULL
-       LEFT JOIN stock_variants variants ON variants.item_id = items.id
+       LEFT JOIN stock_variants variants
+         ON variants.item_id = ((SELECT get_stock_item_ids_by_style($2)) ->> lower(entries.style))::uuid
          AND lower(variants.colour) = lower(entries.colour) AND lower(variants.size) = lower(entries.size)
      )
      FROM stock_imports imports
      WHERE imports.id = $1 AND entries.import_id = $1 AND entries.outcome <> 'faulty'`,
-    [importId, ignoreExportTime],
+    [stockImport.id, stockImport.businessId, ignoreExportTime],
   );
 }
 
@@ -113,8 +116,8 @@ export function rejectOversizedStyles(
          WHERE import_id = $1 AND outcome = 'new' GROUP BY 1
        ) added
        WHERE added.variant_count + (
-         SELECT count(*) FROM stock_items items JOIN stock_variants variants ON variants.item_id = items.id
-         WHERE items.business_id = $2 AND items.style_key = added.style_key AND items.archived_at IS NULL
+         SELECT count(*) FROM stock_variants
+         WHERE item_id = ((SELECT get_stock_item_ids_by_style($2)) ->> added.style_key)::uuid
        ) > $3
      ))`,
     [stockImport.id, stockImport.businessId, maxVariantCount, fault],
@@ -180,17 +183,13 @@ export function insertNewItems(database: Database, stockImport: ImportRow, now: 
  */
 export async function selectCountsByItem(database: Database, stockImport: ImportRow) {
   const rows = await database.queryRows<{counts: StockCount[]}>(
-    `WITH counts AS MATERIALIZED (
-       SELECT position, colour, size, qty, (
-         SELECT id FROM stock_items WHERE business_id = $2 AND style_key = lower(style) AND archived_at IS NULL
-       ) AS item_id
-       FROM stock_import_entries
-       WHERE import_id = $1 AND (outcome IN ('new', 'changed') OR (outcome = 'unchanged' AND exported_at IS NULL))
-     )
-     SELECT json_agg(
-       json_build_object('itemId', item_id, 'colour', colour, 'size', size, 'qty', qty) ORDER BY position
-     ) AS counts
-     FROM counts GROUP BY item_id`,
+    `SELECT json_agg(json_build_object(
+       'itemId', (SELECT get_stock_item_ids_by_style($2)) ->> lower(style),
+       'colour', colour, 'size', size, 'qty', qty
+     ) ORDER BY position) AS counts
+     FROM stock_import_entries
+     WHERE import_id = $1 AND (outcome IN ('new', 'changed') OR (outcome = 'unchanged' AND exported_at IS NULL))
+     GROUP BY lower(style)`,
     [stockImport.id, stockImport.businessId],
   );
   return rows.map(row => row.counts);

@@ -70,7 +70,7 @@ async function compareWithStock(
   stockImport: queries.ImportRow,
   {overwriteConflicts = false} = {},
 ) {
-  await queries.updateOutcomes(database, stockImport.id, overwriteConflicts);
+  await queries.updateOutcomes(database, stockImport, overwriteConflicts);
   await queries.rejectOversizedStyles(database, stockImport, MAX_ITEM_VARIANTS, {
     code: 'sheet_too_many_variants',
     values: {maximum: MAX_ITEM_VARIANTS},

@@ -4,6 +4,7 @@ import {createFieldError} from '../platform/errors';
 import {readSheets} from './formats/readSheets';
 import {abbreviateText} from './reader/cellValues';
 import {selectDefaultTables} from './reader/defaultTables';
+import type {SheetEntry} from './reader/entries';
 import {readTables} from './reader/readTables';
 import {findTables, type Table} from './reader/tables';
 
@@ -51,13 +52,19 @@ function applyMapping(tables: Table[], mapping: ImportMapping): Table[] {
   });
 }
 
+function serializeBatch(entries: SheetEntry[], batchIndex: number): string {
+  const firstPosition = batchIndex * ENTRIES_PER_BATCH;
+  return JSON.stringify(
+    entries.map((entry, index) => ({...entry, source: undefined, position: firstPosition + index})),
+  );
+}
+
 export async function readImportFile({path, mapping}: ReadRequest): Promise<ReadResult> {
   const tables = findTables(await readSheets(path));
   const defaultTables = selectDefaultTables(tables);
   const entries = mapping ? readTables(applyMapping(tables, mapping)) : [];
-  const positionedEntries = entries.map(({source, ...entry}, position) => ({position, ...entry}));
   return {
     tables: tables.map(table => describeTable(table, defaultTables.includes(table))),
-    entryBatches: chunk(positionedEntries, ENTRIES_PER_BATCH).map(batch => JSON.stringify(batch)),
+    entryBatches: chunk(entries, ENTRIES_PER_BATCH).map(serializeBatch),
   };
 }

@@ -164,6 +164,16 @@ describe('refusals', () => {
     await expect(readEntries(content)).rejects.toThrow('sheet_too_large');
   });
 
+  test('a zip bomb that declares a small size is damaged', async () => {
+    const content = await rewriteWorksheet(() =>
+      Buffer.alloc(SHEET_LIMITS.uncompressedBytes + 1, ' '),
+    );
+    // The uncompressed size lies 22 bytes before the entry's name in the central directory.
+    content.writeUInt32LE(1000, content.lastIndexOf(WORKSHEET_ENTRY) - 22);
+
+    await expect(readEntries(content)).rejects.toThrow('sheet_damaged');
+  });
+
   test('one quantity past the limit is too large', async () => {
     const content = `Style,S,M,L,XL\n${'K1,1,1,1,1\n'.repeat(SHEET_LIMITS.quantities / 4)}K2,1`;
 

@@ -14,6 +14,8 @@ describe('headers', () => {
   test.each([
     'STYLE NO. , color,SIZE,Q’ty',
     'Art. #,Colourway,Size,On hand (pcs)',
+    'Style/Article,Colour,Size,Qty in stock',
+    '款号/货号,颜色/花型,尺码/规格,剩余数量/件',
     '货号,颜 色,规格,库存数量（件）',
     '款号 Style,颜色/Colour,尺码(Size),数量 Qty',
   ])('%s is recognized', async header => {
@@ -32,6 +34,13 @@ describe('headers', () => {
 
   test('the name identifies a style when there is no style column', async () => {
     expect(await readCsvLines('品名,颜色,数量', '罗纹布,黑,5')).toEqual(['罗纹布/黑/=5']);
+  });
+
+  test('a column that numbers the rows is not the style', async () => {
+    expect(await readCsvLines('编号,品名,数量', '1,罗纹布,5', '2,汗布,6')).toEqual([
+      '罗纹布//=5',
+      '汗布//=6',
+    ]);
   });
 
   test('two equally likely quantity columns are left to the user', async () => {
@@ -102,6 +111,18 @@ describe('sizes across the columns', () => {
       ]);
     },
   );
+
+  test('a size is taken out of a longer header', async () => {
+    expect(await readCsvLines('Style,Size S,M qty', 'K1,5,6')).toEqual(['K1//S=5', 'K1//M=6']);
+  });
+
+  test('heights directly below letter sizes do not replace them', async () => {
+    expect(await readCsvLines('Style,S,M,L', ',160,165,170', 'K1,5,,')).toEqual(['K1//S=5']);
+  });
+
+  test('a total beside the price is not compared with the sizes', async () => {
+    expect(await readCsvLines('Style,S,M,Price,Total', 'K1,5,,2.50,12.50')).toEqual(['K1//S=5']);
+  });
 
   test('a pack ratio is reported, because its total differs', async () => {
     expect(await readCsvLines('Style,S,M,Cartons,Total', 'K1,1,2,10,30')).toEqual([

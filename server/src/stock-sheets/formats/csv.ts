@@ -16,8 +16,8 @@ const HEADER_SEARCH_LENGTH = 10_000;
 /** Older inventory systems export HTML or XML under an .xls name. */
 const MARKUP_START = /^\s*<[!?a-z]/i;
 const SEPARATOR_DIRECTIVE = /^"?sep=(.)"?[^\n]*\n/i;
-/** `="0073"` and `'0073` both keep Excel from dropping leading zeros. */
-const TEXT_GUARD = /^="(.*)"$|^'(.*)$/;
+/** `="0073"` and `'0073` both keep Excel from dropping leading zeros. Papa Parse keeps quotes that follow a space. */
+const TEXT_GUARD = /^[= ]"(.*)"$|^'(.*)$/;
 
 function decodeText(bytes: Buffer): string {
   const {encoding} = chardet.detect(bytes, {

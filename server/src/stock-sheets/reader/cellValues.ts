@@ -1,7 +1,6 @@
 import {
   CATEGORIES,
   CURRENCIES,
-  MAX_QUANTITY,
   normalizeTypedText,
   priceSchema,
   quantitySchema,
@@ -152,7 +151,7 @@ export function readQuantity(cell: Cell): {qty: number; unit?: Unit} {
   }
   throw result.error.issues.some(issue => describeIssue(issue).code === 'ambiguous_integer')
     ? new CellError('ambiguous_integer', cell)
-    : new CellError('sheet_quantity_invalid', cell, {maximum: MAX_QUANTITY});
+    : new CellError('sheet_quantity_invalid', cell);
 }
 
 /** Reads `4.2`, `4,20` or `¥18.50`. Zero and words such as `TBC` mean that there is no price. */

@@ -44,19 +44,24 @@ function assignQuantityRoles(columns: Column[], roles: ColumnRole[]): ColumnRole
   if (sizeColumns.length < minSizeColumnCount || (hasQuantity && roles.includes('size'))) {
     return hasQuantity ? roles : replaceRole(roles, 'rowTotal', 'quantity');
   }
-  // Beside one column for each size, "Quantity" is their total and "Size" is their range.
-  const otherRoles = replaceRole(
-    replaceRole(roles, 'quantity', roles.includes('rowTotal') ? 'ignored' : 'rowTotal'),
-    'size',
-    'ignored',
+  // Beside one column for each size, "Size" is their range and "Quantity" is their total.
+  const otherRoles = replaceRole(replaceRole(roles, 'size', 'ignored'), 'quantity', 'rowTotal');
+  // A total that directly follows the price is an amount of money.
+  const totalIndex = otherRoles.findIndex(
+    (role, index) => role === 'rowTotal' && roles[index - 1] !== 'price',
   );
-  return columns.map((column, index) =>
-    sizeColumns.includes(column) ? 'sizeQuantity' : (otherRoles[index] ?? 'ignored'),
-  );
+  return columns.map((column, index) => {
+    if (sizeColumns.includes(column)) {
+      return 'sizeQuantity';
+    }
+    const role = otherRoles[index] ?? 'ignored';
+    return role === 'rowTotal' && index !== totalIndex ? 'ignored' : role;
+  });
 }
 
-/** Proposes a role for each column. In a list without style numbers, the name identifies a style. */
+/** Proposes a role for each column. In a list without style numbers, the first name identifies a style. */
 export function detectRoles(columns: Column[]): ColumnRole[] {
   const roles = assignQuantityRoles(columns, assignNamedRoles(columns));
-  return roles.includes('style') ? roles : replaceRole(roles, 'name', 'style');
+  const nameIndex = columns.findIndex(({header}) => matchHeader(header)?.role === 'name');
+  return roles.includes('style') || nameIndex < 0 ? roles : roles.with(nameIndex, 'style');
 }

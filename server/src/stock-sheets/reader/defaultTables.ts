@@ -1,5 +1,5 @@
 import {compact, maxBy, partition} from 'es-toolkit';
-import type {Table} from './tables';
+import {listStyles, type Table} from './tables';
 
 function isVisibleStock({sheet, roles}: Table): boolean {
   const hasQuantities = roles.includes('quantity') || roles.includes('sizeQuantity');
@@ -8,10 +8,6 @@ function isVisibleStock({sheet, roles}: Table): boolean {
 
 function hasVariants({roles}: Table): boolean {
   return roles.some(role => ['colour', 'size', 'sizeQuantity'].includes(role));
-}
-
-function listStyles({roles, rows}: Table): string[] {
-  return compact(rows.map(row => row.cells[roles.indexOf('style')]?.text));
 }
 
 /**

@@ -35,17 +35,19 @@ const HEADER_PATTERNS: [ColumnRole, ...RegExp[]][] = [
   ['size', /^(spec|specification|size(code|range))$/, /^[规規]格(型[号號])?$/],
   [
     'quantity',
-    /^(qty|quantity|stock)?onhand(qty|quantity)?$|^(closing|ending|current|actual)(stock|qty|balance)$/,
+    /^(qty|quantity|stock|units)?onhand(qty|quantity)?$|^(closing|ending|current|actual)(stock|qty|balance)$/,
     /^([现現]有|[当當]前|[实實][际際]|期末)[库庫]存([数數]量?)?$|^(期末|(期末)?[结結][存余餘]|[现現]存|[实實][盘盤存])[数數]?量?$/,
   ],
   [
     'quantity',
     /^(stock|inventory|balance)?(qty|qnty|quantity)$|^(in)?stock$|^(inventory|balance|soh)$/,
+    /^(qty|quantity|units|pcs)instock$|^(stock|inventory)(level|count|balance)$|^readystock$/,
+    /^剩[余餘]([数數]量|[库庫]存)?$|^在[库庫][数數]?量?$/,
     /^[数數]量$|^([库庫]存|[现現][货貨]|[盘盤][点點])[数數]?量?$/,
   ],
   [
     'quantity',
-    /^(qty|quantity|stock)?avail(able)?(qty|quantity|stock)?$|^(pcs|pieces|units|count|ats)$/,
+    /^(qty|quantity|stock|units)?avail(able)?(qty|quantity|stock|units)?$|^(pcs|pieces|units|count|ats)$/,
     /^件[数數]$|^可[用售]([库庫]存)?[数數]?量?$/,
   ],
   [
@@ -63,43 +65,52 @@ const HEADER_PATTERNS: [ColumnRole, ...RegExp[]][] = [
 
 const BRACKETED_TEXT = /[([【].*?[)\]】]/g;
 const UNIT_SUFFIX = /[\s/,_-](usd|cny|rmb|eur|gbp|pcs|件)$/;
-/** A count of packs is not a count of pieces. */
-const PACK_UNIT = /doz|carton|ctn|box|pack|[打箱包手万萬千]/;
+/** A quantity or price by the pack is not one by the piece. */
+const PACK_UNIT = /doz|carton|ctn|box|pack|100|[打箱手万萬]|包(?![邮郵])|千(?!克)/;
 
-/** Returns the role that a header names. A bilingual header such as `款号 Style` matches by either half. */
-export function matchHeader(header: string): HeaderMatch | undefined {
-  const text = normalizeTypedText(header).toLowerCase();
-  const term = text
+/** Returns the Chinese and the English term of a header such as `款号 Style`, up to its first slash. */
+function listTerms(header: string): string[] {
+  const [term = ''] = header
     .replace(BRACKETED_TEXT, '')
     .replace(UNIT_SUFFIX, '')
     .replace('#', 'no')
-    .replace(/[^\p{L}\d]/gu, '');
-  // Style numbers such as `ART-12` must not match. Digits occur in no known header.
-  if (term === '' || /\d/.test(term)) {
-    return undefined;
-  }
-  const halves = [term.replace(/[a-z]/g, ''), term.replace(/\p{Script=Han}/gu, '')];
+    .replace(/[^\p{L}\d/]/gu, '')
+    .split('/');
+  return /\d/.test(term) ? [] : [term.replace(/[a-z]/g, ''), term.replace(/\p{Script=Han}/gu, '')];
+}
+
+export function matchHeader(header: string): HeaderMatch | undefined {
+  const text = normalizeTypedText(header).toLowerCase();
+  // Without its space, `Size S` would read as `Sizes`.
+  const terms = extractSize(text) === 's' ? [] : listTerms(text);
   const rank = HEADER_PATTERNS.findIndex(([, ...patterns]) =>
-    patterns.some(pattern => halves.some(half => pattern.test(half))),
+    patterns.some(pattern => terms.some(term => pattern.test(term))),
   );
   const role = HEADER_PATTERNS[rank]?.[0];
-  return !role || (role === 'quantity' && PACK_UNIT.test(text)) ? undefined : {role, rank};
+  return !role || (['quantity', 'price'].includes(role) && PACK_UNIT.test(text))
+    ? undefined
+    : {role, rank};
 }
 
 const LETTER_SIZE = '(X{0,6}[SL]|M|\\d{1,2}X[SL]?)';
 const LETTER_SIZE_LABEL = new RegExp(`^${LETTER_SIZE}([/-]${LETTER_SIZE})?$`, 'i');
 const SIZE_PATTERNS = [
   LETTER_SIZE_LABEL,
-  // 165/88A, M/165 and 165/M
-  new RegExp(`^(${LETTER_SIZE}/?)?\\d{2,3}(/\\d{2,3})?[A-FY]?(/?${LETTER_SIZE})?$`),
+  // 165/88A, M/165, 165/M and 36DD
+  new RegExp(`^(${LETTER_SIZE}/?)?\\d{2,3}(/\\d{2,3})?[A-HY]{0,2}(/?${LETTER_SIZE})?$`),
   // 8, 38.5, 36-38, 110cm, EU40, 2T, 3-6M and 4岁
   /^(EU|UK|US)?\d{1,3}([.,]5)?([-~/]\d{1,3})?(CM|[TMYW]|MOS?|MONTHS?|YRS?|YEARS?|[岁歲]|[个個]月)?$/,
   /^W?\d{2}W?([/X*]?L?\d{2}L?)?$/,
   /^(F|OS|O\/S|OSFA|NB|NEWBORN|FREE|ONE|(X*|EXTRA)-?(SMALL|LARGE)|MEDIUM|均|(加*|特)[大中小])$/,
 ];
 
+/** Returns the size in a header such as `Size M` or `M qty`. */
+export function extractSize(header: string): string {
+  return header.replace(/^(size|qty|quantity)[\s_:-]+|[\s_-]+(qty|quantity)$/i, '');
+}
+
 export function isSizeLabel(text: string): boolean {
-  const label = normalizeTypedText(text)
+  const label = extractSize(normalizeTypedText(text))
     .toUpperCase()
     .replace(BRACKETED_TEXT, '')
     .replace(/\s|SIZE|[码碼号號]$/g, '');

@@ -2,6 +2,7 @@ import {normalizeTypedText} from '@seamlane/contract';
 import type {ColumnRole} from '@seamlane/contract/stock-sheets';
 import {isSameMerge, listDistinctCells, type Cell, type SheetRow} from '../formats/sheet';
 import {isPlaceholder} from './cellValues';
+import {extractSize} from './headerTerms';
 import type {Table} from './tables';
 
 export interface QuantityCell {
@@ -40,7 +41,7 @@ export function mapRow({roles, columns}: Table, row: SheetRow): TableRow {
       quantityCells.push({
         cell,
         columnIndex,
-        sizeHeader: {text: columns[columnIndex]?.header ?? ''},
+        sizeHeader: {text: extractSize(columns[columnIndex]?.header ?? '')},
       });
     }
   });

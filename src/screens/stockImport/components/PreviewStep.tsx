@@ -90,7 +90,7 @@ export function PreviewStep({
   return (
     <>
       <StepIndicator currentStep="preview" />
-      <Row wrap role="tablist" style={styles.tabs}>
+      <Row wrap gap={0} role="tablist" style={styles.tabs}>
         {outcomes.map(value => (
           <Chip
             key={value}
@@ -137,7 +137,7 @@ export function PreviewStep({
 }
 
 const styles = StyleSheet.create({
-  tabs: {paddingHorizontal: GUTTER, paddingTop: 4, rowGap: 0},
+  tabs: {paddingHorizontal: GUTTER, paddingTop: 4, columnGap: 8},
   list: {overflow: 'hidden'},
   listHeader: {paddingBottom: CARD_GAP},
 });

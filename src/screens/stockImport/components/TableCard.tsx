@@ -86,8 +86,9 @@ export function TableCard({table, title, isOptional, onChange}: TableCardProps) 
   const {t} = useTranslation('stockImport');
   const {translateError} = useErrorText();
   const mappingError = findMappingError(table.columns.map(column => column.role));
+  const {firstRowNumber: first, lastRowNumber: last} = table;
   const detail = compact([
-    t('rowRange', {first: table.firstRowNumber, last: table.lastRowNumber}),
+    first === last ? t('row', {number: first}) : t('rowRange', {first, last}),
     table.isHidden && t('hiddenSheet'),
   ]).join(' · ');
 
