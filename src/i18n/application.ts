@@ -24,7 +24,7 @@ export const application = defineTexts({
   agreementVersion: {en: 'Version {{version}}', zh: '第 {{version}} 版'},
   acceptAgreement: {
     en: 'I accept this agreement for {{businessName}}',
-    zh: '我代表{{businessName}}同意本协议',
+    zh: '我代表“{{businessName}}”同意本协议',
   },
   signature: {en: 'Signature', zh: '签名'},
   signatureHint: {en: 'Type your full name to sign.', zh: '输入您的全名即视为签署。'},
@@ -63,7 +63,7 @@ export const application = defineTexts({
   declineTitle: {en: 'Decline the invitation?', zh: '拒绝邀请？'},
   declineMessage: {
     en: 'To join {{businessName}} later, you will need a new invitation.',
-    zh: '以后如需加入{{businessName}}，需要对方重新邀请。',
+    zh: '以后如需加入“{{businessName}}”，需要对方重新邀请。',
   },
   applyInstead: {en: 'Apply with my own business instead', zh: '改用我自己的企业申请入驻'},
 });

@@ -38,6 +38,7 @@ export const team = defineTexts({
     zh: '包括新订单。关闭后只能查看您分配的订单。',
   },
   seesAllOrders: {en: 'Sees all orders', zh: '可查看全部订单'},
+  seesAssignedOrders: {en: 'Sees assigned orders', zh: '仅可查看分配的订单'},
   orderDetail: {
     en: '{{reference}} · {{state}} · Due {{dueDate, calendarDate}}',
     zh: '{{reference}} · {{state}} · 交货期 {{dueDate, calendarDate}}',

@@ -24,13 +24,13 @@ export const applications = defineTexts({
   'signedIn.en': {en: 'English text', zh: '英文文本'},
   'signedIn.zh': {en: 'Chinese text', zh: '中文文本'},
   approve: {en: 'Approve', zh: '通过'},
-  approveTitle: {en: 'Approve {{name}}?', zh: '通过{{name}}的申请？'},
+  approveTitle: {en: 'Approve {{name}}?', zh: '通过“{{name}}”的申请？'},
   approveMessage: {
     en: 'Its owner is told at once, and it can be offered orders.',
     zh: '系统将立即通知其管理员，之后即可向其派单。',
   },
   reject: {en: 'Reject', zh: '不通过'},
-  rejectTitle: {en: 'Reject {{name}}?', zh: '不通过{{name}}的申请？'},
+  rejectTitle: {en: 'Reject {{name}}?', zh: '不通过“{{name}}”的申请？'},
   reason: {en: 'Reason', zh: '原因'},
   reasonHint: {
     en: 'The applicant reads this, and can edit and resubmit.',

@@ -1,7 +1,7 @@
 import type {CodeSignIn, PasswordReset, SignUp} from '@seamlane/contract/accounts';
 import type {SignInResult} from '@seamlane/contract/sessions';
 import type {Context} from '../platform/context';
-import {createFieldError} from '../platform/errors';
+import {ApiError, createFieldError} from '../platform/errors';
 import type {Realm} from '../sessions/queries';
 import {createSession} from '../sessions/service';
 import {redeemCode} from './codes';
@@ -64,7 +64,7 @@ export function resetPassword(
     async transaction => {
       const user = await lockUserByEmail(transaction.database, realm, email);
       if (!user) {
-        throw createFieldError('code', 'invalid_code');
+        throw new ApiError('invalid_code');
       }
       await replacePassword(transaction, user.id, newPassword);
       return createSession(transaction, user.id);

@@ -2,7 +2,7 @@ import {randomInt} from 'node:crypto';
 import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '@seamlane/contract/accounts';
 import {addMinutes} from 'date-fns';
 import {runTransaction, type Context} from '../platform/context';
-import {createFieldError} from '../platform/errors';
+import {ApiError} from '../platform/errors';
 import {defineJob} from '../platform/jobs/jobs';
 import {deliverMail} from '../platform/mail/service';
 import type {RateLimit} from '../platform/rateLimiter';
@@ -63,8 +63,6 @@ export const sendCodeJobHandler = sendCodeJob.createHandler(async (context, deli
 interface CodeAttempt extends CodeKey {
   code: string;
   ipAddress: string;
-  /** The request field that a refusal names. Defaults to `code`. */
-  fieldPath?: string;
 }
 
 /**
@@ -73,7 +71,7 @@ interface CodeAttempt extends CodeKey {
  */
 export async function redeemCode<Result>(
   context: Context,
-  {code, ipAddress, fieldPath = 'code', ...key}: CodeAttempt,
+  {code, ipAddress, ...key}: CodeAttempt,
   operation: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
   const {database, clock, rateLimiter} = context;
@@ -81,11 +79,11 @@ export async function redeemCode<Result>(
   const stored = await incrementAttemptCount(database, key, MAX_ATTEMPTS_PER_CODE, clock.now());
   const isCorrect = await verifyPassword(stored?.codeHash, code);
   if (!stored || !isCorrect) {
-    throw createFieldError(fieldPath, 'invalid_code');
+    throw new ApiError('invalid_code');
   }
   return runTransaction(context, async transaction => {
     if ((await deleteCode(transaction.database, key, stored.codeHash)) === 0) {
-      throw createFieldError(fieldPath, 'invalid_code');
+      throw new ApiError('invalid_code');
     }
     return operation(transaction);
   });

@@ -41,7 +41,7 @@ export async function runWithConfirmedIdentity(
     const code = normalizeCode(proof);
     return redeemCode(
       context,
-      {realm, email, purpose: 'confirm_identity', code, ipAddress, fieldPath: 'proof'},
+      {realm, email, purpose: 'confirm_identity', code, ipAddress},
       operation,
     );
   }

@@ -9,6 +9,7 @@ import {useGetApplicationFormQuery} from '../../services/applicationsApi';
 import {Screen} from '../layout/Screen';
 import {ApplicationWizard} from './components/ApplicationWizard';
 import {InvitationList} from './components/InvitationList';
+import {useApplicationDraft} from './useApplicationDraft';
 import {useOpenInvitations} from './useOpenInvitations';
 
 /** An invited person sees their invitations first, and anyone else the wizard. */
@@ -30,13 +31,15 @@ export function ApplicationScreen() {
   const {t} = useTranslation('application');
   const navigation = useNavigation();
   const canSubmit = canSubmitApplication(useSession().business?.status);
+  const {clearDraft} = useApplicationDraft(null);
 
   // The screen closes after a submission from this device or from another.
   useEffect(() => {
     if (!canSubmit) {
+      clearDraft();
       navigation.goBack();
     }
-  }, [canSubmit, navigation]);
+  }, [canSubmit, clearDraft, navigation]);
 
   return <Screen title={t('screenTitle')}>{canSubmit && <ApplicationContent />}</Screen>;
 }

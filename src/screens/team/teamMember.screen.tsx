@@ -4,7 +4,6 @@ import type {ScreenProps} from '../../../models/navigation';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {QueryView} from '../../components/QueryView';
-import {ScrollBody} from '../../components/ScrollBody';
 import {useListAssignableThreadsInfiniteQuery, useListMembersQuery} from '../../services/teamApi';
 import {Screen} from '../layout/Screen';
 import {AssignableThreadRow} from './components/AssignableThreadRow';
@@ -14,18 +13,11 @@ function MemberDetails({member}: {member: Member}) {
   const {t} = useTranslation('team');
   const threads = useListAssignableThreadsInfiniteQuery({memberId: member.id});
 
-  if (member.seesAllOrders) {
-    return (
-      <ScrollBody>
-        <MemberSummary member={member} />
-      </ScrollBody>
-    );
-  }
   return (
     <PagedList
       query={threads}
       keyExtractor={thread => thread.threadId}
-      renderItem={({item}) => <AssignableThreadRow thread={item} memberId={member.id} />}
+      renderItem={({item}) => <AssignableThreadRow thread={item} member={member} />}
       ListHeaderComponent={<MemberSummary member={member} />}
       ListEmptyComponent={<EmptyState icon="clipboard-text-outline" message={t('noOrders')} />}
     />

@@ -59,7 +59,7 @@ test('a sign-up with a wrong code does not claim the address', async () => {
     body: {email, code, password: TEST_PASSWORD, name: 'Someone Else', language: 'en'},
   });
 
-  expect(failure.fields).toMatchObject([{path: 'code', code: 'invalid_code'}]);
+  expect(failure.code).toBe('invalid_code');
   expect((await sendPasswordSignIn(email, TEST_PASSWORD)).status).toBe(401);
 });
 

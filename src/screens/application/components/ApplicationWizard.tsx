@@ -18,7 +18,7 @@ export function ApplicationWizard({agreement, submitted}: ApplicationForm) {
   const dispatch = useAppDispatch();
   const {locale} = useServices();
   const [submitApplication] = useSubmitApplicationMutation();
-  const {readDraft, updateDraft, clearDraft} = useApplicationDraft(submitted);
+  const {readDraft, updateDraft} = useApplicationDraft(submitted);
   const draft = readDraft();
   const [stepIndex, setStepIndex] = useState(draft.stepIndex);
 
@@ -36,7 +36,6 @@ export function ApplicationWizard({agreement, submitted}: ApplicationForm) {
       isAgreementAccepted: true,
     };
     dispatch(sessionRefreshed(await submitApplication({body}).unwrap()));
-    clearDraft();
   }
 
   return (

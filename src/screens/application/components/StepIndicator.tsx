@@ -16,7 +16,7 @@ export function StepIndicator({stepIndex}: {stepIndex: number}) {
       role="img"
       aria-label={t('progress', {number: stepIndex + 1, total: STEPS.length})}
       align="flex-start"
-      style={styles.indicator}>
+      style={[styles.indicator, {borderColor: colors.cardBorder}]}>
       {STEPS.map((step, index) => (
         <Column key={step} flex={1} gap={6}>
           <View
@@ -35,6 +35,6 @@ export function StepIndicator({stepIndex}: {stepIndex: number}) {
 }
 
 const styles = StyleSheet.create({
-  indicator: {paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4},
+  indicator: {padding: GUTTER, paddingBottom: 10, borderBottomWidth: 1},
   bar: {height: 5, borderRadius: 3},
 });

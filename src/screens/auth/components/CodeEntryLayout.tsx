@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useLanguage} from '@seamlane/client';
 import {CODE_LENGTH, type CodeRequest} from '@seamlane/contract/accounts';
 import type {PropsWithChildren} from 'react';
@@ -20,6 +21,9 @@ export function CodeEntryLayout({email, purpose, onBack, children}: CodeEntryLay
   const [requestCode] = useRequestCodeMutation();
   const resendCode = () =>
     requestCode({body: {email, purpose, language}}).unwrap().catch(showFailure);
+
+  // The system's back action returns to the address form, like the arrow.
+  usePreventRemove(true, onBack);
 
   return (
     <AuthLayout

@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
+import {Text} from '../../../components/Text';
 import {useServerTime} from '../../../hooks/useServerTime';
 
 const RESEND_DELAY_SECONDS = 60;
@@ -12,11 +14,17 @@ export function ResendCodeButton({onResend}: {onResend: () => unknown}) {
   const [sentAt, setSentAt] = useState(now);
   const seconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
 
+  if (seconds > 0) {
+    return (
+      <Text tone="muted" align="center" style={styles.countdown}>
+        {t('resendIn', {seconds})}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="link"
-      label={seconds > 0 ? t('resendIn', {seconds}) : t('resend')}
-      disabled={seconds > 0}
+      label={t('resend')}
       onPress={() => {
         setSentAt(now);
         onResend();
@@ -24,3 +32,5 @@ export function ResendCodeButton({onResend}: {onResend: () => unknown}) {
     />
   );
 }
+
+const styles = StyleSheet.create({countdown: {paddingVertical: 11, fontVariant: ['tabular-nums']}});

@@ -1,4 +1,4 @@
-import type {AssignableThread} from '@seamlane/contract/team';
+import type {AssignableThread, Member} from '@seamlane/contract/team';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -7,18 +7,13 @@ import {useIsOnline} from '../../../context/connectivityContext';
 import {useShowFailure} from '../../../hooks/useShowFailure';
 import {useSetAssignmentMutation} from '../../../services/teamApi';
 
-export function AssignableThreadRow({
-  thread,
-  memberId,
-}: {
-  thread: AssignableThread;
-  memberId: string;
-}) {
+export function AssignableThreadRow({thread, member}: {thread: AssignableThread; member: Member}) {
   const {t} = useTranslation(['team', 'labels']);
   const isOnline = useIsOnline();
   const showFailure = useShowFailure();
   const [setAssignment] = useSetAssignmentMutation();
   const {threadId, reference, dueDate, offerState} = thread;
+  const {id: memberId, seesAllOrders} = member;
 
   function setIsAssigned(isAssigned: boolean) {
     setAssignment({params: {threadId, memberId}, body: {isAssigned}}).unwrap().catch(showFailure);
@@ -29,8 +24,8 @@ export function AssignableThreadRow({
       <Checkbox
         label={thread.title}
         detail={t('orderDetail', {reference, dueDate, state: t(`labels:offerState.${offerState}`)})}
-        isChecked={thread.isAssigned}
-        disabled={!isOnline}
+        isChecked={thread.isAssigned || seesAllOrders}
+        disabled={seesAllOrders || !isOnline}
         onChange={setIsAssigned}
       />
     </Card>

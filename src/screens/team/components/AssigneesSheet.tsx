@@ -69,7 +69,10 @@ export function AssigneesSheet({threadId, onClose}: {threadId: string; onClose: 
                 key={assignee.id}
                 assignee={assignee}
                 onChange={isAssigned =>
-                  setAssignment({params: {threadId, memberId: assignee.id}, body: {isAssigned}})
+                  void setAssignment({
+                    params: {threadId, memberId: assignee.id},
+                    body: {isAssigned},
+                  })
                 }
               />
             ))}

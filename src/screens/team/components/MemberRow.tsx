@@ -1,7 +1,6 @@
 import type {Member} from '@seamlane/contract/team';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pill} from '../../../components/Pill';
 import {RowCard} from '../../../components/RowCard';
 import {SwipeActions, type Action} from '../../../components/SwipeActions';
 import {useOpenScreen} from '../../../hooks/useOpenScreen';
@@ -14,6 +13,7 @@ export function MemberRow({member}: {member: Member}) {
   const {resendInvitation} = useResendInvitation(member);
   const [isRemoving, setIsRemoving] = useState(false);
   const isInvited = member.inviteStatus === 'invited';
+  const accessKey = member.seesAllOrders ? 'seesAllOrders' : 'seesAssignedOrders';
   const resendAction: Action = {
     label: t('resend'),
     icon: 'email-sync-outline',
@@ -33,10 +33,7 @@ export function MemberRow({member}: {member: Member}) {
           icon={isInvited ? 'email-outline' : 'account-outline'}
           tone={isInvited ? 'warning' : 'primary'}
           title={member.name ?? member.email}
-          detail={isInvited ? t('notJoined') : member.email}
-          trailing={
-            !isInvited && member.seesAllOrders && <Pill tone="success" label={t('allOrders')} />
-          }
+          detail={t(isInvited ? 'notJoined' : accessKey)}
           onPress={() => openScreen('TeamMember', {memberId: member.id})}
         />
       </SwipeActions>
