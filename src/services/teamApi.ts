@@ -1,4 +1,4 @@
-import type {Page} from '@seamlane/contract';
+import type {Page, RouteInput} from '@seamlane/contract';
 import {teamRoutes, type AssignableThread} from '@seamlane/contract/team';
 import {api} from './api';
 import {callRoute, createQueryFn} from './callRoute';
@@ -80,7 +80,7 @@ const teamMutations = api.injectEndpoints({
       queryFn: createQueryFn(teamRoutes.declineInvitation),
       invalidatesTags: ['Team'],
     }),
-    updateMember: build.mutation({
+    updateMember: build.mutation<void, RouteInput<typeof teamRoutes.updateMember>>({
       queryFn: createQueryFn(teamRoutes.updateMember),
       invalidatesTags: ['Team'],
       onQueryStarted({params, body}, {dispatch, queryFulfilled}) {
@@ -88,7 +88,7 @@ const teamMutations = api.injectEndpoints({
         queryFulfilled.catch(patch.undo);
       },
     }),
-    setAssignment: build.mutation({
+    setAssignment: build.mutation<void, RouteInput<typeof teamRoutes.setAssignment>>({
       queryFn: createQueryFn(teamRoutes.setAssignment),
       invalidatesTags: ['Team'],
       onQueryStarted({params: {threadId, memberId}, body}, {dispatch, queryFulfilled}) {

@@ -1,4 +1,4 @@
-import {buildAppPath, idSchema, isOfferLive, timestampSchema, type Page} from '@seamlane/contract';
+import {idSchema, isOfferLive, timestampSchema, type Page} from '@seamlane/contract';
 import type {AssignableThread, Assignee} from '@seamlane/contract/team';
 import * as z from 'zod';
 import {notifyThreads} from '../notifications/notify';
