@@ -34,6 +34,8 @@ CREATE INDEX ON orders (due_date, number);
 CREATE INDEX ON orders (quantity, number);
 CREATE INDEX ON orders (status, number);
 CREATE INDEX ON orders (status, due_date, number);
+CREATE INDEX ON orders (kind, number);
+CREATE INDEX ON orders (category, number);
 CREATE INDEX ON orders (staff_owner_id, number);
 CREATE INDEX ON orders (winner_business_id, number);
 CREATE INDEX ON orders USING gin (search_text gin_trgm_ops);

@@ -5,14 +5,14 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {addHours} from 'date-fns';
 import {OfferDetailScreen} from '../../src/screens/orders/offerDetail.screen';
 import {OrdersScreen} from '../../src/screens/orders/orders.screen';
+import {api} from '../../src/services/api';
 import {createFakeServices} from '../support/fakeServices';
 import {buildSession, renderScreen} from '../support/renderScreen';
 
-const THREAD_REFERENCE = {threadId: randomUUID(), orderId: randomUUID()};
-
 function buildThread(overrides = {}) {
   return {
-    ...THREAD_REFERENCE,
+    threadId: randomUUID(),
+    orderId: randomUUID(),
     reference: 'SL-1001',
     title: 'Crew tee',
     kind: 'custom',
@@ -50,8 +50,13 @@ async function renderWithOffer(component, session = buildSession()) {
   const thread = buildThread();
   services.apiClient.respondWith(orderRoutes.getThread, thread);
   services.apiClient.respondWith(orderRoutes.listThreads, {items: [thread], nextCursor: null});
-  await renderScreen(component, services, {params: {threadId: thread.threadId}, session});
-  return services;
+  const {store} = await renderScreen(component, services, {
+    params: {threadId: thread.threadId},
+    session,
+  });
+  const refetchQueries = () =>
+    act(async () => store.dispatch(api.util.invalidateTags(['Orders', 'Order'])));
+  return {apiClient: services.apiClient, refetchQueries};
 }
 
 const findAcceptButton = () => screen.findByRole('button', {name: 'Accept'});
@@ -67,11 +72,11 @@ test('a card counts down', async () => {
 });
 
 test('the list stays visible during a slow refetch', async () => {
-  const {apiClient, socket} = await renderWithOffer(OrdersScreen);
+  const {apiClient, refetchQueries} = await renderWithOffer(OrdersScreen);
   await screen.findByText('Crew tee');
   apiClient.delayResponses(orderRoutes.listThreads);
 
-  await act(async () => socket.emitEvent('offer.updated', {...THREAD_REFERENCE, state: 'open'}));
+  await refetchQueries();
 
   expect(apiClient.listInputs(orderRoutes.listThreads)).toHaveLength(2);
   expect(screen.getByText('Crew tee')).toBeOnTheScreen();
@@ -122,11 +127,11 @@ test('a 403 hides the responses', async () => {
 });
 
 test('an unreachable server disables Accept with a notice', async () => {
-  const {apiClient, socket} = await renderWithOffer(OfferDetailScreen);
+  const {apiClient, refetchQueries} = await renderWithOffer(OfferDetailScreen);
   await findAcceptButton();
   apiClient.failWith(orderRoutes.getThread, 'server_unreachable');
 
-  await act(async () => socket.emitEvent('quote.updated', THREAD_REFERENCE));
+  await refetchQueries();
 
   await screen.findByText(/This needs a connection/);
   expect(queryAcceptButton()).toBeDisabled();

@@ -7,7 +7,7 @@ import {transitionOrder} from '../orders/transitions';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
-import {lockThread} from '../threads/access';
+import {lockThread, requireThread} from '../threads/access';
 import {recordOrderEvents} from '../threads/events';
 import type {Thread} from '../threads/queries';
 import {announceToThreads, emitOfferUpdates, recordOfferEvents} from './events';
@@ -41,11 +41,15 @@ async function awardOrder(transaction: Context, actor: SupplierActor, thread: Th
 }
 
 /** The order's lock serializes concurrent calls, so only the first finds its offer live. */
-export function acceptOffer(
+export async function acceptOffer(
   context: Context,
   actor: SupplierActor,
   threadId: string,
 ): Promise<ThreadDetail> {
+  // A supplier that has already lost is answered without queueing for the lock.
+  if ((await requireThread(context, actor, threadId)).offerState === 'lost') {
+    throw new ApiError('offer_taken');
+  }
   return runTransaction(context, async transaction => {
     const thread = await lockThread(transaction, actor, threadId);
     // The winner's repeated call succeeds, since its first response may have been lost.

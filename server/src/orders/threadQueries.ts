@@ -28,10 +28,13 @@ const SUMMARY_COLUMNS = `${ORDER_TERMS_COLUMNS}, ${OFFER_SUMMARY_COLUMNS},
     WHERE thread_chats.thread_id = threads.id
   ), 0) AS "unreadCount"`;
 
-/** The actor's threads whose order matches the pattern $1, or all of them when $1 is NULL. */
+/**
+ * The actor's threads whose order matches the pattern $1, or all of them when $1 is NULL.
+ * The correlated subquery keeps a search from reading other businesses' orders.
+ */
 const MATCHING_THREADS = `
   thread_viewers WHERE user_id = actor.user_id AND business_id = actor.business_id
-  AND ($1::text IS NULL OR order_id IN (SELECT id FROM orders WHERE search_text ILIKE $1))`;
+  AND ($1::text IS NULL OR (SELECT search_text FROM orders WHERE orders.id = order_id) ILIKE $1)`;
 
 const buildSearchPattern = (search: string) => (search ? buildContainsPattern(search) : null);
 

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenParams, ScreenProps} from '../../../models/navigation';
 import {IconButton} from '../../components/Button';
 import {usePermission} from '../../context/sessionContext';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useGetThreadQuery} from '../../services/ordersApi';
 import {ChatPanel} from '../chat/ChatPanel';
 import {Screen} from '../layout/Screen';
@@ -25,6 +26,8 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
   const canAssign =
     usePermission('team.manage') && thread !== undefined && isThreadWritable(thread);
   const [isAssigning, setIsAssigning] = useState(false);
+  // On a small phone, the summary and the keyboard together would leave the chat no height.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const tabs = listOrderTabs(thread);
   const selectedTab = tabs.includes(requestedTab) ? requestedTab : 'chat';
   const Panel = PANELS[selectedTab];
@@ -43,7 +46,7 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
           />
         )
       }>
-      {thread && <OrderSummaryBar thread={thread} />}
+      {thread && !isKeyboardVisible && <OrderSummaryBar thread={thread} />}
       <OrderTabs
         tabs={tabs}
         selectedTab={selectedTab}

@@ -26,15 +26,18 @@ function OrderColumns({order}: {order: OfficeOrder}) {
         {thread ? (
           <ThreadPanels key={thread.threadId} thread={thread} orderStatus={order.status} />
         ) : (
-          <Section title={t('offers')}>
-            <EmptyState icon={IconSend} message={t('notOffered')} />
-          </Section>
+          <Stack>
+            <OrderDetails order={order} />
+            <Section title={t('offers')}>
+              <EmptyState icon={IconSend} message={t('notOffered')} />
+            </Section>
+          </Stack>
         )}
       </Grid.Col>
       <Grid.Col span={{base: 12, lg: 4.5}}>
         <Stack>
           {thread && <OfferList threads={order.threads} selectedThreadId={thread.threadId} />}
-          <OrderDetails order={order} />
+          {thread && <OrderDetails order={order} />}
           <TechPackSummary orderId={order.orderId} />
           <OrderHistory orderId={order.orderId} />
         </Stack>
