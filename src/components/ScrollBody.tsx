@@ -11,6 +11,7 @@ export function ScrollBody({
 }: ScrollViewProps & {ref?: Ref<ScrollView>}) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       {...props}
       contentContainerStyle={[styles.content, contentContainerStyle]}

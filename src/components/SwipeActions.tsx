@@ -1,4 +1,4 @@
-import {useRef, useState, type PropsWithChildren} from 'react';
+import {useLayoutEffect, useRef, useState, type PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {useTheme} from '../context/themeContext';
@@ -15,11 +15,22 @@ export interface Action {
   onPress: () => void;
 }
 
+interface SwipeActionsProps extends PropsWithChildren {
+  actions: Action[];
+  /** In a recycling list, the row closes when this changes. */
+  recyclingKey?: string;
+}
+
 /** Reveals `actions` on a swipe to the left. Each must also be reachable without the gesture. */
-export function SwipeActions({actions, children}: PropsWithChildren<{actions: Action[]}>) {
+export function SwipeActions({actions, recyclingKey, children}: SwipeActionsProps) {
   const {tones} = useTheme();
   const swipeable = useRef<Swipeable>(null);
   const [isOpen, setIsOpen] = useState(false);
+
+  useLayoutEffect(() => {
+    swipeable.current?.reset();
+    setIsOpen(false);
+  }, [recyclingKey]);
 
   const renderActions = () => (
     <Row aria-hidden={!isOpen} align="stretch" style={[styles.actions, !isOpen && styles.closed]}>
