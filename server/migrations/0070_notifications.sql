@@ -22,6 +22,7 @@ CREATE INDEX ON notifications (mail_due_at) WHERE mail_due_at IS NOT NULL;
 CREATE INDEX ON notifications (created_at);
 
 -- A user who loses a thread, or leaves the business, loses its notifications too.
+-- OFFSET 0 keeps each check an index lookup. Without it the planner may hash every thread's viewers.
 CREATE VIEW visible_notifications AS
 SELECT * FROM notifications
 WHERE CASE WHEN thread_id IS NULL
@@ -29,10 +30,12 @@ WHERE CASE WHEN thread_id IS NULL
     SELECT FROM members
     WHERE members.user_id = notifications.user_id AND members.business_id = notifications.business_id
       AND members.invite_status = 'active'
+    OFFSET 0
   )
   ELSE EXISTS (
     SELECT FROM thread_viewers
     WHERE thread_viewers.thread_id = notifications.thread_id AND thread_viewers.user_id = notifications.user_id
+    OFFSET 0
   )
 END;
 

@@ -5,9 +5,13 @@ import type {AppStore} from '../../store';
 import {api} from './api';
 import {createQueryFn} from './callRoute';
 
+interface ThreadInput {
+  params: {threadId: string};
+}
+
 const timelineApi = api.injectEndpoints({
   endpoints: build => ({
-    getTimeline: build.query({
+    getTimeline: build.query<Timeline, ThreadInput>({
       queryFn: createQueryFn(stepRoutes.getTimeline),
       providesTags: (_result, _error, {params}) => [{type: 'Steps', id: params.threadId}],
     }),
@@ -15,7 +19,7 @@ const timelineApi = api.injectEndpoints({
 });
 
 /** Every change answers with the new timeline, which is shown without waiting for the refetch. */
-function defineTimelineChange<Input extends {params: {threadId: string}}, StoreApi>(
+function defineTimelineChange<Input extends ThreadInput, StoreApi>(
   queryFn: (input: Input, storeApi: StoreApi) => Promise<{data: Timeline} | {error: ApiFailure}>,
 ) {
   return {
