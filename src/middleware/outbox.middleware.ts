@@ -13,9 +13,9 @@ export function createOutboxMiddleware(fileStore: FileStore): Middleware {
   const {middleware, startListening} = createListenerMiddleware<{outbox: OutboxState}>();
   startListening({
     predicate: (_action, state, previousState) => state.outbox !== previousState.outbox,
-    async effect(_action, {getState, getOriginalState}) {
-      const previousKeys = listFileKeys(getOriginalState().outbox);
-      const removedKeys = difference(previousKeys, listFileKeys(getState().outbox));
+    async effect(_action, listenerApi) {
+      const previousKeys = listFileKeys(listenerApi.getOriginalState().outbox);
+      const removedKeys = difference(previousKeys, listFileKeys(listenerApi.getState().outbox));
       await Promise.all(removedKeys.map(key => fileStore.remove(key)));
     },
   });

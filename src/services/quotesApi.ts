@@ -1,4 +1,5 @@
-import {quoteRoutes} from '@seamlane/contract/quotes';
+import type {RouteInput} from '@seamlane/contract';
+import {quoteRoutes, type Pricing} from '@seamlane/contract/quotes';
 import {api} from './api';
 import {createQueryFn} from './callRoute';
 
@@ -8,7 +9,7 @@ function getChangedTags(_result: unknown, _error: unknown, {params}: {params: {t
 
 const quotesApi = api.injectEndpoints({
   endpoints: build => ({
-    getPricing: build.query({
+    getPricing: build.query<Pricing, RouteInput<typeof quoteRoutes.getPricing>>({
       queryFn: createQueryFn(quoteRoutes.getPricing),
       providesTags: (_pricing, _error, {params}) => [{type: 'Quotes', id: params.threadId}],
     }),
