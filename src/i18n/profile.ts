@@ -64,6 +64,10 @@ export const profile = defineTexts({
   },
   expiryDate: {en: 'Expiry date', zh: '有效期至'},
   expiryDateHint: {en: 'Leave it empty if it does not expire.', zh: '长期有效的证书可不填。'},
+  ambiguousExpiryHint: {
+    en: 'Choose the date that the certificate means.',
+    zh: '请选择证书上实际表示的日期。',
+  },
   certificateFile: {en: 'Certificate file', zh: '证书文件'},
   attachFile: {en: 'Attach a photo or PDF', zh: '上传照片或 PDF'},
   replaceFile: {en: '{{size}} · Tap to replace', zh: '{{size}} · 点击更换'},

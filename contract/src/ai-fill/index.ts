@@ -1,1 +1,3 @@
+export * from './review';
 export * from './routes';
+export * from './schemas';

@@ -31,6 +31,7 @@ export const supplierSchema = z.object({
   id: idSchema,
   name: z.string(),
   status: supplierStatusSchema,
+  hasApplication: z.boolean(),
   timeZone: z.string(),
   owner: z.object({name: z.string(), email: z.string()}).nullable(),
   profile: profileSchema,

@@ -4,6 +4,7 @@ import {buildContainsPattern, type Database} from '../platform/database/database
 
 const SUPPLIER_COLUMNS = `
   businesses.id, businesses.name, businesses.status, businesses.time_zone,
+  businesses.submitted_at IS NOT NULL AS has_application,
   (SELECT json_build_object('name', users.name, 'email', users.email)
    FROM members JOIN users ON users.id = members.user_id
    WHERE members.business_id = businesses.id AND role = 'owner' AND invite_status = 'active') AS owner,

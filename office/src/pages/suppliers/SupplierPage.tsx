@@ -1,10 +1,13 @@
-import {Badge, Button, Grid, Group, Stack} from '@mantine/core';
+import {Button, Grid, Group, Stack} from '@mantine/core';
 import {profileRoutes, type Supplier} from '@seamlane/contract/profiles';
 import {useTranslation} from 'react-i18next';
 import {Link, useParams} from 'react-router';
 import {useRouteQuery} from '../../api/hooks';
 import {Page} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
+import {useCountryName} from '../../components/useCountryName';
+import {BusinessStatusBadge} from '../applications/BusinessStatusBadge';
+import {BusinessTypeBadges} from '../applications/BusinessTypeBadges';
 import {
   AboutSection,
   CertificatesSection,
@@ -14,25 +17,26 @@ import {
 } from './profileSections';
 
 function SupplierView({supplier}: {supplier: Supplier}) {
-  const {t} = useTranslation(['suppliers', 'labels']);
+  const {t} = useTranslation('suppliers');
   const {id, name, status, profile} = supplier;
-  const typeLabels = profile.types.map(type => t(`labels:businessType.${type}`));
+  const getCountryName = useCountryName();
 
   return (
     <Page
       title={name}
       description={
         <Group gap="xs">
-          <Badge color={status === 'approved' ? 'success' : 'warning'}>
-            {t(`labels:businessStatus.${status}`)}
-          </Badge>
-          {[profile.city, ...typeLabels].join(' · ')}
+          <BusinessStatusBadge status={status} />
+          <BusinessTypeBadges types={profile.types} />
+          {`${profile.city} · ${getCountryName(profile.country)}`}
         </Group>
       }
       actions={
-        <Button variant="default" component={Link} to={`/applications/${id}`}>
-          {t('application')}
-        </Button>
+        supplier.hasApplication && (
+          <Button variant="default" component={Link} to={`/applications/${id}`}>
+            {t('application')}
+          </Button>
+        )
       }>
       <Grid>
         <Grid.Col span={{base: 12, md: 8}}>

@@ -5,6 +5,7 @@ import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {StoredImage} from '../../components/StoredImage';
+import {useCountryName} from '../../components/useCountryName';
 import {CertificateBadge} from './CertificateBadge';
 
 const MAX_LISTED_CATEGORIES = 4;
@@ -12,6 +13,7 @@ const THUMBNAIL_SIZE = 52;
 
 function IdentityCell({supplier: {id, name, profile}}: {supplier: Supplier}) {
   const {t} = useTranslation('labels');
+  const getCountryName = useCountryName();
   const [photo] = profile.photos;
   const qualityText = profile.qualityLevel && t(`qualityLevel.${profile.qualityLevel}`);
   return (
@@ -28,7 +30,7 @@ function IdentityCell({supplier: {id, name, profile}}: {supplier: Supplier}) {
           {name}
         </Anchor>
         <Text size="xs" c="dimmed">
-          {compact([profile.city, qualityText]).join(' · ')}
+          {compact([profile.city, getCountryName(profile.country), qualityText]).join(' · ')}
         </Text>
       </Box>
     </Group>

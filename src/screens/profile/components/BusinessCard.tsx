@@ -1,16 +1,20 @@
 import {useLanguage} from '@seamlane/client';
 import {selectText} from '@seamlane/contract';
 import type {Profile} from '@seamlane/contract/profiles';
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {Icon, IconTile} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Layout';
 import {Pill} from '../../../components/Pill';
 import {Text} from '../../../components/Text';
+import {useListCountriesQuery} from '../../../services/accountsApi';
 
 export function BusinessCard({profile}: {profile: Profile}) {
   const {t} = useTranslation(['profile', 'labels']);
   const language = useLanguage();
+  const countries = useListCountriesQuery({query: {language}}).data?.items;
+  const country = countries?.find(({value}) => value === profile.country);
   const description = selectText(profile.description, language);
 
   return (
@@ -22,7 +26,7 @@ export function BusinessCard({profile}: {profile: Profile}) {
           <Row gap={4}>
             <Icon name="map-marker-outline" size={16} />
             <Text variant="small" tone="muted">
-              {profile.city}
+              {compact([profile.city, country?.label]).join(' · ')}
             </Text>
           </Row>
         </Column>

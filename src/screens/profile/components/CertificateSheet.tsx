@@ -1,5 +1,5 @@
-import {useSchemaForm} from '@seamlane/client';
-import {formatByteCount} from '@seamlane/contract';
+import {useLanguage, useSchemaForm} from '@seamlane/client';
+import {formatByteCount, formatCalendarDate} from '@seamlane/contract';
 import type {StoredFile} from '@seamlane/contract/files';
 import {
   certificateSchema,
@@ -7,10 +7,11 @@ import {
   type Certificate,
 } from '@seamlane/contract/profiles';
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {LocalFile} from '../../../../models/services';
 import {PickerSheet} from '../../../components/files/PickerSheet';
+import {ChoiceField} from '../../../components/form/ChoiceField';
 import {DateField} from '../../../components/form/DateField';
 import {Field} from '../../../components/form/Field';
 import {FormSheet} from '../../../components/form/FormSheet';
@@ -37,10 +38,22 @@ function AttachmentRow({file, onPress}: {file: StoredFile | undefined; onPress: 
   );
 }
 
-export function CertificateSheet({initialEntry, ...sheetProps}: EntrySheetProps<Certificate>) {
+interface CertificateSheetProps extends EntrySheetProps<Certificate> {
+  /** The readings of an ambiguous printed date. The user must then choose a date. */
+  possibleExpiryDates?: string[];
+}
+
+export function CertificateSheet({
+  initialEntry,
+  possibleExpiryDates = [],
+  ...sheetProps
+}: CertificateSheetProps) {
   const {t} = useTranslation(['profile', 'common']);
   const form = useSchemaForm(certificateSchema, {name: '', expiresOn: null, ...initialEntry});
   const attachment = useController({control: form.control, name: 'file'});
+  const expiresOn = useWatch({control: form.control, name: 'expiresOn'});
+  const isExpiryAmbiguous = possibleExpiryDates.length > 0;
+  const language = useLanguage();
   const {progress, uploadFiles} = useUploads();
   const [isPicking, setIsPicking] = useState(false);
 
@@ -61,7 +74,7 @@ export function CertificateSheet({initialEntry, ...sheetProps}: EntrySheetProps<
       icon="certificate-outline"
       title={t('certificate')}
       submitLabel={t('common:done')}
-      isSubmitDisabled={progress !== null}>
+      isSubmitDisabled={progress !== null || (isExpiryAmbiguous && !expiresOn)}>
       <TextField
         control={form.control}
         name="name"
@@ -73,13 +86,26 @@ export function CertificateSheet({initialEntry, ...sheetProps}: EntrySheetProps<
         <AttachmentRow file={attachment.field.value} onPress={() => setIsPicking(true)} />
         {progress !== null && <ProgressBar fraction={progress} label={t('common:uploading')} />}
       </Field>
-      <DateField
-        isOptional
-        control={form.control}
-        name="expiresOn"
-        label={t('expiryDate')}
-        hint={t('expiryDateHint')}
-      />
+      {isExpiryAmbiguous ? (
+        <ChoiceField
+          control={form.control}
+          name="expiresOn"
+          label={t('expiryDate')}
+          hint={t('ambiguousExpiryHint')}
+          options={possibleExpiryDates.map(value => ({
+            value,
+            label: formatCalendarDate(value, language),
+          }))}
+        />
+      ) : (
+        <DateField
+          isOptional
+          control={form.control}
+          name="expiresOn"
+          label={t('expiryDate')}
+          hint={t('expiryDateHint')}
+        />
+      )}
       {isPicking && (
         <PickerSheet
           title={t('attachFile')}

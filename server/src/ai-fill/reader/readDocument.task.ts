@@ -1,0 +1,4 @@
+import {serveTask} from '../../platform/tasks/serveTask';
+import {readDocument} from './readDocument';
+
+serveTask(readDocument);
