@@ -1,4 +1,4 @@
-import type {Page} from '@seamlane/contract';
+import type {Page, RouteInput} from '@seamlane/contract';
 import {offerRoutes} from '@seamlane/contract/offers';
 import {
   orderRoutes,
@@ -29,7 +29,7 @@ const threadsApi = api.injectEndpoints({
       queryFn: createQueryFn(orderRoutes.countThreads),
       providesTags: ['Orders'],
     }),
-    getThread: build.query({
+    getThread: build.query<ThreadDetail, RouteInput<typeof orderRoutes.getThread>>({
       queryFn: createQueryFn(orderRoutes.getThread),
       providesTags: (_thread, _error, {params}) => [{type: 'Order', id: params.threadId}],
     }),
@@ -52,19 +52,19 @@ const RESPONSE_TAGS = ['Orders', 'Order', 'Todo'] as const;
 
 const offersApi = api.injectEndpoints({
   endpoints: build => ({
-    acceptOffer: build.mutation({
+    acceptOffer: build.mutation<ThreadDetail, RouteInput<typeof offerRoutes.acceptOffer>>({
       queryFn: createQueryFn(offerRoutes.acceptOffer),
       onQueryStarted: (_input, {dispatch, queryFulfilled}) =>
         cacheResponseThread(dispatch, queryFulfilled),
       invalidatesTags: RESPONSE_TAGS,
     }),
-    declineOffer: build.mutation({
+    declineOffer: build.mutation<ThreadDetail, RouteInput<typeof offerRoutes.declineOffer>>({
       queryFn: createQueryFn(offerRoutes.declineOffer),
       onQueryStarted: (_input, {dispatch, queryFulfilled}) =>
         cacheResponseThread(dispatch, queryFulfilled),
       invalidatesTags: RESPONSE_TAGS,
     }),
-    askQuestion: build.mutation({
+    askQuestion: build.mutation<ThreadDetail, RouteInput<typeof offerRoutes.askQuestion>>({
       queryFn: createQueryFn(offerRoutes.askQuestion),
       onQueryStarted: (_input, {dispatch, queryFulfilled}) =>
         cacheResponseThread(dispatch, queryFulfilled),

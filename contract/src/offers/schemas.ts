@@ -3,7 +3,7 @@ import {timestampSchema} from '../values/dates';
 import {createIntegerSchema} from '../values/quantities';
 import {createRequiredTextSchema, idSchema} from '../values/strings';
 
-export const MAX_OFFER_RECIPIENTS = 200;
+const MAX_OFFER_RECIPIENTS = 200;
 const MAX_RESPONSE_HOURS = 14 * 24;
 
 export const offerClockSchema = z.object({

@@ -38,7 +38,7 @@ const MATCHING_THREADS = `
 
 const buildSearchPattern = (search: string) => (search ? buildContainsPattern(search) : null);
 
-export type ThreadSortKey = [listedAt: string, threadId: string];
+type ThreadSortKey = [listedAt: string, threadId: string];
 const FIRST_SORT_KEY: ThreadSortKey = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 /** The cursor is base64url JSON, as `buildPage` writes it. */

@@ -65,7 +65,7 @@ export const OrderCard = memo(function OrderCard({thread}: {thread: ThreadSummar
   // A card that has been on screen can then be opened offline.
   useEffect(() => {
     if (isOngoing) {
-      prefetchThread({params: {threadId}});
+      void prefetchThread({params: {threadId}});
     }
   }, [isOngoing, prefetchThread, threadId]);
 
