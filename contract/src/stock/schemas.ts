@@ -38,7 +38,7 @@ export const itemNameSchema = createTextSchema(200);
 export const variantLabelSchema = createTextSchema(40).overwrite(normalizeTypedText).max(40);
 const variantNameSchema = z.object({colour: variantLabelSchema, size: variantLabelSchema});
 
-export const priceTiersSchema = z
+const priceTiersSchema = z
   .array(z.object({minQty: positiveQuantitySchema, unitPrice: priceSchema}))
   .max(MAX_PRICE_TIERS)
   .superRefine((tiers, context) => {

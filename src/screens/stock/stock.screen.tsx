@@ -1,6 +1,6 @@
 import {STALE_AFTER_DAYS, STOCK_FILTERS, type StockFilter} from '@seamlane/contract/stock';
 import {xor} from 'es-toolkit';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/Button';
@@ -38,6 +38,11 @@ export function StockScreen() {
     tone: 'success',
     onPress: () => openScreen('StockImport'),
   };
+
+  const toggleItem = useCallback(
+    (itemId: string) => setSelectedIds(currentIds => xor(currentIds ?? [], [itemId])),
+    [],
+  );
 
   function changeFilter(nextFilter: StockFilter) {
     setFilter(nextFilter);
@@ -87,7 +92,7 @@ export function StockScreen() {
         key={`${filter} ${search}`}
         query={itemsQuery}
         selectedIds={selectedIds}
-        onToggle={itemId => setSelectedIds(currentIds => xor(currentIds ?? [], [itemId]))}
+        onToggle={toggleItem}
         ListHeaderComponent={
           filter === 'stale' && search === '' ? (
             <ConfirmStalePrompt staleCount={itemCounts?.stale ?? 0} />

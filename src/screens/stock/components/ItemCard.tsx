@@ -102,7 +102,7 @@ export function ItemCard({item, today, isSelected, ...pressHandlers}: ItemCardPr
           {item.name || joinDetails(...item.colours) || t('unnamed')}
         </Text>
         <Text
-          variant={firstTier ? 'price' : 'body'}
+          variant={firstTier && item.priceBasis === 1 ? 'price' : 'smallStrong'}
           tone={firstTier ? 'primary' : 'muted'}
           numberOfLines={1}
           style={styles.price}>

@@ -1,5 +1,5 @@
 import type {StockListItem} from '@seamlane/contract/stock';
-import type {ComponentProps} from 'react';
+import {memo, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '../../../components/FloatingActions';
@@ -25,48 +25,57 @@ interface ItemGridProps extends Pick<
   onToggle: (itemId: string) => void;
 }
 
-export function ItemGrid({selectedIds, onToggle, ...listProps}: ItemGridProps) {
+interface GridCellProps extends Pick<ItemGridProps, 'onToggle'> {
+  item: StockListItem;
+  today: string;
+  /** Undefined unless the grid is selecting items. */
+  isSelected?: boolean;
+}
+
+const GridCell = memo(function GridCell({onToggle, ...cardProps}: GridCellProps) {
   const {t} = useTranslation('stock');
-  const today = useToday();
   const isOnline = useIsOnline();
   const openScreen = useOpenScreen();
   const showFailure = useShowFailure();
   const {confirmItems} = useConfirmItems();
+  const {item, isSelected} = cardProps;
+  const openItem = () => openScreen('StockItem', {itemId: item.id});
+  const toggleItem = () => onToggle(item.id);
+  const confirmItem = () => void confirmItems([item.id]).catch(showFailure);
 
-  function renderCard(item: StockListItem) {
-    const openItem = () => openScreen('StockItem', {itemId: item.id});
-    const toggleItem = () => onToggle(item.id);
-    const confirmItem = () => void confirmItems([item.id]).catch(showFailure);
-    if (selectedIds) {
-      return (
-        <ItemCard
-          item={item}
-          today={today}
-          isSelected={selectedIds.includes(item.id)}
-          onPress={toggleItem}
-        />
-      );
-    }
-    if (item.isArchived || !isOnline) {
-      return <ItemCard item={item} today={today} onPress={openItem} />;
-    }
-    return (
-      // The key stops a recycled cell from staying swiped open for another item.
-      <SwipeActions
-        key={item.id}
-        actions={[{label: t('same'), icon: 'check', tone: 'success', onPress: confirmItem}]}>
-        <ItemCard item={item} today={today} onPress={openItem} onLongPress={toggleItem} />
-      </SwipeActions>
-    );
+  if (isSelected !== undefined) {
+    return <ItemCard {...cardProps} onPress={toggleItem} />;
   }
+  if (item.isArchived || !isOnline) {
+    return <ItemCard {...cardProps} onPress={openItem} />;
+  }
+  return (
+    <SwipeActions
+      recyclingKey={item.id}
+      actions={[{label: t('same'), icon: 'check', tone: 'success', onPress: confirmItem}]}>
+      <ItemCard {...cardProps} onPress={openItem} onLongPress={toggleItem} />
+    </SwipeActions>
+  );
+});
 
+export function ItemGrid({selectedIds, onToggle, ...listProps}: ItemGridProps) {
+  const today = useToday();
   return (
     <PagedList
       {...listProps}
       numColumns={2}
       skeleton={<ItemGridSkeleton />}
       keyExtractor={item => item.id}
-      renderItem={({item}) => <View style={styles.cell}>{renderCard(item)}</View>}
+      renderItem={({item}) => (
+        <View style={styles.cell}>
+          <GridCell
+            item={item}
+            today={today}
+            isSelected={selectedIds?.includes(item.id)}
+            onToggle={onToggle}
+          />
+        </View>
+      )}
       ItemSeparatorComponent={null}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}

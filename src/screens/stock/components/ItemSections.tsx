@@ -21,7 +21,7 @@ function QuantityTile({variant: {qty, held}}: {variant: StockVariant}) {
     <>
       <View style={[styles.tile, {backgroundColor: colors.raised}]}>
         <Text
-          variant={qty === 0 ? 'body' : 'strong'}
+          variant={qty === 0 ? 'small' : 'name'}
           tone={qty === 0 ? 'neutral' : 'text'}
           align="center">
           {formatQuantity(qty)}

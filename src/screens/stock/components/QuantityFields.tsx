@@ -72,7 +72,7 @@ function FirstCellError<Values extends FieldValues, Output>({
 }: CellsProps<Values, Output>) {
   const {errors} = useFormState({control});
   const getMessage = (cell: QuantityCell<Values>) =>
-    (get(errors, cell.name) as FieldError | undefined)?.message;
+    get<typeof errors, FieldError | undefined>(errors, cell.name)?.message;
   const invalidCell = cells.find(getMessage);
   return (
     invalidCell && (

@@ -80,7 +80,7 @@ export function VariantGrid<Variant extends VariantName>({
   const buildSizeTotal = (size: string) => ({
     size,
     content: (
-      <Text variant="strong" align="center">
+      <Text variant="name" align="center">
         {renderTotal(variants.filter(variant => isSameLabel(variant.size, size)))}
       </Text>
     ),

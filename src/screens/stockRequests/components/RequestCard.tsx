@@ -62,8 +62,12 @@ function RequestedItem({request}: {request: StockRequest}) {
       </Row>
       {hasNamedVariant &&
         summarizeRequestLines(request).map(({colour, quantities}) => (
-          <Row key={colour} wrap justify="space-between" style={styles.line}>
-            {colour !== '' && <Text variant="smallStrong">{colour}</Text>}
+          <Row key={colour} wrap gap={2} justify="space-between">
+            {colour !== '' && (
+              <Text variant="smallStrong" style={styles.colour}>
+                {colour}
+              </Text>
+            )}
             <Text variant="small" tone="neutral">
               {quantities}
             </Text>
@@ -122,5 +126,5 @@ export function RequestCard({request, children}: PropsWithChildren<{request: Sto
 const styles = StyleSheet.create({
   item: {borderRadius: 12, padding: 10, gap: 6},
   photo: {width: 60, height: 60, borderRadius: 10},
-  line: {rowGap: 0},
+  colour: {marginRight: 6},
 });
