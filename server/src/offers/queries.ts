@@ -2,7 +2,7 @@ import type {OfferState, ThreadReference} from '@seamlane/contract';
 import type {OfferClock} from '@seamlane/contract/offers';
 import type {Database} from '../platform/database/database';
 
-const EXPIRES_AT = `deadline + paused_total_s * interval '1 second'`;
+export const EXPIRES_AT = `deadline + paused_total_s * interval '1 second'`;
 
 async function queryIds(database: Database, sql: string, values: unknown[]) {
   const rows = await database.queryRows<{id: string}>(sql, values);
