@@ -1,4 +1,4 @@
-import {cp, rm} from 'node:fs/promises';
+import {cp, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {build} from 'esbuild';
 import manifest from './package.json' with {type: 'json'};
@@ -19,6 +19,7 @@ await build({
   sourcemap: true,
   external: Object.keys(manifest.dependencies).filter(name => name !== '@seamlane/contract'),
 });
+await writeFile(join(outputDirectory, 'package.json'), JSON.stringify({type: 'module'}));
 await cp(join(import.meta.dirname, 'migrations'), join(outputDirectory, 'migrations'), {
   recursive: true,
 });

@@ -23,7 +23,7 @@ async function createDependencies(settings: Settings): Promise<Dependencies> {
     : undefined;
   const storage = settings.STORAGE_DIRECTORY
     ? createDirectoryStorage(settings.STORAGE_DIRECTORY)
-    : (await import('./platform/storage/s3Storage')).createS3Storage(settings);
+    : await (await import('./platform/storage/s3Storage')).createS3Storage(settings);
   return {
     settings,
     storage,
@@ -33,6 +33,11 @@ async function createDependencies(settings: Settings): Promise<Dependencies> {
     pushSender: socketPushSender,
     tasks: createTaskRunner({directory: import.meta.dirname, extension: '.js', execArgv: []}),
   };
+}
+
+/** The listeners stay, because a signal arrives twice when both the terminal and npm send it. */
+function waitForStopSignal() {
+  return new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }
 
 async function runServer(settings: Settings) {
@@ -46,15 +51,20 @@ async function runServer(settings: Settings) {
   ]);
   const worker =
     settings.PROCESS_ROLE === 'api' ? undefined : await startWorker(server.context, jobHandlers);
-  const heartbeat = await startHeartbeat(server.context, worker?.poolId, server.reconnectClients);
+  const heartbeat = await startHeartbeat(
+    server.context,
+    () => worker?.getPoolId(),
+    server.reconnectClients,
+  );
   if (settings.PROCESS_ROLE !== 'worker') {
-    await once(httpServer.listen(settings.PORT), 'listening');
+    await once(httpServer.listen(settings.PORT, settings.LISTEN_HOST), 'listening');
   }
+  const stopSignal = waitForStopSignal();
   logger.info({role: settings.PROCESS_ROLE, address: httpServer.address()}, 'Started');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await stopSignal;
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-  await worker?.stop();
+  await Promise.all([server.closeConnections(), worker?.stop()]);
   await heartbeat.stop();
   await server.stop();
   logger.info('Stopped');

@@ -6,6 +6,7 @@ import type {Context, Dependencies} from './platform/context';
 import {createDatabase} from './platform/database/database';
 import {createPool} from './platform/database/pool';
 import {createApp} from './platform/http/app';
+import {createConnectionCloser} from './platform/http/connections';
 import {idempotencyCleanupJob} from './platform/idempotency/service';
 import {mailJobHandler} from './platform/mail/service';
 import {createRateLimiter} from './platform/rateLimiter';
@@ -46,17 +47,17 @@ export function attachServer(
     areas.flatMap(area => area.socketEndpoints ?? []),
   );
   socketServer.io.attach(httpServer);
+  const closeConnections = createConnectionCloser(httpServer, socketServer.io);
 
   return {
     context,
     reconnectClients: socketServer.reconnectClients,
-    /** Closes the sockets, waits for requests in flight and releases all resources. */
+    closeConnections,
+    /** Closes the connections and releases all resources. */
     async stop() {
       stopSessionCheck();
-      // A keep-alive connection that was busy at shutdown would stay open after its response.
-      const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+      await closeConnections();
       await socketServer.stop();
-      clearInterval(idleTimer);
       await context.tasks.stop();
       await pool.end();
     },

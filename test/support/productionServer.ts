@@ -1,9 +1,21 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
 import {createServer} from 'node:net';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {noop} from 'es-toolkit';
+import {createApiClient} from '../../dev/support/apiClient';
+import {startMailCatcher} from '../../dev/support/mailCatcher';
+import {createDatabase} from '../../server/src/platform/database/database';
+import {createPool} from '../../server/src/platform/database/pool';
+import {createLogger} from '../../server/src/platform/logger';
+import {createTestDatabase} from './templateDatabase';
 import {waitUntil} from './waitUntil';
 
-export async function findFreePort() {
+const START_TIMEOUT_MS = 60_000;
+
+async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const {port} = listener.address();
@@ -11,34 +23,94 @@ export async function findFreePort() {
   return port;
 }
 
-/** Starts the built server as `npm start` does, and resolves once it has started. */
-export async function startProductionServer(environment, port?) {
-  port ??= await findFreePort();
-  const url = `http://localhost:${port}`;
-  const child = spawn(process.execPath, ['dist/server/main.js'], {
-    env: {PORT: port, PUBLIC_URL: url, MAIL_FROM: 'orders@seamlane.example', ...environment},
+/** Runs the command of `npm start` with only the variables of `environment`. */
+function spawnServer(environment) {
+  const child = spawn(process.execPath, ['--enable-source-maps', 'dist/server/main.js'], {
+    env: environment,
   });
-  const exit = once(child, 'exit');
+  const closure = once(child, 'close');
   let output = '';
-  let hasClosed = false;
+  let isRunning = true;
   child.stdout.on('data', chunk => (output += chunk));
   child.stderr.on('data', chunk => (output += chunk));
-  child.on('close', () => (hasClosed = true));
+  child.on('close', () => (isRunning = false));
 
-  await waitUntil(() => output.includes('"Started"') || hasClosed, 60_000);
-  if (hasClosed) {
-    throw new Error(output);
-  }
   return {
-    url,
-    port,
     pid: child.pid,
     getOutput: () => output,
+    isRunning: () => isRunning,
     /** Returns the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
-      const [exitCode] = await exit;
+      const [exitCode] = await closure;
       return exitCode;
+    },
+  };
+}
+
+/** Starts the built server on loopback. It rejects with the server's output when the start fails. */
+export async function startProductionServer(settings, port?) {
+  port ??= await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const environment = {
+    LISTEN_HOST: '127.0.0.1',
+    PORT: port,
+    PUBLIC_URL: url,
+    MAIL_FROM: 'orders@seamlane.example',
+    ...settings,
+  };
+  const server = spawnServer(environment);
+  const hasStarted = () => server.getOutput().includes('"Started"');
+
+  await waitUntil(() => hasStarted() || !server.isRunning(), START_TIMEOUT_MS).catch(noop);
+  if (!hasStarted()) {
+    throw new Error(`Exit code ${await server.stop('SIGKILL')}: ${server.getOutput()}`);
+  }
+  return {...server, url, port, environment};
+}
+
+/** Creates an empty database, an SMTP server and a directory, which built server processes share. */
+export async function createDeployment() {
+  const {url: databaseUrl, drop: dropDatabase} = await createTestDatabase('template0');
+  const pool = createPool(databaseUrl, 2, createLogger('silent'));
+  const database = createDatabase(pool);
+  const mailCatcher = await startMailCatcher();
+  const directory = await mkdtemp(join(tmpdir(), 'seamlane-test-'));
+  const servers = [];
+
+  return {
+    database,
+    databaseUrl,
+    directory,
+    smtpUrl: mailCatcher.url,
+    listMailTo: mailCatcher.listMailTo,
+    /** The result can be passed wherever test support takes a `server`. */
+    async startServer(settings = {}, port?) {
+      const server = await startProductionServer(
+        {
+          DATABASE_URL: databaseUrl,
+          DATABASE_POOL_SIZE: 5,
+          SMTP_URL: mailCatcher.url,
+          STORAGE_DIRECTORY: join(directory, 'files'),
+          ...settings,
+        },
+        port,
+      );
+      servers.push(server);
+      return {
+        ...server,
+        context: {database, clock: {now: () => new Date()}},
+        anonymous: createApiClient(server.url),
+        createClient: user => ({...user, ...createApiClient(server.url, user.token)}),
+        listMailTo: mailCatcher.listMailTo,
+      };
+    },
+    async destroy() {
+      await Promise.all(servers.map(server => server.stop('SIGKILL')));
+      await pool.end();
+      await mailCatcher.stop();
+      await dropDatabase();
+      await rm(directory, {recursive: true});
     },
   };
 }

@@ -13,22 +13,25 @@ import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
 import type {Download} from '../platform/http/download';
 import type {Upload} from '../platform/http/upload';
+import type {RateLimit} from '../platform/rateLimiter';
 import {runInTemporaryDirectory} from '../platform/temporaryDirectory';
 import {prepareUpload} from './prepareUpload';
 import {deleteOneUnlinkedFile, insertFile, selectReadableFiles} from './queries';
 
 const UNLINKED_RETENTION_HOURS = 24;
+const UPLOAD_LIMIT: RateLimit = {name: 'upload', maxCount: 600, windowSeconds: 3600};
 
 function getStorageKey(fileId: string, variant: string): string {
   return `${fileId.slice(0, 2)}/${fileId}.${variant}`;
 }
 
-export function storeUpload(
+export async function storeUpload(
   context: Context,
   uploaderId: string,
   upload: Upload,
   kind: UploadKind,
 ): Promise<StoredFile> {
+  await context.rateLimiter.consume(UPLOAD_LIMIT, uploaderId);
   return runInTemporaryDirectory(async directory => {
     const id = randomUUID();
     const prepared = await prepareUpload(context, upload, kind, directory);

@@ -17,6 +17,7 @@ const settingsSchema = z
   .object({
     DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+    LISTEN_HOST: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     PUBLIC_URL: publicUrlSchema,
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -2,7 +2,7 @@ import {runMigrations as migrateJobQueue} from 'graphile-worker';
 import {runner as runMigrationFiles} from 'node-pg-migrate';
 import pg from 'pg';
 import type {Logger} from 'pino';
-import {createWorkerLogger} from '../jobs/worker';
+import {createWorkerLogger} from '../jobs/runner';
 
 /** Applies pending migrations. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(

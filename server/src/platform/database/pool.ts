@@ -17,6 +17,8 @@ export function createPool(connectionString: string, size: number, logger: Logge
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // The system's default is two hours, in which a dead LISTEN connection would go unnoticed.
+    keepAliveInitialDelayMillis: 10_000,
   });
   const logConnectionError = (error: Error) =>
     logger.warn({err: error}, 'Database connection lost');

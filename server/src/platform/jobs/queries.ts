@@ -27,3 +27,7 @@ export function insertJob(
     ],
   );
 }
+
+export function unlockJobs(database: Database, workerPoolId: string | undefined) {
+  return database.execute('SELECT graphile_worker.force_unlock_workers(ARRAY[$1])', [workerPoolId]);
+}

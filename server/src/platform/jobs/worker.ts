@@ -1,64 +1,54 @@
-import {EventEmitter} from 'node:events';
-import {
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  type Task,
-  type WorkerEvents,
-} from 'graphile-worker';
-import type {Logger} from 'pino';
+import {delay} from 'es-toolkit';
 import type {Context} from '../context';
 import {createPool} from '../database/pool';
 import type {JobHandler} from './jobs';
+import {unlockJobs} from './queries';
+import {JOB_CONCURRENCY, startRunner} from './runner';
 
-const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1_000;
 
-export function createWorkerLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger(() => (level: string, message) => {
-    logger[level === 'error' ? 'warn' : 'debug'](message);
-  });
-}
-
-function createTask(context: Context, handler: JobHandler): Task {
-  return async payload => {
-    try {
-      await handler.run(context, payload);
-    } catch (error) {
-      context.logger.error({err: error, operation: handler.name}, 'Job failed');
-      throw error;
-    }
-  };
-}
-
-/** Runs queued and scheduled jobs until the returned worker is stopped. */
+/**
+ * Runs queued and scheduled jobs until the returned worker is stopped.
+ *
+ * A lost connection can leave a job locked that no handler runs, and a runner stops itself when it
+ * cannot store a result. In both cases its jobs are unlocked and a new runner takes over.
+ */
 export async function startWorker(context: Context, handlers: JobHandler[]) {
-  const pool = createPool(context.settings.DATABASE_URL, CONCURRENCY, context.logger);
-  const events: WorkerEvents = new EventEmitter();
-  let poolId = '';
-  events.once('pool:create', ({workerPool}) => {
-    poolId = workerPool.id;
-  });
-  const runner = await run({
-    events,
-    pgPool: pool,
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    // Only batched results are retried after a lost connection and awaited by `stop`.
-    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
-    logger: createWorkerLogger(context.logger),
-    taskList: Object.fromEntries(
-      handlers.map(handler => [handler.name, createTask(context, handler)]),
-    ),
-    parsedCronItems: parseCronItems(
-      handlers.flatMap(({name, schedule}) =>
-        schedule ? {task: name, match: schedule, options: {jobKey: name, maxAttempts: 1}} : [],
-      ),
-    ),
-  });
+  const {settings, database, logger} = context;
+  let runner: Awaited<ReturnType<typeof startRunner>> | undefined;
+  let isStopping = false;
+
+  async function restartRunner() {
+    try {
+      await unlockJobs(database, runner?.poolId);
+      runner = await startRunner(context, handlers, pool);
+    } catch (error) {
+      logger.warn({err: error}, 'Job runner restart failed');
+      await delay(RESTART_DELAY_MS);
+    }
+  }
+
+  async function superviseRunner() {
+    while (!isStopping) {
+      await runner?.completion;
+      if (!isStopping) {
+        await restartRunner();
+      }
+    }
+    await runner?.stop();
+  }
+
+  const pool = createPool(settings.DATABASE_URL, JOB_CONCURRENCY, logger);
+  pool.on('connect', client => client.on('error', () => void runner?.stop()));
+  runner = await startRunner(context, handlers, pool);
+  const supervision = superviseRunner();
+
   return {
-    poolId,
+    getPoolId: () => runner?.poolId,
     async stop() {
-      await runner.stop();
+      isStopping = true;
+      await runner?.stop();
+      await supervision;
       await pool.end();
     },
   };

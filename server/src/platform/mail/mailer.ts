@@ -12,10 +12,16 @@ export interface Mailer {
   send(mail: RenderedMail): Promise<void>;
 }
 
+/** With the defaults of 2 and 10 minutes, an unresponsive server would occupy every job slot. */
+const SMTP_TIMEOUTS_MS = {connectionTimeout: 15_000, socketTimeout: 60_000};
+
 export function createSmtpMailer(settings: Settings): Mailer {
-  const transport = createTransport(settings.SMTP_URL, {
-    from: {name: 'Seamlane', address: settings.MAIL_FROM},
-  });
+  const transport = createTransport(
+    {url: settings.SMTP_URL, ...SMTP_TIMEOUTS_MS},
+    {
+      from: {name: 'Seamlane', address: settings.MAIL_FROM},
+    },
+  );
   return {
     async send(mail) {
       await transport.sendMail(mail);

@@ -11,14 +11,14 @@ const HEARTBEAT_TIMEOUT_SECONDS = 20;
  */
 export async function startHeartbeat(
   {database, logger}: Context,
-  workerPoolId: string | undefined,
+  getWorkerPoolId: () => string | undefined,
   onProcessDeath: () => void,
 ) {
   const processId = randomUUID();
 
   async function sendHeartbeat() {
     try {
-      await upsertHeartbeat(database, processId, workerPoolId);
+      await upsertHeartbeat(database, processId, getWorkerPoolId());
       const deadCount = await deleteDeadProcesses(database, HEARTBEAT_TIMEOUT_SECONDS);
       if (deadCount > 0) {
         logger.warn({deadCount}, 'Recovered from dead processes');
@@ -34,7 +34,9 @@ export async function startHeartbeat(
   return {
     async stop() {
       clearInterval(timer);
-      await deleteProcess(database, processId);
+      await deleteProcess(database, processId).catch((error: unknown) =>
+        logger.warn({err: error}, 'Process deregistration failed'),
+      );
     },
   };
 }

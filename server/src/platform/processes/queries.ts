@@ -14,8 +14,13 @@ export function upsertHeartbeat(
   );
 }
 
+/** Deletes a process and unlocks the jobs whose results it could not store. */
 export function deleteProcess(database: Database, processId: string) {
-  return database.execute('DELETE FROM server_processes WHERE id = $1', [processId]);
+  return database.execute(
+    `DELETE FROM server_processes WHERE id = $1
+     RETURNING graphile_worker.force_unlock_workers(ARRAY[worker_pool_id])`,
+    [processId],
+  );
 }
 
 /** Deletes the processes without a recent heartbeat, unlocks their jobs and returns their count. */

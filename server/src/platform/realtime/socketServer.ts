@@ -1,6 +1,6 @@
 import {SOCKET_PATH} from '@seamlane/contract';
 import {createAdapter} from '@socket.io/postgres-adapter';
-import {debounce} from 'es-toolkit';
+import {debounce, delay} from 'es-toolkit';
 import type {Pool, PoolClient} from 'pg';
 import type {Logger} from 'pino';
 import {Server} from 'socket.io';
@@ -13,6 +13,7 @@ const MAX_NOTIFY_BYTES = 7_000;
 const ADAPTER_POOL_SIZE = 3;
 /** The adapter listens again within 3 s of losing its connection. */
 const ADAPTER_RECOVERY_MS = 4_000;
+const DRAIN_POLL_INTERVAL_MS = 10;
 
 /** The adapter never releases a listening connection that was lost, which would exhaust its pool. */
 function releaseLostConnections(pool: Pool) {
@@ -22,6 +23,14 @@ function releaseLostConnections(pool: Pool) {
   pool.on('connect', client =>
     client.on('end', () => acquiredClients.has(client) && client.release(true)),
   );
+}
+
+/** `pool.end` discards waiting queries, and the adapter does not say when it has published. */
+async function drainPool(pool: Pool) {
+  while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount) {
+    await delay(DRAIN_POLL_INTERVAL_MS);
+  }
+  await pool.end();
 }
 
 /** Creates a Socket.IO server that is linked to the other processes through PostgreSQL. */
@@ -34,7 +43,14 @@ export function createSocketServer(databaseUrl: string, logger: Logger) {
   const scheduleCatchUp = debounce(() => reconnectClients(), ADAPTER_RECOVERY_MS, {
     signal: shutdown.signal,
   });
-  pool.on('connect', client => client.on('error', scheduleCatchUp));
+  let isLinkDown = false;
+  pool.on('connect', client => client.on('error', () => (isLinkDown = true)));
+  pool.on('acquire', () => {
+    if (isLinkDown) {
+      isLinkDown = false;
+      scheduleCatchUp();
+    }
+  });
 
   const io = new Server({
     path: SOCKET_PATH,
@@ -45,7 +61,7 @@ export function createSocketServer(databaseUrl: string, logger: Logger) {
       payloadThreshold: MAX_NOTIFY_BYTES,
       errorHandler(error) {
         logger.warn({err: error}, 'Socket adapter failed');
-        scheduleCatchUp();
+        isLinkDown = true;
       },
     }),
   });
@@ -55,12 +71,11 @@ export function createSocketServer(databaseUrl: string, logger: Logger) {
     io,
     realtime,
     reconnectClients,
-    /** Closes the sockets and the HTTP server, which waits for requests in flight. */
+    /** Relays the last events and closes the link. `io` must already be closed. */
     async stop() {
       shutdown.abort();
-      await io.close();
       relayCommands();
-      await pool.end();
+      await drainPool(pool);
     },
   };
 }

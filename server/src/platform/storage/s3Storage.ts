@@ -1,11 +1,11 @@
-import {createReadStream} from 'node:fs';
-import {stat} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import type {Readable} from 'node:stream';
-import {S3} from '@aws-sdk/client-s3';
+import {S3, type S3ServiceException} from '@aws-sdk/client-s3';
 import type {Settings} from '../settings';
 import type {Storage} from './storage';
 
-export function createS3Storage(settings: Settings): Storage {
+/** Rejects when the bucket does not exist or the credentials do not open it. */
+export async function createS3Storage(settings: Settings): Promise<Storage> {
   const Bucket = settings.S3_BUCKET;
   const client = new S3({
     endpoint: settings.S3_ENDPOINT,
@@ -19,16 +19,15 @@ export function createS3Storage(settings: Settings): Storage {
     requestChecksumCalculation: 'WHEN_REQUIRED',
     requestHandler: {connectionTimeout: 10_000, socketTimeout: 60_000},
   });
+  await client.headBucket({Bucket}).catch((cause: Error & Partial<S3ServiceException>) => {
+    const reason = cause.$metadata?.httpStatusCode ?? cause.message;
+    throw new Error(`S3_BUCKET ${Bucket} is not accessible: ${reason}`, {cause});
+  });
 
   return {
     async write(Key, sourcePath) {
-      const {size} = await stat(sourcePath);
-      await client.putObject({
-        Bucket,
-        Key,
-        Body: createReadStream(sourcePath),
-        ContentLength: size,
-      });
+      // The SDK retries a failed request only when its body is not a stream.
+      await client.putObject({Bucket, Key, Body: await readFile(sourcePath)});
     },
     async read(Key) {
       const {Body} = await client.getObject({Bucket, Key});
