@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useTheme} from '../context/themeContext';
+import {useHardwareBack} from '../hooks/useHardwareBack';
 import {applyOpacity, CARD_GAP, GUTTER} from '../utils/theme';
 import {Icon} from './Icon';
 import type {Action} from './SwipeActions';
@@ -19,6 +20,7 @@ export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * GUTTER;
 export function FloatingActions({label, actions}: {label: string; actions: Action[]}) {
   const {colors} = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  useHardwareBack(isOpen, () => setIsOpen(false));
   const boxShadow = `0 4px 12px ${applyOpacity(colors.shadow, 0.25)}`;
   const surface = {backgroundColor: colors.card, borderColor: colors.cardBorder};
 

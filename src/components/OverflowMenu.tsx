@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
 import {useTheme} from '../context/themeContext';
+import {useHardwareBack} from '../hooks/useHardwareBack';
 import {IconButton} from './Button';
 import {Icon} from './Icon';
 import type {Action} from './SwipeActions';
@@ -14,6 +15,8 @@ export function OverflowMenu({actions}: {actions: Action[]}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  // The library's own `backHandler` swallows Back without closing a controlled menu.
+  useHardwareBack(isOpen, () => setIsOpen(false));
 
   return (
     <Menu opened={isOpen} onBackdropPress={() => setIsOpen(false)}>

@@ -1,21 +1,15 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Animated, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../context/themeContext';
 import {applyOpacity, GUTTER, MAX_CONTENT_WIDTH, type Tone} from '../utils/theme';
 import {IconButton} from './Button';
 import {IconTile, type IconName} from './Icon';
+import {KeyboardInsetView} from './KeyboardInsetView';
 import {Column, Row} from './Layout';
+import {ModalLayer} from './ModalLayer';
 import {Text} from './Text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -44,14 +38,8 @@ export function Sheet({title, subtitle, icon, tone, onClose, footer, children}: 
   }, [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
+    <ModalLayer label={title} onRequestClose={onClose}>
+      <KeyboardInsetView
         style={[
           styles.scrim,
           {backgroundColor: applyOpacity(colors.shadow, 0.6), paddingTop: insets.top + 24},
@@ -86,8 +74,8 @@ export function Sheet({title, subtitle, icon, tone, onClose, footer, children}: 
           </ScrollView>
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardInsetView>
+    </ModalLayer>
   );
 }
 

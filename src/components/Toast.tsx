@@ -1,6 +1,11 @@
+import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import {useTheme} from '../context/themeContext';
 import type {Tone} from '../utils/theme';
 import {TONE_ICONS} from './Banner';
@@ -11,8 +16,27 @@ import {Text} from './Text';
 
 const TAB_BAR_CLEARANCE = 90;
 
-export function showToast(tone: Tone, message: string, detail?: string): void {
+let visibleToast: ToastShowParams | undefined;
+
+/** The most recently mounted `ToastHost` presents the toast. */
+function presentToast(params: ToastShowParams) {
   Toast.show({
+    ...params,
+    onShow: () => (visibleToast = params),
+    onHide: () => (visibleToast = undefined),
+  });
+}
+
+function moveToastToRemainingHost() {
+  const params = visibleToast;
+  visibleToast = undefined;
+  if (params) {
+    presentToast(params);
+  }
+}
+
+export function showToast(tone: Tone, message: string, detail?: string): void {
+  presentToast({
     type: 'card',
     text1: message,
     text2: detail,
@@ -44,8 +68,10 @@ function ToastCard({text1, text2, isVisible, props: {tone}}: ToastConfigParams<{
 
 const config: ToastConfig = {card: params => <ToastCard {...params} />};
 
+/** A native modal covers the app's host, so each has its own. Its toast outlives it. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => moveToastToRemainingHost, []);
   return (
     <Toast
       config={config}

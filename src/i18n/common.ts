@@ -7,6 +7,8 @@ export const common = defineTexts({
     en: 'This screen ran into a problem. Your orders and unsent messages are safe.',
     zh: '页面出现问题。您的订单和未发送的消息不受影响。',
   },
+  openInOtherTab: {en: 'Seamlane is open in another tab.', zh: 'Seamlane 已在另一个标签页中打开。'},
+  useThisTab: {en: 'Use it here', zh: '在此页使用'},
   choose: {en: 'Choose', zh: '请选择'},
   chooseDate: {en: 'Choose a date', zh: '选择日期'},
   done: {en: 'Done', zh: '完成'},

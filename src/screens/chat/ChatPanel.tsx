@@ -6,6 +6,7 @@ import {IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/Layout';
 import {usePermission} from '../../context/sessionContext';
 import {useTheme} from '../../context/themeContext';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useGetPricingQuery} from '../../services/quotesApi';
 import {ChatContext, type Overlay} from './chatContext';
 import {ChatOverlay} from './components/ChatOverlay';
@@ -29,6 +30,7 @@ function ThreadChat({threadId}: {threadId: string}) {
     () => ({threadId, pricing, canQuote, openOverlay: setOverlay}),
     [threadId, pricing, canQuote],
   );
+  useHardwareBack(view.name !== 'latest', showLatest);
 
   function showLatest() {
     if (view.name === 'latest') {

@@ -2,9 +2,10 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {DrawerActions, useNavigation} from '@react-navigation/native';
 import {useContext, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/Button';
+import {KeyboardInsetView} from '../../components/KeyboardInsetView';
 import {Column, Row} from '../../components/Layout';
 import {OverflowMenu} from '../../components/OverflowMenu';
 import type {Action} from '../../components/SwipeActions';
@@ -42,9 +43,7 @@ export function Screen({
   const dotColor = THEMES.dark.tones[connectivity === 'online' ? 'success' : 'warning'];
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, {backgroundColor: colors.page}]}>
+    <KeyboardInsetView style={[styles.screen, {backgroundColor: colors.page}]}>
       <Row
         gap={0}
         style={[styles.header, {backgroundColor: colors.primary, paddingTop: insets.top + 6}]}>
@@ -91,7 +90,7 @@ export function Screen({
         </View>
       )}
       <View style={[styles.body, !hasTabBar && {paddingBottom: insets.bottom}]}>{children}</View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

@@ -12,6 +12,7 @@ import {SearchBar} from '../../components/SearchBar';
 import type {Action} from '../../components/SwipeActions';
 import {showToast} from '../../components/Toast';
 import {usePermission} from '../../context/sessionContext';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useOpenScreen} from '../../hooks/useOpenScreen';
 import {useGetStockSummaryQuery, useListStockItemsInfiniteQuery} from '../../services/stockApi';
 import {CARD_GAP, GUTTER} from '../../utils/theme';
@@ -31,6 +32,7 @@ export function StockScreen() {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const itemsQuery = useListStockItemsInfiniteQuery({search, filter});
   const {itemCounts, openRequestCount = 0} = useGetStockSummaryQuery().data ?? {};
+  useHardwareBack(selectedIds !== null, () => setSelectedIds(null));
 
   const importAction: Action = {
     label: t('importSheet'),

@@ -5,6 +5,7 @@ import {omit} from 'es-toolkit';
 import {useState} from 'react';
 import {useServices} from '../../../context/servicesContext';
 import {sessionRefreshed} from '../../../features/authSlice';
+import {useHardwareBack} from '../../../hooks/useHardwareBack';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {useSubmitApplicationMutation} from '../../../services/applicationsApi';
 import {useApplicationDraft} from '../useApplicationDraft';
@@ -21,6 +22,7 @@ export function ApplicationWizard({agreement, submitted}: ApplicationForm) {
   const {readDraft, updateDraft} = useApplicationDraft(submitted);
   const draft = readDraft();
   const [stepIndex, setStepIndex] = useState(draft.stepIndex);
+  useHardwareBack(stepIndex > 0, () => openStep(stepIndex - 1));
 
   function openStep(index: number) {
     updateDraft({stepIndex: index});

@@ -1,11 +1,12 @@
 import {useLanguage} from '@seamlane/client';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {IconTile, type IconName} from '../../../components/Icon';
+import {KeyboardInsetView} from '../../../components/KeyboardInsetView';
 import {Column, Row} from '../../../components/Layout';
 import {Mark} from '../../../components/Mark';
 import {ScrollBody} from '../../../components/ScrollBody';
@@ -42,7 +43,7 @@ export function AuthLayout({title, subtitle, icon, footer, onBack, children}: Au
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, {paddingTop: insets.top}]}>
+    <KeyboardInsetView style={[styles.screen, {paddingTop: insets.top}]}>
       <Row justify={onBack ? 'space-between' : 'flex-end'} style={styles.toolbar}>
         {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
         <LanguageSwitch />
@@ -64,7 +65,7 @@ export function AuthLayout({title, subtitle, icon, footer, onBack, children}: Au
           {footer}
         </Column>
       </ScrollBody>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 
