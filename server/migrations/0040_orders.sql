@@ -59,6 +59,8 @@ CREATE TABLE threads (
   accepted_at timestamptz,
   -- When the offer ended, or the accepted order was closed or cancelled.
   ended_at timestamptz,
+  -- The due date that an ended offer keeps showing after the order's has moved.
+  frozen_due_date date,
   expiry_warned_at timestamptz,
   reminded_at timestamptz,
   -- The list of the supplier's Orders tab that holds the thread, and when the thread entered it.

@@ -26,7 +26,8 @@ CREATE TABLE step_entries (
   seq bigint GENERATED ALWAYS AS IDENTITY,
   thread_id uuid NOT NULL,
   step_kind step_kind NOT NULL,
-  type text NOT NULL CHECK (type IN ('done', 'undone', 'delayed', 'replanned', 'photos_added')),
+  type text NOT NULL
+    CHECK (type IN ('done', 'undone', 'restarted', 'delayed', 'replanned', 'photos_added')),
   actor_id uuid NOT NULL REFERENCES users,
   note text,
   previous_date date,

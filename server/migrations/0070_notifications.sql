@@ -1,5 +1,6 @@
 CREATE TABLE notifications (
-  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  -- Random, because gaps in a sequence would tell a supplier how many others received an offer.
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
   business_id uuid NOT NULL REFERENCES businesses,
   thread_id uuid REFERENCES threads,

@@ -26,6 +26,7 @@ export const timelineTexts = defineTexts({
 
   'entry.done': {en: 'Marked done', zh: '标记完成'},
   'entry.undone': {en: 'Reopened', zh: '撤销完成'},
+  'entry.restarted': {en: 'Reset for the new offer', zh: '因重新派单而重置'},
   'entry.delayed': {
     en: 'Delayed to {{newDate, calendarDate}}',
     zh: '延期至 {{newDate, calendarDate}}',

@@ -3,10 +3,10 @@ import {NOTIFICATION_TOPICS} from '../i18n/areaTexts';
 import {sharedTexts, type NotificationCode} from '../i18n/sharedTexts';
 import {textValuesSchema} from '../i18n/texts';
 import {timestampSchema} from '../values/dates';
-import {createRequiredTextSchema} from '../values/strings';
+import {createRequiredTextSchema, idSchema} from '../values/strings';
 
 export const notificationSchema = z.object({
-  id: z.number(),
+  id: idSchema,
   code: z.enum(Object.keys(sharedTexts.notifications) as NotificationCode[]),
   values: textValuesSchema.describe('On an order, these include its reference and title'),
   path: z.string().describe('The app path to open'),

@@ -18,7 +18,7 @@ export type Attribution = z.infer<typeof attributionSchema>;
 
 export const stepEntrySchema = z.object({
   id: idSchema,
-  type: z.enum(['done', 'undone', 'delayed', 'replanned', 'photos_added']),
+  type: z.enum(['done', 'undone', 'restarted', 'delayed', 'replanned', 'photos_added']),
   note: z.string().nullable(),
   dateChange: z.object({previousDate: calendarDateSchema, newDate: calendarDateSchema}).nullable(),
   photos: z.array(storedFileSchema),

@@ -1,4 +1,4 @@
-import {buildAppPath, idSchema, timestampSchema, type Page} from '@seamlane/contract';
+import {buildAppPath, idSchema, type Page} from '@seamlane/contract';
 import type {
   ApplicationListQuery,
   ApplicationSummary,
@@ -8,14 +8,14 @@ import * as z from 'zod';
 import {notifyBusiness} from '../notifications/notify';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
-import {buildPage, parseCursor} from '../platform/database/cursor';
+import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
 import {ApiError, requireFound} from '../platform/errors';
 import {enqueueMail} from '../platform/mail/service';
 import {emitToBusiness} from '../threads/events';
 import {buildReviewMail} from './reviewMail';
 import * as queries from './reviewQueries';
 
-const cursorSchema = z.tuple([timestampSchema, idSchema]);
+const cursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 export async function listApplications(
   {database}: Context,

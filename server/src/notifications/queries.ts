@@ -9,23 +9,23 @@ import type {Database} from '../platform/database/database';
 export function selectNotifications(
   database: Database,
   userId: string,
-  {before = ['infinity', 0], limit}: {before?: [createdAt: string, id: number]; limit: number},
+  {before, limit}: {before?: [createdAt: string, id: string]; limit: number},
 ) {
   return database.queryRows<AppNotification>(
     `SELECT id, code, text_values AS "values", path, created_at, read_at IS NOT NULL AS is_read
      FROM visible_notifications
-     WHERE user_id = $1 AND (created_at, id) < ($2, $3)
+     WHERE user_id = $1 AND (created_at, id) < (coalesce($2, 'infinity'::timestamptz), $3::uuid)
      ORDER BY created_at DESC, id DESC
      LIMIT $4`,
-    [userId, ...before, limit],
+    [userId, before?.[0], before?.[1], limit],
   );
 }
 
 export function selectUnreadSummary(database: Database, userId: string) {
   return database.queryRow<UnreadSummary>(
-    `WITH unread AS (SELECT id, path FROM visible_notifications WHERE user_id = $1 AND read_at IS NULL)
+    `WITH unread AS (SELECT created_at, path FROM visible_notifications WHERE user_id = $1 AND read_at IS NULL)
      SELECT (SELECT count(*) FROM unread) AS unread_count,
-       ARRAY(SELECT path FROM unread GROUP BY path ORDER BY max(id) DESC LIMIT 200) AS unread_paths`,
+       ARRAY(SELECT path FROM unread GROUP BY path ORDER BY max(created_at) DESC LIMIT 200) AS unread_paths`,
     [userId],
   );
 }

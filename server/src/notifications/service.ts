@@ -1,4 +1,4 @@
-import type {Page} from '@seamlane/contract';
+import {idSchema, type Page} from '@seamlane/contract';
 import {
   NOTIFICATION_TOGGLES,
   type AppNotification,
@@ -7,12 +7,12 @@ import {
 import {subDays} from 'date-fns';
 import * as z from 'zod';
 import type {Context} from '../platform/context';
-import {buildPage, parseCursor} from '../platform/database/cursor';
+import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
 import * as queries from './queries';
 
 const RETENTION_DAYS = 90;
 
-const sortKeySchema = z.tuple([z.iso.datetime().startsWith('2'), z.int()]);
+const sortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 export async function listNotifications(
   {database}: Context,

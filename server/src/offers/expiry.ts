@@ -6,6 +6,16 @@ import {runTransaction, type Context} from '../platform/context';
 import {announceToThreads, recordOfferEvents} from './events';
 import {markOffersExpired, markOffersWarned, selectExpiringOrderIds} from './queries';
 
+/** Expires the order's open offers that have run out. The caller holds the order's lock. */
+export async function expireOrderOffers(transaction: Context, orderId: string): Promise<void> {
+  const {database, clock} = transaction;
+  const expiredIds = await markOffersExpired(database, orderId, clock.now());
+  if (expiredIds.length > 0) {
+    await recordOfferEvents(transaction, expiredIds, {type: 'offer.expired', orderId});
+    await announceToThreads(transaction, orderId, expiredIds, {code: 'offer_expired'});
+  }
+}
+
 /** Expires the open offers that have run out, and warns the suppliers whose offers are about to. */
 export async function expireOffers(context: Context): Promise<void> {
   const now = context.clock.now();
@@ -13,10 +23,7 @@ export async function expireOffers(context: Context): Promise<void> {
   for (const orderId of await selectExpiringOrderIds(context.database, now, warnUntil)) {
     await runTransaction(context, async transaction => {
       await lockOrder(transaction, orderId);
-      const expiredIds = await markOffersExpired(transaction.database, orderId, now);
-      await recordOfferEvents(transaction, expiredIds, {type: 'offer.expired', orderId});
-      await announceToThreads(transaction, orderId, expiredIds, {code: 'offer_expired'});
-
+      await expireOrderOffers(transaction, orderId);
       const warnedIds = await markOffersWarned(transaction.database, orderId, now, warnUntil);
       await notifyThreads(transaction, warnedIds, {code: 'offer_expiring', destination: 'offer'});
     });

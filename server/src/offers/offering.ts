@@ -4,15 +4,24 @@ import {addHours} from 'date-fns';
 import {isSubset} from 'es-toolkit';
 import {postSystemMessages} from '../chat/posting';
 import {notifyThreads} from '../notifications/notify';
-import {isDueDatePast} from '../orders/drafting';
+import {isDueDatePast} from '../orders/dueDateService';
 import {getOfficeOrder} from '../orders/reading';
 import {lockOrder, transitionOrder} from '../orders/transitions';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, createFieldError} from '../platform/errors';
-import {createSteps} from '../steps/planning';
+import {supersedeQuotes} from '../quotes/queries';
+import {restartSteps, spreadSteps} from '../steps/planning';
 import {announceToThreads, emitOfferUpdates, recordOfferEvents} from './events';
+import {expireOrderOffers} from './expiry';
 import {lockApprovedBusinesses, releaseAcceptedThread, upsertOffers} from './queries';
+
+/** A thread that is offered again keeps its chat and history, but no price or progress carries over. */
+async function renewThreads(transaction: Context, actor: OfficeActor, threadIds: string[]) {
+  await supersedeQuotes(transaction.database, threadIds, ['sent', 'approved']);
+  await restartSteps(transaction, threadIds, actor.userId);
+  await postSystemMessages(transaction, threadIds, 'offer_renewed');
+}
 
 async function openOffers(
   transaction: Context,
@@ -25,14 +34,14 @@ async function openOffers(
   const offers = await upsertOffers(transaction.database, {orderId, businessIds, sentAt, deadline});
   const threadIds = offers.map(offer => offer.threadId);
   const renewedIds = offers.filter(offer => offer.isRenewed).map(offer => offer.threadId);
-  await createSteps(transaction, threadIds);
+  await renewThreads(transaction, actor, renewedIds);
+  await spreadSteps(transaction, threadIds);
   await recordOfferEvents(transaction, threadIds, {
     type: 'offer.sent',
     orderId,
     actorId: actor.userId,
     values: {hours: responseHours},
   });
-  await postSystemMessages(transaction, renewedIds, 'offer_renewed');
   await notifyThreads(transaction, threadIds, {
     code: 'offer_received',
     destination: 'offer',
@@ -61,6 +70,8 @@ export function offerOrder(
       throw new ApiError('due_date_in_past');
     }
     await transitionOrder(transaction, orderId, 'offered');
+    // The expiry job can lag, and only an ended offer is renewed.
+    await expireOrderOffers(transaction, orderId);
     await openOffers(transaction, actor, orderId, {...request, businessIds});
     return getOfficeOrder(transaction, orderId);
   });

@@ -7,6 +7,7 @@ import {transitionOrder} from '../orders/transitions';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
+import {hasDoneStep} from '../steps/queries';
 import {lockThread, requireThread} from '../threads/access';
 import {recordOrderEvents} from '../threads/events';
 import type {Thread} from '../threads/queries';
@@ -38,6 +39,10 @@ async function awardOrder(transaction: Context, actor: SupplierActor, thread: Th
   await recordOfferEvents(transaction, lostIds, {type: 'offer.lost', orderId});
   await postSystemMessages(transaction, [threadId], 'offer_accepted');
   await announceToThreads(transaction, orderId, lostIds, {code: 'offer_lost'});
+  // A supplier can sample before it accepts.
+  if (await hasDoneStep(database, threadId)) {
+    await transitionOrder(transaction, orderId, 'in_progress', {actorId: actor.userId});
+  }
 }
 
 /** The order's lock serializes concurrent calls, so only the first finds its offer live. */
@@ -61,6 +66,21 @@ export async function acceptOffer(
   });
 }
 
+async function recordDecline(
+  transaction: Context,
+  actor: SupplierActor,
+  {threadId, orderId}: Thread,
+  reason: string,
+) {
+  await queries.markOfferDeclined(transaction.database, threadId, reason, transaction.clock.now());
+  await recordOrderEvents(transaction, [
+    {type: 'offer.declined', orderId, threadId, actorId: actor.userId, values: {reason}},
+  ]);
+  await postSystemMessages(transaction, [threadId], 'offer_declined', {reason});
+  await emitOfferUpdates(transaction, orderId, [threadId]);
+}
+
+/** A repeated call succeeds and changes nothing. */
 export function declineOffer(
   context: Context,
   actor: SupplierActor,
@@ -69,19 +89,10 @@ export function declineOffer(
 ): Promise<ThreadDetail> {
   return runTransaction(context, async transaction => {
     const thread = await lockThread(transaction, actor, threadId);
-    const {orderId} = thread;
-    await requireLiveOffer(transaction, thread);
-    await queries.markOfferDeclined(
-      transaction.database,
-      threadId,
-      reason,
-      transaction.clock.now(),
-    );
-    await recordOrderEvents(transaction, [
-      {type: 'offer.declined', orderId, threadId, actorId: actor.userId, values: {reason}},
-    ]);
-    await postSystemMessages(transaction, [threadId], 'offer_declined', {reason});
-    await emitOfferUpdates(transaction, orderId, [threadId]);
+    if (thread.offerState !== 'declined') {
+      await requireLiveOffer(transaction, thread);
+      await recordDecline(transaction, actor, thread, reason);
+    }
     return getThreadDetail(transaction, actor, threadId);
   });
 }

@@ -1,4 +1,3 @@
-import {getCalendarDate} from '@seamlane/contract';
 import {
   isOrderUnassigned,
   type CreateOrderRequest,
@@ -10,25 +9,12 @@ import {announceOrderChange} from '../offers/events';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
-import {respreadSteps} from '../steps/planning';
 import {copyTechPack} from '../tech-packs/copying';
 import {recordOrderEvents} from '../threads/events';
+import {applyDueDate, validateDueDate} from './dueDateService';
 import {insertOrder, selectStockItemSupplier, updateOrderFields} from './queries';
 import {getOfficeOrder} from './reading';
 import {lockOrder} from './transitions';
-
-/** Head office has no time zone, so a date is past only once it has ended at UTC−12. */
-const LAST_TIME_ZONE = 'Etc/GMT+12';
-
-export function isDueDatePast({clock}: Context, dueDate: string): boolean {
-  return dueDate < getCalendarDate(clock.now(), LAST_TIME_ZONE);
-}
-
-export function validateDueDate(context: Context, dueDate: string): void {
-  if (isDueDatePast(context, dueDate)) {
-    throw createFieldError('dueDate', 'due_date_in_past');
-  }
-}
 
 function linkPicture(
   transaction: Context,
@@ -112,10 +98,10 @@ export function editOrder(
     const order = await lockOrder(transaction, orderId, isOrderUnassigned);
     validateDueDate(transaction, fields.dueDate);
     await linkPicture(transaction, actor, orderId, fields.pictureFileId);
-    await updateOrderFields(transaction.database, orderId, fields);
     if (fields.dueDate !== order.dueDate) {
-      await respreadSteps(transaction, orderId);
+      await applyDueDate(transaction, orderId, fields.dueDate);
     }
+    await updateOrderFields(transaction.database, orderId, fields);
     await recordOrderEvents(transaction, [{type: 'order.edited', orderId, actorId: actor.userId}]);
     await announceOrderChange(transaction, orderId, {code: 'order_edited'});
     return getOfficeOrder(transaction, orderId);

@@ -18,7 +18,7 @@ const buildWorkbookTask: Task<OrderWorkbookInput, Uint8Array> = {
 };
 
 export async function exportOrders(
-  {database, tasks, clock}: Context,
+  {database, tasks, clock, settings}: Context,
   {userId}: OfficeActor,
   {language, ...filters}: OrderFilters & {language: Language},
 ): Promise<Download> {
@@ -31,7 +31,7 @@ export async function exportOrders(
     throw new ApiError('order_export_too_large', {maximum: MAX_EXPORTED_ORDERS});
   }
   return {
-    fileName: `orders-${getCalendarDate(clock.now(), 'UTC')}.xlsx`,
+    fileName: `orders-${getCalendarDate(clock.now(), settings.OFFICE_TIME_ZONE)}.xlsx`,
     mediaType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     content: Readable.from([await tasks.run(buildWorkbookTask, {orders, language})]),
   };

@@ -79,6 +79,15 @@ export function updateOrderStatus(
   );
 }
 
+/** Keeps the order's current due date on its ended offers. */
+export function freezeDueDate(database: Database, orderId: string) {
+  return database.execute(
+    `UPDATE threads SET frozen_due_date = (SELECT due_date FROM orders WHERE id = $1)
+     WHERE order_id = $1 AND section = 'closed' AND frozen_due_date IS NULL`,
+    [orderId],
+  );
+}
+
 export function updateDueDate(database: Database, orderId: string, dueDate: string) {
   return database.execute('UPDATE orders SET due_date = $2 WHERE id = $1', [orderId, dueDate]);
 }

@@ -1,16 +1,17 @@
-import {idSchema, timestampSchema} from '@seamlane/contract';
+import {idSchema} from '@seamlane/contract';
 import {orderRoutes} from '@seamlane/contract/orders';
 import * as z from 'zod';
 import type {Area} from '../platform/area';
-import {parseCursor} from '../platform/database/cursor';
+import {cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
 import {defineEndpoint, defineQueryEndpoint} from '../platform/http/endpoint';
 import {createOrder, editOrder, repeatOrder} from './drafting';
+import {moveDueDate} from './dueDateService';
 import {exportOrders} from './exporting';
 import {getOfficeOrder, getThreadDetail, listOfficeOrders, listOrderHistory} from './reading';
-import {cancelOrder, closeOrder, moveDueDate, setStaffOwner} from './service';
+import {cancelOrder, closeOrder, setStaffOwner} from './service';
 import {buildThreadCountsStatement, buildThreadPageStatement} from './threadQueries';
 
-const threadCursorSchema = z.tuple([timestampSchema.startsWith('2'), idSchema]);
+const threadCursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 export const orderArea: Area = {
   endpoints: [

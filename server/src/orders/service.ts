@@ -1,37 +1,13 @@
-import {canMoveDueDate, canTransitionOrder, type OfficeOrder} from '@seamlane/contract/orders';
-import {announceOrderChange, announceToThreads, recordOfferEvents} from '../offers/events';
+import {canTransitionOrder, type OfficeOrder} from '@seamlane/contract/orders';
+import {announceToThreads, recordOfferEvents} from '../offers/events';
 import {endAcceptedThread, endLiveOffers} from '../offers/queries';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
-import {respreadSteps} from '../steps/planning';
 import {recordOrderEvents} from '../threads/events';
-import {validateDueDate} from './drafting';
-import {updateDueDate, updateStaffOwner} from './queries';
+import {updateStaffOwner} from './queries';
 import {getOfficeOrder} from './reading';
 import {lockOrder, transitionOrder} from './transitions';
-
-export function moveDueDate(
-  context: Context,
-  {userId: actorId}: OfficeActor,
-  orderId: string,
-  dueDate: string,
-): Promise<OfficeOrder> {
-  return runTransaction(context, async transaction => {
-    const order = await lockOrder(transaction, orderId, canMoveDueDate);
-    validateDueDate(transaction, dueDate);
-    if (dueDate !== order.dueDate) {
-      const values = {previousDate: order.dueDate, dueDate};
-      await updateDueDate(transaction.database, orderId, dueDate);
-      await respreadSteps(transaction, orderId);
-      await recordOrderEvents(transaction, [
-        {type: 'order.due_date_moved', orderId, actorId, values},
-      ]);
-      await announceOrderChange(transaction, orderId, {code: 'order_due_date_moved', values});
-    }
-    return getOfficeOrder(transaction, orderId);
-  });
-}
 
 export function setStaffOwner(
   context: Context,

@@ -12,12 +12,8 @@ import {
   OFFER_SUMMARY_COLUMNS,
   ORDER_BRIEF_COLUMNS,
   ORDER_TERMS_COLUMNS,
+  VISIBLE_ORDER_STATUS,
 } from './columnQueries';
-
-/** Hides what happens to an order after the reader's own offer has ended. */
-const VISIBLE_ORDER_STATUS = `
-  CASE WHEN threads.offer_state = 'accepted' OR (threads.offer_state = 'withdrawn' AND orders.status = 'cancelled')
-  THEN orders.status ELSE 'offered' END`;
 
 /** `threads` is a row of `thread_viewers`. */
 const SUMMARY_COLUMNS = `${ORDER_TERMS_COLUMNS}, ${OFFER_SUMMARY_COLUMNS},

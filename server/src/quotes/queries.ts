@@ -38,10 +38,10 @@ export function countPricingRecords(database: Database, threadId: string) {
   );
 }
 
-export function supersedeQuote(database: Database, threadId: string, status: 'sent' | 'approved') {
+export function supersedeQuotes(database: Database, threadIds: string[], statuses: QuoteStatus[]) {
   return database.execute(
-    `UPDATE quotes SET status = 'superseded' WHERE thread_id = $1 AND status = $2`,
-    [threadId, status],
+    `UPDATE quotes SET status = 'superseded' WHERE thread_id = ANY($1) AND status = ANY($2)`,
+    [threadIds, statuses],
   );
 }
 

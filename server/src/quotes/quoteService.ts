@@ -25,7 +25,7 @@ export function sendQuote(
     const {database, clock} = transaction;
     const {quoteCount} = await queries.countPricingRecords(database, threadId);
     requireRecordCapacity(quoteCount);
-    await queries.supersedeQuote(database, threadId, 'sent');
+    await queries.supersedeQuotes(database, [threadId], ['sent']);
     const {quoteId} = await queries.insertQuote(database, threadId, input, clock.now());
     await recordPricingChange(transaction, actor, thread, {
       type: 'quote.sent',
@@ -59,7 +59,7 @@ export function decideQuote(
       throw new ApiError('quote_not_pending');
     }
     if (status === 'approved') {
-      await queries.supersedeQuote(database, threadId, 'approved');
+      await queries.supersedeQuotes(database, [threadId], ['approved']);
     }
     const deciderId = actor.userId;
     await queries.updateQuoteDecision(database, quoteId, {...decision, deciderId}, clock.now());

@@ -20,16 +20,16 @@ export function insertRound(database: Database, round: NewRound, now: Date) {
   );
 }
 
-/** Updates the thread's one submitted or approved round. */
-export function updateCurrentRound(
+/** Updates each thread's one submitted or approved round. */
+export function updateCurrentRounds(
   database: Database,
-  threadId: string,
+  threadIds: string[],
   status: SampleRound['status'],
   decision: {userId: string; at: Date; comment: string} | null,
 ) {
   return database.execute(
     `UPDATE sample_rounds SET status = $2, decided_by = $3, decided_at = $4, comment = $5
-     WHERE thread_id = $1 AND status IN ('submitted', 'approved')`,
-    [threadId, status, decision?.userId, decision?.at, decision?.comment],
+     WHERE thread_id = ANY ($1) AND status IN ('submitted', 'approved')`,
+    [threadIds, status, decision?.userId, decision?.at, decision?.comment],
   );
 }

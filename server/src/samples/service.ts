@@ -74,7 +74,7 @@ export async function setCurrentRoundStatus(
 ): Promise<void> {
   const isDecision = status === 'approved' || status === 'changes_requested';
   const decision = isDecision ? {userId: actor.userId, at: transaction.clock.now(), comment} : null;
-  await queries.updateCurrentRound(transaction.database, threadId, status, decision);
+  await queries.updateCurrentRounds(transaction.database, [threadId], status, decision);
 }
 
 export function decideSample(

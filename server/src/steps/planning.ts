@@ -1,6 +1,6 @@
 import type {StepKind} from '@seamlane/contract';
-import {unlinkRecords} from '../files/links';
 import type {Context} from '../platform/context';
+import {updateCurrentRounds} from '../samples/queries';
 import * as queries from './planningQueries';
 
 /** How much of the time from the offer to the due date has passed when each step is planned to end. */
@@ -12,16 +12,20 @@ const PLAN_PERCENTAGES: Record<StepKind, number> = {
   shipping: 100,
 };
 
-async function spreadSteps({database, clock}: Context, threadIds: string[]) {
+/** Plans each thread's five steps from today to the order's due date. */
+export async function spreadSteps({database, clock}: Context, threadIds: string[]): Promise<void> {
   await queries.upsertSteps(database, threadIds, PLAN_PERCENTAGES, clock.now());
   await queries.upsertProgress(database, threadIds);
 }
 
-/** Gives each thread its five steps. A thread that is offered again starts with a new plan. */
-export async function createSteps(transaction: Context, threadIds: string[]): Promise<void> {
-  const entryIds = await queries.deleteSteps(transaction.database, threadIds);
-  await unlinkRecords(transaction, entryIds);
-  await spreadSteps(transaction, threadIds);
+/** Reopens the steps of threads that are offered again. Their history, photos and sample rounds stay. */
+export async function restartSteps(
+  {database, clock}: Context,
+  threadIds: string[],
+  actorId: string,
+): Promise<void> {
+  await queries.resetSteps(database, threadIds, actorId, clock.now());
+  await updateCurrentRounds(database, threadIds, 'withdrawn', null);
 }
 
 /** Fits the plan to the order's new due date, in the threads whose steps have not started. */

@@ -2,22 +2,28 @@ import type {StepKind} from '@seamlane/contract';
 import type {PlannedStep} from '@seamlane/contract/steps';
 import type {Database} from '../platform/database/database';
 
-/** Deletes the threads' steps, and returns the ids of the history entries that went with them. */
-export async function deleteSteps(database: Database, threadIds: string[]) {
-  const rows = await database.queryRows<{id: string}>(
-    `WITH deleted_steps AS (DELETE FROM steps WHERE thread_id = ANY ($1))
-     SELECT id FROM step_entries WHERE thread_id = ANY ($1)`,
-    [threadIds],
+/** Reopens the threads' done and delayed steps, and appends that to each step's history. */
+export function resetSteps(database: Database, threadIds: string[], actorId: string, now: Date) {
+  return database.execute(
+    `WITH reopened AS (
+       UPDATE steps SET done_at = NULL, done_date = NULL, done_by = NULL, new_date = NULL, delay_reason = NULL
+       WHERE thread_id = ANY ($1) AND (done_at IS NOT NULL OR new_date IS NOT NULL)
+       RETURNING thread_id, kind
+     )
+     INSERT INTO step_entries (thread_id, step_kind, type, actor_id, created_at)
+     SELECT thread_id, kind, 'restarted', $2, $3 FROM reopened`,
+    [threadIds, actorId, now],
   );
-  return rows.map(row => row.id);
 }
 
-/** Selects the order's live and accepted threads in which no step was ever done, delayed or replanned. */
+/** Selects the order's live and accepted threads with no step done, delayed or replanned since the offer. */
 export async function selectUnstartedThreadIds(database: Database, orderId: string) {
   const rows = await database.queryRows<{id: string}>(
     `SELECT id FROM threads
-     WHERE order_id = $1 AND offer_state IN ('open', 'asked', 'accepted')
-       AND NOT EXISTS (SELECT FROM step_entries WHERE thread_id = threads.id AND type <> 'photos_added')`,
+     WHERE order_id = $1 AND section <> 'closed' AND NOT EXISTS (
+       SELECT FROM step_entries
+       WHERE thread_id = threads.id AND type IN ('done', 'delayed', 'replanned') AND created_at >= threads.sent_at
+     )`,
     [orderId],
   );
   return rows.map(row => row.id);

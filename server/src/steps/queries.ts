@@ -41,6 +41,14 @@ export function updateStepCompletion(
   );
 }
 
+export async function hasDoneStep(database: Database, threadId: string) {
+  const rowCount = await database.execute(
+    'SELECT FROM steps WHERE thread_id = $1 AND done_at IS NOT NULL',
+    [threadId],
+  );
+  return rowCount > 0;
+}
+
 export function updateStepDelay(database: Database, key: StepKey, delay: DelayInput) {
   return database.execute(
     'UPDATE steps SET new_date = $3, delay_reason = $4 WHERE thread_id = $1 AND kind = $2',

@@ -1,4 +1,5 @@
 import type {Timeline} from '@seamlane/contract/steps';
+import {VISIBLE_DUE_DATE, VISIBLE_ORDER_STATUS} from '../orders/columnQueries';
 import type {Database} from '../platform/database/database';
 
 const ENTRIES_JSON = `
@@ -46,15 +47,17 @@ const SHIPMENT_JSON = `
 /** One statement, so that the steps, the rounds and the projection come from the same snapshot. */
 export function selectTimeline(database: Database, threadId: string, now: Date) {
   return database.queryRow<Timeline>(
-    `SELECT threads.offer_state, orders.status AS order_status, orders.quantity, orders.unit,
-       orders.due_date, local.today, project_ship_date(progress, local.today) AS projected_ship_date,
-       greatest(0, project_ship_date(progress, local.today) - orders.due_date) AS late_days,
+    `SELECT threads.offer_state, ${VISIBLE_ORDER_STATUS} AS order_status, orders.quantity, orders.unit,
+       ${VISIBLE_DUE_DATE} AS due_date, ($2::timestamptz AT TIME ZONE businesses.time_zone)::date AS today,
+       projected_ship_date, greatest(0, projected_ship_date - ${VISIBLE_DUE_DATE}) AS late_days,
        (${STEPS_JSON}) AS steps, (${SAMPLE_ROUNDS_JSON}) AS sample_rounds, (${SHIPMENT_JSON}) AS shipment
      FROM threads
      JOIN orders ON orders.id = threads.order_id
      JOIN businesses ON businesses.id = threads.business_id
      JOIN step_progress AS progress ON progress.thread_id = threads.id
-     CROSS JOIN LATERAL (SELECT ($2::timestamptz AT TIME ZONE businesses.time_zone)::date AS today) AS local
+     -- The projection stops on the day that the thread ends.
+     CROSS JOIN project_ship_date(progress, (least($2, threads.ended_at) AT TIME ZONE businesses.time_zone)::date)
+       AS projected_ship_date
      WHERE threads.id = $1`,
     [threadId, now],
   );

@@ -1,10 +1,10 @@
-import {idSchema, isOfferLive, timestampSchema, type Page} from '@seamlane/contract';
+import {idSchema, isOfferLive, type Page} from '@seamlane/contract';
 import type {AssignableThread, Assignee} from '@seamlane/contract/team';
 import * as z from 'zod';
 import {notifyThreads} from '../notifications/notify';
 import type {SupplierActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
-import {buildPage, parseCursor} from '../platform/database/cursor';
+import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
 import {requireThread} from '../threads/access';
 import type {Thread} from '../threads/queries';
 import * as queries from './assignmentQueries';
@@ -12,7 +12,7 @@ import {changeTeam} from './memberships';
 import {selectMembers} from './queries';
 import {emitAccessUpdated, requireMember} from './service';
 
-const cursorSchema = z.tuple([timestampSchema, idSchema]);
+const cursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 export async function listAssignableThreads(
   context: Context,

@@ -78,6 +78,13 @@ test('declining needs a reason', async () => {
   expect(failure.fields).toMatchObject([{path: 'reason', code: 'required'}]);
 });
 
+test('a repeated Decline succeeds', async () => {
+  const {threadIds} = await offerOrder(staff, [owner]);
+  const expected = await declineOffer(owner, threadIds[0]);
+
+  expect(await declineOffer(owner, threadIds[0])).toEqual(expected);
+});
+
 test('offering again reopens the same thread', async () => {
   const {orderId, threadIds} = await offerOrder(staff, [owner]);
   await declineOffer(owner, threadIds[0]);

@@ -20,7 +20,7 @@ const NAVY_MEDIUM = {colour: 'Navy', size: 'M', qty: 600};
 const CANCELLATION = {reason: 'Style dropped'};
 const DUE_DATE = buildOrderFields().dueDate;
 
-const server = setUpTestServer();
+const server = setUpTestServer({environment: {OFFICE_TIME_ZONE: 'Asia/Shanghai'}});
 let staff;
 let owner;
 
@@ -48,6 +48,17 @@ test.each([
   });
 
   expect(failure).toMatchObject({status: 422, fields: [{path, code}]});
+});
+
+test("a due date is past once it has ended in head office's time zone", async () => {
+  const dueDate = addCalendarDays(DUE_DATE, -50);
+  server.clock.setTime(`${addCalendarDays(dueDate, 1)}T09:00:00+08:00`);
+
+  const failure = await staff.callExpectingFailure(orderRoutes.createOrder, {
+    body: buildOrderFields({dueDate}),
+  });
+
+  expect(failure.fields).toMatchObject([{path: 'dueDate', code: 'due_date_in_past'}]);
 });
 
 test('an unknown picture is refused', async () => {

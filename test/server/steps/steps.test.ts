@@ -5,7 +5,7 @@ import {offerRoutes} from '@seamlane/contract/offers';
 import {stepRoutes} from '@seamlane/contract/steps';
 import {describe, expect, test} from 'vitest';
 import {createMember, createOwner, createStaff} from '../../../dev/support/accounts';
-import {createAcceptedThread, offerOrder, sendOffers} from '../../support/orders';
+import {createAcceptedThread, offerOrder} from '../../support/orders';
 import {setUpTestServer} from '../../support/serverFixture';
 import {connectSocket} from '../../support/socketClient';
 import {completeStepsThrough, SHIPMENT} from '../../support/steps';
@@ -270,15 +270,12 @@ describe('on an offered order', () => {
     expect(failure.code).toBe('thread_read_only');
   });
 
-  test('offering again resets the steps and sample rounds', async () => {
-    const {staff, owner, orderId, threadId} = await setUpOffer();
+  test('accepting after a sample starts the order', async () => {
+    const {owner, threadId} = await setUpOffer();
     await completeStepsThrough(owner, threadId, 'sample');
-    await owner.call(offerRoutes.declineOffer, {params: {threadId}, body: {reason: 'Lines full'}});
 
-    await sendOffers(staff, orderId, [owner]);
+    const thread = await owner.call(offerRoutes.acceptOffer, {params: {threadId}});
 
-    const {steps, sampleRounds} = await owner.call(stepRoutes.getTimeline, {params: {threadId}});
-    expect(steps[0]).toMatchObject({status: 'pending', entries: []});
-    expect(sampleRounds).toEqual([]);
+    expect(thread).toMatchObject({orderStatus: 'in_progress', progress: {doneStepCount: 1}});
   });
 });

@@ -1,0 +1,53 @@
+import {getCalendarDate} from '@seamlane/contract';
+import {canMoveDueDate, type OfficeOrder} from '@seamlane/contract/orders';
+import {announceOrderChange} from '../offers/events';
+import type {OfficeActor} from '../platform/auth/actor';
+import {runTransaction, type Context} from '../platform/context';
+import {createFieldError} from '../platform/errors';
+import {respreadSteps} from '../steps/planning';
+import {recordOrderEvents} from '../threads/events';
+import {freezeDueDate, updateDueDate} from './queries';
+import {getOfficeOrder} from './reading';
+import {lockOrder} from './transitions';
+
+export function isDueDatePast({clock, settings}: Context, dueDate: string): boolean {
+  return dueDate < getCalendarDate(clock.now(), settings.OFFICE_TIME_ZONE);
+}
+
+export function validateDueDate(context: Context, dueDate: string): void {
+  if (isDueDatePast(context, dueDate)) {
+    throw createFieldError('dueDate', 'due_date_in_past');
+  }
+}
+
+/** Changes the due date for the live and accepted threads only. The caller holds the order's lock. */
+export async function applyDueDate(
+  transaction: Context,
+  orderId: string,
+  dueDate: string,
+): Promise<void> {
+  await freezeDueDate(transaction.database, orderId);
+  await updateDueDate(transaction.database, orderId, dueDate);
+  await respreadSteps(transaction, orderId);
+}
+
+export function moveDueDate(
+  context: Context,
+  {userId: actorId}: OfficeActor,
+  orderId: string,
+  dueDate: string,
+): Promise<OfficeOrder> {
+  return runTransaction(context, async transaction => {
+    const order = await lockOrder(transaction, orderId, canMoveDueDate);
+    validateDueDate(transaction, dueDate);
+    if (dueDate !== order.dueDate) {
+      const values = {previousDate: order.dueDate, dueDate};
+      await applyDueDate(transaction, orderId, dueDate);
+      await recordOrderEvents(transaction, [
+        {type: 'order.due_date_moved', orderId, actorId, values},
+      ]);
+      await announceOrderChange(transaction, orderId, {code: 'order_due_date_moved', values});
+    }
+    return getOfficeOrder(transaction, orderId);
+  });
+}
