@@ -3,7 +3,7 @@ import {eraseUserNotifications} from '../notifications/erasure';
 import {withdrawBusinessOffers} from '../offers/withdrawal';
 import type {Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
-import {eraseBusinessProfile} from '../profiles/erasure';
+import {eraseBusinessProfile} from '../profiles/service';
 import {withdrawBusinessStock} from '../stock/withdrawal';
 import {selectInvitationIds} from '../team/invitationQueries';
 import {endMemberships, lockMembership} from '../team/memberships';

@@ -2,8 +2,8 @@ import {profileRoutes} from '@seamlane/contract/profiles';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
-import {notifyExpiringCertificates} from './certificateExpiry';
-import {getSupplier, listSuppliers} from './directory';
+import {notifyExpiringCertificates} from './certificateExpiryJob';
+import {getSupplier, listSuppliers} from './directoryService';
 import {selectProfile} from './queries';
 import {addProfilePhoto, updateProfile} from './service';
 

@@ -1,5 +1,6 @@
 import {MAX_PROFILE_PHOTOS, type Profile, type ProfileChanges} from '@seamlane/contract/profiles';
-import {linkFiles} from '../files/links';
+import {deleteDraft} from '../ai-fill/queries';
+import {linkFiles, unlinkRecords} from '../files/links';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
@@ -68,4 +69,11 @@ export function addProfilePhoto(
     }
     return updateProfile(transaction, actor, {photos: [...profile.photos, photo]});
   });
+}
+
+/** Deletes the profile and the AI draft of a closing business, and withdraws their files. */
+export async function eraseBusinessProfile(transaction: Context, businessId: string): Promise<void> {
+  await queries.deleteProfile(transaction.database, businessId);
+  await deleteDraft(transaction.database, businessId);
+  await unlinkRecords(transaction, [businessId]);
 }

@@ -102,6 +102,7 @@ describe('reading', {timeout: READING_TIMEOUT_MS}, () => {
       'locked.pdf': await createTextPdf([BROCHURE_LINES], {userPassword: 'secret'}),
       'truncated.pdf': brochure.subarray(0, 200),
       'notes.pdf': 'plain text',
+      'blank.pdf': await createTextPdf([[]]),
       'brochure.pdf': brochure,
     });
 
@@ -109,7 +110,7 @@ describe('reading', {timeout: READING_TIMEOUT_MS}, () => {
     expect(draft.files.map(file => file.failureCode)).toEqual([
       'document_locked',
       'document_damaged',
-      'document_unsupported',
+      'document_unsupported', 'document_blank',
       null,
     ]);
   });

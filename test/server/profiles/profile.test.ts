@@ -3,7 +3,7 @@ import {profileRoutes} from '@seamlane/contract/profiles';
 import {describe, expect, test} from 'vitest';
 import {createMember, createOwner, createStaff} from '../../../dev/support/accounts';
 import {runTransaction} from '../../../server/src/platform/context';
-import {eraseBusinessProfile} from '../../../server/src/profiles/erasure';
+import {eraseBusinessProfile} from '../../../server/src/profiles/service';
 import {updateProfile, uploadCertificate, uploadPhotos} from '../../support/profiles';
 import {setUpTestServer} from '../../support/serverFixture';
 import {uploadPhoto} from '../../support/uploads';
