@@ -2,6 +2,7 @@ import {createSampleAccounts} from './accounts';
 import {loadApplicationSampleData} from './applications';
 import {loadNotificationSampleData} from './notifications';
 import {finishSampleChats, loadChatSampleData} from './chat';
+import {loadHistorySampleData} from './history';
 import {endSampleOrders, loadOrderSampleData} from './orders';
 import {loadProfileSampleData} from './profiles';
 import {loadStepSampleData} from './steps';
@@ -32,6 +33,7 @@ export async function loadSampleDataOnce(server) {
   }
   console.log('Loading sample data…');
   const accounts = await createSampleAccounts(server);
+  await loadHistorySampleData(server, accounts);
   const sample = {...accounts, orders: await loadOrderSampleData(server, accounts)};
   for (const loadData of LOADERS) {
     await loadData(server, sample);

@@ -133,7 +133,7 @@ async function createDraft(staff, {style: {drawing, ...fields}, dueInDays}) {
   });
 }
 
-async function loadOrder(server, sample, order) {
+export async function loadOrder(server, sample, order) {
   const {ageDays, suppliers, response, responseHours = 24, staffKey = 'staff'} = order;
   const staff = sample[staffKey];
   const owners = suppliers.map(key => sample.owners[key]);
@@ -150,7 +150,7 @@ async function loadOrder(server, sample, order) {
   const {threadId} = threads.find(thread => thread.businessId === owner.businessId);
   if (response) {
     const {route, body} = RESPONSES[response];
-    server.clock.advance({minutes: 40});
+    server.clock.advance({minutes: order.responseMinutes ?? 40});
     await owner.call(route, {params: {threadId}, body});
   }
   return {orderId, threadId, owner};

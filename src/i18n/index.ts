@@ -16,6 +16,7 @@ import {stockImport} from './stockImport';
 import {stockRequests} from './stockRequests';
 import {team} from './team';
 import {techPack} from './techPack';
+import {todos} from './todos';
 
 export const namespaces = {
   ...sharedTexts,
@@ -36,6 +37,7 @@ export const namespaces = {
   stockRequests,
   team,
   techPack,
+  todos,
 };
 
 declare module 'i18next' {

@@ -4,11 +4,8 @@ import {accountTexts} from '../accounts/texts';
 import {aiFillTexts} from '../ai-fill/texts';
 import {apiTexts} from '../api/texts';
 import {applicationTexts} from '../applications/texts';
-import {attentionTexts} from '../attention/texts';
 import {chatTexts} from '../chat/texts';
 import {fileTexts} from '../files/texts';
-import {integrationTexts} from '../integrations/texts';
-import {matchingTexts} from '../matching/texts';
 import {notificationTexts} from '../notifications/texts';
 import {offerTexts} from '../offers/texts';
 import {orderTexts} from '../orders/texts';
@@ -33,11 +30,8 @@ export const areaTexts = [
   aiFillTexts,
   apiTexts,
   applicationTexts,
-  attentionTexts,
   chatTexts,
   fileTexts,
-  integrationTexts,
-  matchingTexts,
   notificationTexts,
   offerTexts,
   orderTexts,

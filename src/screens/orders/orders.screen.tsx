@@ -5,6 +5,7 @@ import {useSession} from '../../context/sessionContext';
 import {ApplicationBanner} from '../application/components/ApplicationBanner';
 import {ApprovalNotice} from '../application/components/ApprovalNotice';
 import {Screen} from '../layout/Screen';
+import {TodoStrip} from '../todos/TodoStrip';
 import {OrderList} from './components/OrderList';
 
 export function OrdersScreen() {
@@ -15,6 +16,7 @@ export function OrdersScreen() {
       {isApproved ? (
         <>
           <ApprovalNotice />
+          <TodoStrip />
           <OrderList />
         </>
       ) : (

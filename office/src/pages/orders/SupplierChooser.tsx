@@ -1,18 +1,20 @@
 import {Checkbox, Divider, Group, ScrollArea, Stack, Text, TextInput} from '@mantine/core';
 import {useDebouncedState} from '@mantine/hooks';
 import {formatTime, isOfferLive, type OfferState} from '@seamlane/contract';
+import {matchingRoutes, type Match} from '@seamlane/contract/matching';
 import type {OfficeOrder} from '@seamlane/contract/orders';
-import {profileRoutes, type Supplier} from '@seamlane/contract/profiles';
 import {IconBuildingFactory2, IconSearch} from '@tabler/icons-react';
 import {compact, difference, isSubset, union, xor} from 'es-toolkit';
+import {useId} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getServerTime} from '../../api/callRoute';
 import {useRouteQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
+import {MatchReasons} from '../matching/MatchReasons';
 
 interface SupplierOptionProps {
-  supplier: Supplier;
+  supplier: Match;
   /** The state of this order's earlier offer to the supplier. */
   offerState?: OfferState;
   isSelected: boolean;
@@ -28,18 +30,27 @@ function SupplierOption({
   onToggle,
 }: SupplierOptionProps) {
   const {t} = useTranslation(['orders', 'labels']);
+  const reasonsId = useId();
   const earlierOffer =
     offerState && t(isDisabled ? 'alreadyOffered' : `labels:offerState.${offerState}`);
   const localTime = t('localTime', {time: formatTime(getServerTime(), supplier.timeZone)});
   return (
-    <Checkbox
-      label={supplier.name}
-      description={compact([supplier.profile.city, localTime, earlierOffer]).join(' · ')}
-      styles={{label: {fontWeight: 600}}}
-      checked={isSelected}
-      disabled={isDisabled}
-      onChange={onToggle}
-    />
+    <Stack gap={4}>
+      <Group gap="0 12px" justify="space-between">
+        <Checkbox
+          label={supplier.name}
+          aria-describedby={reasonsId}
+          styles={{label: {fontWeight: 600}}}
+          checked={isSelected}
+          disabled={isDisabled}
+          onChange={onToggle}
+        />
+        <Text size="xs" c="dimmed" pl={32}>
+          {compact([earlierOffer, supplier.city, localTime]).join(' · ')}
+        </Text>
+      </Group>
+      <MatchReasons id={reasonsId} reasons={supplier.reasons} />
+    </Stack>
   );
 }
 
@@ -50,18 +61,21 @@ interface SupplierChooserProps {
 }
 
 export function SupplierChooser({order, selectedIds, onChange}: SupplierChooserProps) {
-  const {t} = useTranslation('orders');
+  const {t} = useTranslation(['orders', 'matching']);
   const [search, setSearch] = useDebouncedState('', 250);
   const query = useRouteQuery(
-    profileRoutes.listSuppliers,
-    {query: {search, limit: 100}},
+    matchingRoutes.listMatches,
+    {params: {orderId: order.orderId}, query: {search}},
     {keepsPreviousData: true},
   );
   const offerStates = new Map(order.threads.map(thread => [thread.businessId, thread.offerState]));
   const liveIds = order.threads
     .filter(thread => isOfferLive(thread.offerState))
     .map(thread => thread.businessId);
-  const selectableIds = difference(query.data?.items.map(supplier => supplier.id) ?? [], liveIds);
+  const selectableIds = difference(
+    query.data?.items.map(supplier => supplier.businessId) ?? [],
+    liveIds,
+  );
   const areAllSelected = selectableIds.length > 0 && isSubset(selectedIds, selectableIds);
 
   return (
@@ -90,28 +104,28 @@ export function SupplierChooser({order, selectedIds, onChange}: SupplierChooserP
           }
         />
         <Text size="sm" c="dimmed">
-          {t('selectedCount', {count: selectedIds.length})}
+          {t('matching:bestFirst')} · {t('selectedCount', {count: selectedIds.length})}
         </Text>
       </Group>
       <Divider />
       <QueryView query={query}>
-        {({items, nextCursor}) => (
-          <ScrollArea.Autosize mah="38vh" type="auto" m={-4}>
-            <Stack gap="sm" p={4}>
+        {({items, hasMore}) => (
+          <ScrollArea.Autosize mah="44vh" type="auto" m={-4}>
+            <Stack p={4} pr="md">
               {items.map(supplier => (
                 <SupplierOption
-                  key={supplier.id}
+                  key={supplier.businessId}
                   supplier={supplier}
-                  offerState={offerStates.get(supplier.id)}
-                  isSelected={selectedIds.includes(supplier.id)}
-                  isDisabled={liveIds.includes(supplier.id)}
-                  onToggle={() => onChange(xor(selectedIds, [supplier.id]))}
+                  offerState={offerStates.get(supplier.businessId)}
+                  isSelected={selectedIds.includes(supplier.businessId)}
+                  isDisabled={liveIds.includes(supplier.businessId)}
+                  onToggle={() => onChange(xor(selectedIds, [supplier.businessId]))}
                 />
               ))}
               {items.length === 0 && (
                 <EmptyState icon={IconBuildingFactory2} message={t('noSuppliers')} />
               )}
-              {nextCursor && (
+              {hasMore && (
                 <Text size="sm" c="dimmed">
                   {t('moreSuppliers')}
                 </Text>

@@ -8,6 +8,7 @@ import {QueryView} from '../../components/QueryView';
 import {useCountryName} from '../../components/useCountryName';
 import {BusinessStatusBadge} from '../applications/BusinessStatusBadge';
 import {BusinessTypeBadges} from '../applications/BusinessTypeBadges';
+import {ScorecardSection} from '../scorecards/ScorecardSection';
 import {
   AboutSection,
   CertificatesSection,
@@ -38,6 +39,7 @@ function SupplierView({supplier}: {supplier: Supplier}) {
           </Button>
         )
       }>
+      {(status === 'approved' || status === 'closed') && <ScorecardSection businessId={id} />}
       <Grid>
         <Grid.Col span={{base: 12, md: 8}}>
           <Stack>

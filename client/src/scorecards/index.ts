@@ -1,0 +1,2 @@
+export * from './useFigures';
+export * from './useVolumeSeries';

@@ -1,0 +1,37 @@
+import {Card} from '@mantine/core';
+import {useInterval} from '@mantine/hooks';
+import type {AttentionItem} from '@seamlane/contract/attention';
+import {useState} from 'react';
+import {Link} from 'react-router';
+import {getServerTime} from '../../api/callRoute';
+import classes from './attention.module.css';
+import {ItemSummary} from './ItemSummary';
+import {getItemKey, getItemPath} from './kinds';
+import {useRowFocus} from './useRowFocus';
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+export function AttentionList({items}: {items: AttentionItem[]}) {
+  const [now, setNow] = useState(getServerTime);
+  useInterval(() => setNow(getServerTime()), CLOCK_INTERVAL_MS, {autoInvoke: true});
+  const savePosition = useRowFocus(items.map(getItemKey));
+
+  return (
+    <Card component="ul" padding={0} m={0}>
+      {items.map((item, index) => {
+        const rowId = getItemKey(item);
+        return (
+          <li key={rowId} className={classes.item}>
+            <Link
+              id={rowId}
+              to={getItemPath(item)}
+              className={classes.link}
+              onFocus={() => savePosition({rowId, index})}>
+              <ItemSummary item={item} now={now} />
+            </Link>
+          </li>
+        );
+      })}
+    </Card>
+  );
+}

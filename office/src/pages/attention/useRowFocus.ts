@@ -1,0 +1,46 @@
+import {useHotkeys, useSessionStorage} from '@mantine/hooks';
+import {clamp} from 'es-toolkit';
+import {useEffect} from 'react';
+import {useLocation} from 'react-router';
+
+interface RowPosition {
+  rowId: string;
+  index: number;
+}
+
+function focusRow(rowIds: string[], index: number, options?: FocusOptions) {
+  const rowId = rowIds[clamp(index, 0, rowIds.length - 1)];
+  if (rowId) {
+    document.getElementById(rowId)?.focus(options);
+  }
+}
+
+/**
+ * Moves focus between the elements `rowIds` with J and K. Returns a function that saves the position
+ * of the focused row: back on the list, focus returns to that row, or to its successor once it is settled.
+ */
+export function useRowFocus(rowIds: string[]): (position: RowPosition) => void {
+  const {key: locationKey} = useLocation();
+  const [savedPosition, savePosition] = useSessionStorage<RowPosition | undefined>({
+    key: `seamlane.office.attentionRow.${locationKey}`,
+    getInitialValueInEffect: false,
+  });
+
+  function moveFocus(offset: number) {
+    focusRow(rowIds, rowIds.indexOf(document.activeElement?.id ?? '') + offset);
+  }
+
+  useHotkeys([
+    ['j', () => moveFocus(1)],
+    ['k', () => moveFocus(-1)],
+  ]);
+
+  useEffect(() => {
+    if (savedPosition && document.activeElement === document.body) {
+      const index = rowIds.indexOf(savedPosition.rowId);
+      focusRow(rowIds, index === -1 ? savedPosition.index : index, {preventScroll: true});
+    }
+  }, [rowIds, savedPosition]);
+
+  return savePosition;
+}

@@ -1,0 +1,4 @@
+CREATE INDEX ON threads (business_id, accepted_at) WHERE accepted_at IS NOT NULL;
+CREATE INDEX ON threads (paused_at) WHERE offer_state = 'asked';
+CREATE INDEX ON orders (winner_business_id, shipped_at) INCLUDE (due_date) WHERE status IN ('shipped', 'closed');
+CREATE INDEX ON sessions (created_at, id) WHERE api_key_name IS NOT NULL;

@@ -1,0 +1,67 @@
+import type {ApiKey, FeedEvent} from '@seamlane/contract/integrations';
+import type {Database} from '../platform/database/database';
+
+export function insertApiKey(
+  database: Database,
+  key: {userId: string; name: string; tokenHash: Buffer},
+  now: Date,
+) {
+  return database.queryRow<Omit<ApiKey, 'creatorName'>>(
+    `INSERT INTO sessions (user_id, api_key_name, token_hash, created_at, expires_at)
+     VALUES ($1, $2, $3, $4, 'infinity') RETURNING id, api_key_name AS name, created_at`,
+    [key.userId, key.name, key.tokenHash, now],
+  );
+}
+
+/** Selects up to `limit + 1` keys. */
+export function selectApiKeys(
+  database: Database,
+  before: [createdAt: string, id: string] | undefined,
+  limit: number,
+) {
+  return database.queryRows<ApiKey>(
+    `SELECT sessions.id, api_key_name AS name, users.name AS creator_name, sessions.created_at
+     FROM sessions JOIN users ON users.id = user_id AND users.deleted_at IS NULL
+     WHERE api_key_name IS NOT NULL
+       AND ($1::timestamptz IS NULL OR (sessions.created_at, sessions.id) < ($1, $2))
+     ORDER BY sessions.created_at DESC, sessions.id DESC LIMIT $3`,
+    [before?.[0], before?.[1], limit + 1],
+  );
+}
+
+export function deleteApiKey(database: Database, keyId: string) {
+  return database.queryOptionalRow<{id: string}>(
+    'DELETE FROM sessions WHERE id = $1 AND api_key_name IS NOT NULL RETURNING id',
+    [keyId],
+  );
+}
+
+export interface FeedPosition {
+  transactionId: string;
+  id: number;
+}
+
+export function selectFeedPosition(database: Database, eventId: number) {
+  return database.queryOptionalRow<FeedPosition>(
+    'SELECT transaction_id::text, id FROM order_events WHERE id = $1',
+    [eventId],
+  );
+}
+
+/**
+ * Selects up to `limit + 1` events. Every transaction below the snapshot's xmin has ended, so no
+ * event can later appear before one that was returned.
+ */
+export function selectFeedEvents(database: Database, after: FeedPosition, limit: number) {
+  return database.queryRows<FeedEvent>(
+    `SELECT events.id, type, text_values AS values, events.created_at, events.order_id, orders.reference,
+       thread_id, threads.business_id, actor_id
+     FROM order_events events
+     JOIN orders ON orders.id = events.order_id
+     LEFT JOIN threads ON threads.id = events.thread_id
+     WHERE (transaction_id, events.id) > ($1::xid8, $2)
+       AND transaction_id < pg_snapshot_xmin(pg_current_snapshot())
+     ORDER BY transaction_id, events.id LIMIT $3`,
+    [after.transactionId, after.id, limit + 1],
+  );
+}
