@@ -3,7 +3,7 @@ import {fileRoutes} from '@seamlane/contract/files';
 import {offerRoutes} from '@seamlane/contract/offers';
 import {orderRoutes} from '@seamlane/contract/orders';
 import {subHours} from 'date-fns';
-import {expireOffers} from '../../server/src/offers/expiry';
+import {expireOffers} from '../../server/src/offers/expiryJob';
 import {drawGarment} from './drawings';
 import {STYLES} from './styles';
 

@@ -3,12 +3,12 @@ import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
 import {deleteExpiredCodes} from './codeQueries';
-import {requestCode, sendCodeJobHandler} from './codes';
-import {resetPassword, signInWithCode, signUp} from './codeSignIn';
-import {deleteAccount} from './deletion';
-import {requestConfirmationCode} from './identity';
+import {requestCode, sendCodeJobHandler} from './codeService';
+import {deleteAccount} from './deletionService';
+import {requestConfirmationCode} from './identityService';
 import {listCountries, listTimeZones} from './regions';
 import {changePassword, getAccount, updateAccount, updateTimeZone} from './service';
+import {resetPassword, signInWithCode, signUp} from './signInService';
 
 export const accountArea: Area = {
   endpoints: [

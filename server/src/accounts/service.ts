@@ -5,7 +5,7 @@ import {requireFound} from '../platform/errors';
 import {hashPassword} from '../sessions/passwords';
 import {revokeUserSessions} from '../sessions/service';
 import {emitToBusiness} from '../threads/events';
-import {runWithConfirmedIdentity, type ConfirmedRequest} from './identity';
+import {runWithConfirmedIdentity, type ConfirmedRequest} from './identityService';
 import * as queries from './queries';
 import {canonicalizeTimeZone} from './regions';
 

@@ -1,8 +1,8 @@
 import {applicationRoutes} from '@seamlane/contract/applications';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
-import {getAgreement, publishAgreement} from './agreements';
-import {getOfficeApplication, listApplications, reviewApplication} from './review';
+import {getAgreement, publishAgreement} from './agreementService';
+import {getOfficeApplication, listApplications, reviewApplication} from './reviewService';
 import {getApplicationForm, submitApplication} from './service';
 
 export const applicationArea: Area = {

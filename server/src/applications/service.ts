@@ -9,10 +9,10 @@ import type {Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, createFieldError} from '../platform/errors';
 import {selectSession} from '../sessions/queries';
-import {lockMembership} from '../team/memberships';
+import {lockMembership} from '../team/membershipService';
 import {insertOwner} from '../team/queries';
 import {emitToBusiness} from '../threads/events';
-import {getAgreement} from './agreements';
+import {getAgreement} from './agreementService';
 import * as queries from './queries';
 
 export async function getApplicationForm(

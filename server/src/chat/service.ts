@@ -9,13 +9,13 @@ import {
 import {uniq} from 'es-toolkit';
 import * as z from 'zod';
 import {linkFiles} from '../files/links';
-import {notifyMessage, readMessageNotifications} from '../notifications/notify';
+import {notifyMessage, readMessageNotifications} from '../notifications/notifyService';
 import type {Actor, OfficeActor, SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {buildPage, parseCursor} from '../platform/database/cursor';
 import {requireThread} from '../threads/access';
 import {emitToThread} from '../threads/events';
-import {deduplicateMessage, getChatSide, postClientMessage} from './posting';
+import {deduplicateMessage, getChatSide, postClientMessage} from './postingService';
 import {selectMatchingMessages} from './queries';
 import {advanceStaffReadMark, advanceSupplierReadMark, lockChat} from './readMarkQueries';
 

@@ -2,10 +2,10 @@ import {notificationRoutes} from '@seamlane/contract/notifications';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
-import {digestJobHandlers} from './digest';
+import {digestJobHandlers} from './digestJob';
 import {selectUnreadSummary, upsertDevice, upsertToggle} from './queries';
 import {deleteOldNotifications, getSettings, listNotifications, readNotifications} from './service';
-import {unseenMailJobHandlers} from './unseenMail';
+import {unseenMailJobHandlers} from './unseenMailJob';
 
 export const notificationArea: Area = {
   endpoints: [

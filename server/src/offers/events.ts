@@ -1,6 +1,6 @@
 import type {NotificationCode, SystemMessageCode, TextValues} from '@seamlane/contract';
-import {postSystemMessages} from '../chat/posting';
-import {notifyThreads} from '../notifications/notify';
+import {postSystemMessages} from '../chat/postingService';
+import {notifyThreads} from '../notifications/notifyService';
 import type {Context} from '../platform/context';
 import {recordOrderEvents} from '../threads/events';
 import type {OrderEvent} from '../threads/queries';

@@ -2,10 +2,10 @@ import {offerRoutes} from '@seamlane/contract/offers';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
-import {expireOffers} from './expiry';
-import {answerQuestion, remindSupplier, sendClarification} from './followUp';
-import {offerOrder, releaseWinner} from './offering';
-import {acceptOffer, askQuestion, declineOffer} from './responding';
+import {expireOffers} from './expiryJob';
+import {answerQuestion, remindSupplier, sendClarification} from './followUpService';
+import {offerOrder, releaseWinner} from './offerService';
+import {acceptOffer, askQuestion, declineOffer} from './responseService';
 
 export const offerArea: Area = {
   endpoints: [

@@ -4,11 +4,11 @@ import {announceOrderChange} from '../offers/events';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
-import {respreadSteps} from '../steps/planning';
+import {respreadSteps} from '../steps/planningService';
 import {recordOrderEvents} from '../threads/events';
 import {freezeDueDate, updateDueDate} from './queries';
-import {getOfficeOrder} from './reading';
-import {lockOrder} from './transitions';
+import {getOfficeOrder} from './readService';
+import {lockOrder} from './statusService';
 
 export function isDueDatePast({clock, settings}: Context, dueDate: string): boolean {
   return dueDate < getCalendarDate(clock.now(), settings.OFFICE_TIME_ZONE);

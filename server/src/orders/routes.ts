@@ -4,10 +4,10 @@ import * as z from 'zod';
 import type {Area} from '../platform/area';
 import {cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
 import {defineEndpoint, defineQueryEndpoint} from '../platform/http/endpoint';
-import {createOrder, editOrder, repeatOrder} from './drafting';
+import {createOrder, editOrder, repeatOrder} from './draftService';
 import {moveDueDate} from './dueDateService';
-import {exportOrders} from './exporting';
-import {getOfficeOrder, getThreadDetail, listOfficeOrders, listOrderHistory} from './reading';
+import {exportOrders} from './exportService';
+import {getOfficeOrder, getThreadDetail, listOfficeOrders, listOrderHistory} from './readService';
 import {cancelOrder, closeOrder, setStaffOwner} from './service';
 import {buildThreadCountsStatement, buildThreadPageStatement} from './threadQueries';
 

@@ -6,8 +6,8 @@ import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
 import {recordOrderEvents} from '../threads/events';
 import {updateStaffOwner} from './queries';
-import {getOfficeOrder} from './reading';
-import {lockOrder, transitionOrder} from './transitions';
+import {getOfficeOrder} from './readService';
+import {lockOrder, transitionOrder} from './statusService';
 
 export function setStaffOwner(
   context: Context,

@@ -1,5 +1,5 @@
 import {buildAppPath} from '@seamlane/contract';
-import {notifyBusiness} from '../notifications/notify';
+import {notifyBusiness} from '../notifications/notifyService';
 import {runTransaction, type Context} from '../platform/context';
 import {markExpiringCertificates} from './certificateQueries';
 

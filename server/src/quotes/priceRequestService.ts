@@ -1,7 +1,7 @@
 import type {Message} from '@seamlane/contract/chat';
 import type {PriceReplyInput, PriceRequestInput} from '@seamlane/contract/quotes';
-import {postClientMessage} from '../chat/posting';
-import {notifyThreads} from '../notifications/notify';
+import {postClientMessage} from '../chat/postingService';
+import {notifyThreads} from '../notifications/notifyService';
 import type {OfficeActor, SupplierActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
@@ -10,7 +10,7 @@ import {
   postPricingMessage,
   recordPricingChange,
   requireRecordCapacity,
-} from './pricingChanges';
+} from './pricingService';
 import * as queries from './queries';
 
 export function requestPrice(

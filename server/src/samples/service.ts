@@ -8,7 +8,7 @@ import {
 import type {Timeline} from '@seamlane/contract/steps';
 import {getMeasurementKey, type Measurement} from '@seamlane/contract/tech-packs';
 import {keyBy, uniqBy} from 'es-toolkit';
-import {notifyThreads} from '../notifications/notify';
+import {notifyThreads} from '../notifications/notifyService';
 import type {Actor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
@@ -18,8 +18,8 @@ import {
   changeTimeline,
   markStepDone,
   type TimelineChange,
-} from '../steps/timelineChange';
-import {getPublishedMeasurements} from '../tech-packs/reading';
+} from '../steps/timelineService';
+import {getPublishedMeasurements} from '../tech-packs/readService';
 import * as queries from './queries';
 
 /** Copies each value's target, so that a later tech pack does not change how the round reads. */

@@ -1,6 +1,6 @@
 import type {User} from '@seamlane/contract/sessions';
 import type {StaffInvitation, StaffUser} from '@seamlane/contract/staff';
-import {eraseUser} from '../accounts/deletion';
+import {eraseUser} from '../accounts/deletionService';
 import {insertUser} from '../accounts/queries';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';

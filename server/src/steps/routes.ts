@@ -2,7 +2,7 @@ import {stepRoutes} from '@seamlane/contract/steps';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
-import {remindDueSteps} from './reminders';
+import {remindDueSteps} from './reminderJob';
 import * as service from './service';
 
 export const stepArea: Area = {

@@ -11,7 +11,7 @@ import {
   type Timeline,
 } from '@seamlane/contract/steps';
 import {difference} from 'es-toolkit';
-import {notifyThreads} from '../notifications/notify';
+import {notifyThreads} from '../notifications/notifyService';
 import {isOfficeActor, type Actor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
 import {ApiError, createFieldError} from '../platform/errors';
@@ -19,6 +19,7 @@ import {setCurrentRoundStatus, submitSample} from '../samples/service';
 import {requireThread} from '../threads/access';
 import {updatePlannedDates} from './planningQueries';
 import * as queries from './queries';
+import {selectTimeline} from './timelineQueries';
 import {
   addEntry,
   announceChange,
@@ -26,8 +27,7 @@ import {
   getStep,
   markStepDone,
   type TimelineChange,
-} from './timelineChange';
-import {selectTimeline} from './timelineQueries';
+} from './timelineService';
 
 export async function getTimeline(
   context: Context,

@@ -2,11 +2,11 @@ import {stockRequestRoutes} from '@seamlane/contract/stock-requests';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
-import {answerRequest} from './answering';
-import {requestChecks, requestHold} from './asking';
-import {endOverdueHolds, releaseRequest} from './ending';
-import {listRequests} from './reading';
-import {createWarehouseLink} from './warehouse/links';
+import {answerRequest} from './answerService';
+import {listRequests} from './readService';
+import {endOverdueHolds, releaseRequest} from './releaseService';
+import {requestChecks, requestHold} from './requestService';
+import {createWarehouseLink} from './warehouse/linkService';
 import {createWarehouseRouter} from './warehouse/router';
 
 export const stockRequestArea: Area = {

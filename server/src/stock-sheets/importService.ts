@@ -21,7 +21,7 @@ import type {Upload} from '../platform/http/upload';
 import type {Task} from '../platform/tasks/taskRunner';
 import {runInTemporaryDirectory} from '../platform/temporaryDirectory';
 import {lockBusinessItems} from '../stock/itemQueries';
-import {recordCounts} from '../stock/ledger';
+import {recordCounts} from '../stock/ledgerService';
 import * as queries from './importQueries';
 import type {ReadRequest, ReadResult} from './readImportFile';
 

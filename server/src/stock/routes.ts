@@ -1,16 +1,16 @@
 import {stockRoutes} from '@seamlane/contract/stock';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
-import {confirmItems, recountItem} from './counting';
-import {createItem, updateItem} from './editing';
+import {archiveItem, restoreItem} from './archiveService';
+import {confirmItems, recountItem} from './countService';
+import {createItem, updateItem} from './itemService';
 import {
   getItem,
   getStockSummary,
   listBusinessItems,
   listItemHistory,
   searchApprovedItems,
-} from './reading';
-import {archiveItem, restoreItem} from './withdrawal';
+} from './readService';
 
 export const stockArea: Area = {
   endpoints: [

@@ -1,7 +1,7 @@
 import {teamRoutes} from '@seamlane/contract/team';
 import type {Area} from '../platform/area';
 import {defineEndpoint} from '../platform/http/endpoint';
-import {listAssignableThreads, listAssignees, setAssignment} from './assignments';
+import {listAssignableThreads, listAssignees, setAssignment} from './assignmentService';
 import {
   acceptInvitation,
   declineInvitation,
@@ -9,7 +9,7 @@ import {
   listInvitations,
   resendInvitation,
   sendInvitationJobHandler,
-} from './invitations';
+} from './invitationService';
 import {listMembers, removeMember, setSeesAllOrders} from './service';
 
 export const teamArea: Area = {

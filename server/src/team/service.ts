@@ -2,7 +2,7 @@ import type {Member} from '@seamlane/contract/team';
 import type {SupplierActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
 import {requireFound} from '../platform/errors';
-import {changeTeam, endMemberships} from './memberships';
+import {changeTeam, endMemberships} from './membershipService';
 import {selectMember, selectMembers, updateSeesAllOrders} from './queries';
 
 /** Returns a member or an open invitation of the owner's business. Any other `memberId` answers 404. */

@@ -1,6 +1,6 @@
 import type {Actor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
-import {writeDraft} from './drafts';
+import {writeDraft} from './draftService';
 import {selectDraft} from './queries';
 
 /** Starts the target order's draft from the source order's, if it has one. Nothing is published. */

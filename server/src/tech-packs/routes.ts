@@ -3,11 +3,11 @@ import type {Area} from '../platform/area';
 import {requireFound} from '../platform/errors';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
-import {getDraft, saveDraft} from './drafts';
-import {deleteExpiredPdfs, downloadThreadPdf, downloadVersionPdf} from './pdfDownloads';
-import {acknowledgeVersion, publishDraft} from './publishing';
+import {getDraft, saveDraft} from './draftService';
+import {deleteExpiredPdfs, downloadThreadPdf, downloadVersionPdf} from './pdfService';
 import {selectActiveTechPacks, selectOrdersWithDraft, selectVersion} from './queries';
-import {getTechPackStatus, getThreadTechPack, requireTechPackThread} from './reading';
+import {getTechPackStatus, getThreadTechPack, requireTechPackThread} from './readService';
+import {acknowledgeVersion, publishDraft} from './versionService';
 
 export const techPackArea: Area = {
   endpoints: [

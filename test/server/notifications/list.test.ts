@@ -1,7 +1,7 @@
 import {notificationRoutes} from '@seamlane/contract/notifications';
 import {expect, test} from 'vitest';
 import {createMember} from '../../../dev/support/accounts';
-import {notifyBusiness} from '../../../server/src/notifications/notify';
+import {notifyBusiness} from '../../../server/src/notifications/notifyService';
 import {offerOrder} from '../../support/orders';
 import {setUpTestServer} from '../../support/serverFixture';
 import {disableToggle, setUpThread} from './setup';

@@ -4,7 +4,7 @@ import {addHours} from 'date-fns';
 import {countBy, range} from 'es-toolkit';
 import {beforeAll, expect, test} from 'vitest';
 import {createMember, createOwner, createStaff} from '../../../dev/support/accounts';
-import {expireOffers} from '../../../server/src/offers/expiry';
+import {expireOffers} from '../../../server/src/offers/expiryJob';
 import {createAcceptedThread, offerOrder} from '../../support/orders';
 import {setUpTestServer} from '../../support/serverFixture';
 import {connectSocket} from '../../support/socketClient';

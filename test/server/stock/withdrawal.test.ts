@@ -2,7 +2,7 @@ import {stockRoutes} from '@seamlane/contract/stock';
 import {beforeEach, expect, test} from 'vitest';
 import {createOwner, createStaff} from '../../../dev/support/accounts';
 import {runTransaction} from '../../../server/src/platform/context';
-import {withdrawBusinessStock} from '../../../server/src/stock/withdrawal';
+import {withdrawBusinessStock} from '../../../server/src/stock/archiveService';
 import {setUpTestServer} from '../../support/serverFixture';
 import {
   createActiveHold,

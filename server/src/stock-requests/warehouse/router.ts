@@ -6,7 +6,7 @@ import type {Context} from '../../platform/context';
 import {ApiError, reportFailure, requireFound} from '../../platform/errors';
 import {sendDownload} from '../../platform/http/download';
 import {parseAnswerForm, parseFormFields} from './form';
-import {answerThroughLink, requireLinkedRequest, WAREHOUSE_PATH} from './links';
+import {answerThroughLink, requireLinkedRequest, WAREHOUSE_PATH} from './linkService';
 import {renderFormPage, renderOutcomePage, type Outcome, type Refusal} from './render';
 import {STYLESHEET_SOURCE} from './styles';
 

@@ -1,4 +1,4 @@
-import {notifyThreads} from '../notifications/notify';
+import {notifyThreads} from '../notifications/notifyService';
 import {runTransaction, type Context} from '../platform/context';
 import {claimDueSteps} from './queries';
 

@@ -5,7 +5,7 @@ import type {Context} from '../platform/context';
 import {buildPage, parseCursor} from '../platform/database/cursor';
 import {ApiError, requireFound} from '../platform/errors';
 import {lockItems} from '../stock/itemQueries';
-import {positionSortKeySchema} from '../stock/reading';
+import {positionSortKeySchema} from '../stock/readService';
 import {selectRequestPage, selectRequests} from './readQueries';
 
 /** A null `businessId` lists the requests of every business. */

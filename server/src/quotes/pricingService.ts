@@ -1,7 +1,7 @@
 import type {OrderEventType, TextValues, ThreadReference} from '@seamlane/contract';
 import type {Message} from '@seamlane/contract/chat';
 import {MAX_PRICING_RECORDS, type Price} from '@seamlane/contract/quotes';
-import {deduplicateMessage} from '../chat/posting';
+import {deduplicateMessage} from '../chat/postingService';
 import type {Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';

@@ -11,9 +11,9 @@ import {
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, createFieldError} from '../platform/errors';
-import {recordCounts, recordUnchanged} from '../stock/ledger';
+import {recordCounts, recordUnchanged} from '../stock/ledgerService';
 import {emitRequestUpdated, recordHoldEvent} from './events';
-import {getRequest, lockOpenRequest} from './reading';
+import {getRequest, lockOpenRequest} from './readService';
 import {updateAnswer, updateCountedQuantities} from './writeQueries';
 
 type Answerer = {via: 'app'; actorId: string} | {via: 'web'; actorId?: undefined};

@@ -4,13 +4,13 @@ import {
   type HoldEndReason,
   type StockRequest,
 } from '@seamlane/contract/stock-requests';
-import {notifyBusiness} from '../notifications/notify';
+import {notifyBusiness} from '../notifications/notifyService';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
-import {recordUnchanged} from '../stock/ledger';
+import {recordUnchanged} from '../stock/ledgerService';
 import {buildTextValues, emitRequestUpdated, recordHoldEvent} from './events';
-import {getRequest, lockRequest} from './reading';
 import {selectOverdueHoldIds} from './readQueries';
+import {getRequest, lockRequest} from './readService';
 import {updateRequestEnded} from './writeQueries';
 
 /** Writes the ledger row of a hold whose stock is available again, and tells the supplier. */

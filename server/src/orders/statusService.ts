@@ -4,7 +4,11 @@ import {emitOfferUpdates} from '../offers/events';
 import {selectParticipatingThreadIds} from '../offers/queries';
 import type {Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
-import {releaseOrderHolds, restoreShippedHolds, shipOrderHolds} from '../stock-requests/holds';
+import {
+  releaseOrderHolds,
+  restoreShippedHolds,
+  shipOrderHolds,
+} from '../stock-requests/orderHoldService';
 import {recordOrderEvents} from '../threads/events';
 import {
   selectOrderForUpdate,

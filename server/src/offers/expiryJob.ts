@@ -1,7 +1,7 @@
 import {EXPIRY_WARNING_SECONDS} from '@seamlane/contract/offers';
 import {addSeconds} from 'date-fns';
-import {notifyThreads} from '../notifications/notify';
-import {lockOrder} from '../orders/transitions';
+import {notifyThreads} from '../notifications/notifyService';
+import {lockOrder} from '../orders/statusService';
 import {runTransaction, type Context} from '../platform/context';
 import {announceToThreads, recordOfferEvents} from './events';
 import {markOffersExpired, markOffersWarned, selectExpiringOrderIds} from './queries';

@@ -1,7 +1,7 @@
 import {isOfferLive} from '@seamlane/contract';
-import {postMessage} from '../chat/posting';
-import {notifyThreads} from '../notifications/notify';
-import {lockOrder} from '../orders/transitions';
+import {postMessage} from '../chat/postingService';
+import {notifyThreads} from '../notifications/notifyService';
+import {lockOrder} from '../orders/statusService';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';

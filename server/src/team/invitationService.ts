@@ -2,7 +2,7 @@ import {buildAppPath} from '@seamlane/contract';
 import type {Session} from '@seamlane/contract/sessions';
 import {MAX_TEAM_SIZE, type InvitationInput, type Member} from '@seamlane/contract/team';
 import {lockUser} from '../accounts/queries';
-import {notifyBusiness} from '../notifications/notify';
+import {notifyBusiness} from '../notifications/notifyService';
 import type {Actor, SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, createFieldError, requireFound} from '../platform/errors';
@@ -13,7 +13,7 @@ import {selectSession} from '../sessions/queries';
 import {emitToBusiness} from '../threads/events';
 import {buildInvitationMail} from './invitationMail';
 import * as queries from './invitationQueries';
-import {changeTeam, endMemberships, lockMembership} from './memberships';
+import {changeTeam, endMemberships, lockMembership} from './membershipService';
 import {selectMember, selectMembers} from './queries';
 import {emitAccessUpdated} from './service';
 

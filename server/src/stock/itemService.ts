@@ -14,12 +14,12 @@ import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {isUniqueViolation} from '../platform/database/database';
 import {ApiError, createFieldError} from '../platform/errors';
-import {buildLedgerOrigin} from './counting';
+import {lockEditableItem} from './access';
+import {buildLedgerOrigin} from './countService';
 import * as queries from './itemQueries';
-import {emitStockUpdated, recordCounts} from './ledger';
 import {updateItemSummaries} from './ledgerQueries';
-import {lockEditableItem} from './locking';
-import {getItem} from './reading';
+import {emitStockUpdated, recordCounts} from './ledgerService';
+import {getItem} from './readService';
 
 /** A change with the stored variant that it applies to, if there is one. */
 type ResolvedChange = VariantChange & {stored?: StockVariant};

@@ -4,7 +4,7 @@ import type {Context} from '../platform/context';
 import {ApiError, createFieldError} from '../platform/errors';
 import type {Realm} from '../sessions/queries';
 import {createSession} from '../sessions/service';
-import {redeemCode} from './codes';
+import {redeemCode} from './codeService';
 import {insertUser, lockUserByEmail} from './queries';
 import {replacePassword} from './service';
 

@@ -2,18 +2,18 @@ import type {OfferRequest} from '@seamlane/contract/offers';
 import {isOrderInProduction, isOrderUnassigned, type OfficeOrder} from '@seamlane/contract/orders';
 import {addHours} from 'date-fns';
 import {isSubset} from 'es-toolkit';
-import {postSystemMessages} from '../chat/posting';
-import {notifyThreads} from '../notifications/notify';
+import {postSystemMessages} from '../chat/postingService';
+import {notifyThreads} from '../notifications/notifyService';
 import {isDueDatePast} from '../orders/dueDateService';
-import {getOfficeOrder} from '../orders/reading';
-import {lockOrder, transitionOrder} from '../orders/transitions';
+import {getOfficeOrder} from '../orders/readService';
+import {lockOrder, transitionOrder} from '../orders/statusService';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, createFieldError} from '../platform/errors';
 import {supersedeQuotes} from '../quotes/queries';
-import {restartSteps, spreadSteps} from '../steps/planning';
+import {restartSteps, spreadSteps} from '../steps/planningService';
 import {announceToThreads, emitOfferUpdates, recordOfferEvents} from './events';
-import {expireOrderOffers} from './expiry';
+import {expireOrderOffers} from './expiryJob';
 import {lockApprovedBusinesses, releaseAcceptedThread, upsertOffers} from './queries';
 
 /** A thread that is offered again keeps its chat and history, but no price or progress carries over. */

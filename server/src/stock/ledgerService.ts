@@ -1,7 +1,7 @@
 import {buildAppPath} from '@seamlane/contract';
 import type {LedgerReason} from '@seamlane/contract/stock';
 import {sumBy, uniq} from 'es-toolkit';
-import {notifyBusiness} from '../notifications/notify';
+import {notifyBusiness} from '../notifications/notifyService';
 import type {Context} from '../platform/context';
 import {emitToBusiness, recordOrderEvents} from '../threads/events';
 import {

@@ -6,14 +6,14 @@ import {
   type WarehouseLink,
 } from '@seamlane/contract/stock-requests';
 import {addHours} from 'date-fns';
-import {notifyBusiness} from '../../notifications/notify';
+import {notifyBusiness} from '../../notifications/notifyService';
 import {runTransaction, type Context} from '../../platform/context';
 import {requireFound} from '../../platform/errors';
 import {generateToken, hashToken} from '../../platform/tokens';
-import {recordAnswer} from '../answering';
+import {recordAnswer} from '../answerService';
 import {buildTextValues, emitRequestUpdated} from '../events';
-import {lockOpenRequest} from '../reading';
 import {selectLinkedRequest} from '../readQueries';
+import {lockOpenRequest} from '../readService';
 import {updateLink} from '../writeQueries';
 
 export const WAREHOUSE_PATH = '/confirm';

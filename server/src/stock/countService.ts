@@ -7,11 +7,11 @@ import {
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
+import {lockEditableItem} from './access';
 import {lockBusinessItems, selectVariants} from './itemQueries';
-import {recordCounts, recordUnchanged} from './ledger';
 import type {LedgerOrigin} from './ledgerQueries';
-import {lockEditableItem} from './locking';
-import {getItem} from './reading';
+import {recordCounts, recordUnchanged} from './ledgerService';
+import {getItem} from './readService';
 
 export function buildLedgerOrigin(actor: SupplierActor, reason: LedgerReason): LedgerOrigin {
   return {businessId: actor.businessId, actorId: actor.userId, reason};

@@ -1,6 +1,6 @@
 import {runTransaction, type Context} from '../platform/context';
 import {defineJob, defineScheduledJob} from '../platform/jobs/jobs';
-import {deliverReminderMail, translateMail} from './mail';
+import {deliverReminderMail, translateMail} from './reminderMail';
 import {renderNotification} from './render';
 import * as queries from './unseenMailQueries';
 

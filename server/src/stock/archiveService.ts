@@ -3,11 +3,11 @@ import {unlinkRecords} from '../files/links';
 import {runTransaction, type Context} from '../platform/context';
 import {isUniqueViolation} from '../platform/database/database';
 import {ApiError} from '../platform/errors';
-import {endRequests} from '../stock-requests/ending';
 import {selectLiveRequests} from '../stock-requests/readQueries';
+import {endRequests} from '../stock-requests/releaseService';
+import {lockOwnItem} from './access';
 import {clearBusinessPhotos, lockBusinessItems, updateArchivedAt} from './itemQueries';
-import {emitStockUpdated} from './ledger';
-import {lockOwnItem} from './locking';
+import {emitStockUpdated} from './ledgerService';
 
 export function archiveItem(context: Context, businessId: string, itemId: string): Promise<void> {
   return runTransaction(context, async transaction => {

@@ -13,8 +13,8 @@ import {copyTechPack} from '../tech-packs/copying';
 import {recordOrderEvents} from '../threads/events';
 import {applyDueDate, validateDueDate} from './dueDateService';
 import {insertOrder, selectStockItemSupplier, updateOrderFields} from './queries';
-import {getOfficeOrder} from './reading';
-import {lockOrder} from './transitions';
+import {getOfficeOrder} from './readService';
+import {lockOrder} from './statusService';
 
 function linkPicture(
   transaction: Context,

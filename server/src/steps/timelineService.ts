@@ -1,9 +1,9 @@
 import type {OrderEventType, StepKind, SystemMessageCode, TextValues} from '@seamlane/contract';
 import {checkCompletion, type Step, type Timeline} from '@seamlane/contract/steps';
 import {uniq} from 'es-toolkit';
-import {postSystemMessages} from '../chat/posting';
+import {postSystemMessages} from '../chat/postingService';
 import {linkPhotos} from '../files/links';
-import {transitionOrder} from '../orders/transitions';
+import {transitionOrder} from '../orders/statusService';
 import {isOfficeActor, type Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';

@@ -1,16 +1,16 @@
 import type {AccountDeletion, BusinessOutcome} from '@seamlane/contract/accounts';
 import {eraseUserNotifications} from '../notifications/erasure';
-import {withdrawBusinessOffers} from '../offers/withdrawal';
+import {withdrawBusinessOffers} from '../offers/withdrawalService';
 import type {Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
 import {eraseBusinessProfile} from '../profiles/service';
-import {withdrawBusinessStock} from '../stock/withdrawal';
+import {withdrawBusinessStock} from '../stock/archiveService';
 import {selectInvitationIds} from '../team/invitationQueries';
-import {endMemberships, lockMembership} from '../team/memberships';
+import {endMemberships, lockMembership} from '../team/membershipService';
 import {promoteMember, selectMembers} from '../team/queries';
 import {emitToBusiness} from '../threads/events';
 import {deleteUserCodes} from './codeQueries';
-import {runWithConfirmedIdentity, type ConfirmedRequest} from './identity';
+import {runWithConfirmedIdentity, type ConfirmedRequest} from './identityService';
 import {anonymizeUser, deleteAllSessions, markBusinessClosed} from './queries';
 
 /** Erases a login with its contact details, devices and tokens. The anonymous row stays for order records. */

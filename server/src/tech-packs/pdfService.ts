@@ -19,7 +19,7 @@ import {runInTemporaryDirectory} from '../platform/temporaryDirectory';
 import type {PdfJob, PdfSource} from './pdf/source';
 import {deletePdfsBefore, insertPdf, selectPdfKey} from './pdfQueries';
 import {selectOrder, selectVersion} from './queries';
-import {getThreadTechPack, requireTechPackThread} from './reading';
+import {getThreadTechPack, requireTechPackThread} from './readService';
 
 const REUSE_DAYS = 7;
 /** Longer than `REUSE_DAYS`, so that cleanup never removes a PDF during its download. */

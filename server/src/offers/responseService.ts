@@ -1,9 +1,9 @@
 import {isOfferLive} from '@seamlane/contract';
 import {getRemainingSeconds} from '@seamlane/contract/offers';
 import type {ThreadDetail} from '@seamlane/contract/orders';
-import {postMessage, postSystemMessages} from '../chat/posting';
-import {getThreadDetail} from '../orders/reading';
-import {transitionOrder} from '../orders/transitions';
+import {postMessage, postSystemMessages} from '../chat/postingService';
+import {getThreadDetail} from '../orders/readService';
+import {transitionOrder} from '../orders/statusService';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';

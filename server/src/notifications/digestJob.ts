@@ -6,7 +6,7 @@ import {runTransaction, type Context} from '../platform/context';
 import {defineJob, defineScheduledJob} from '../platform/jobs/jobs';
 import {translateLabel} from '../platform/translator';
 import * as queries from './digestQueries';
-import {deliverReminderMail, translateMail} from './mail';
+import {deliverReminderMail, translateMail} from './reminderMail';
 
 const UNREAD_HOURS = 2;
 /** Covers a message that must wait for the next day's digest, and a day without a worker. */

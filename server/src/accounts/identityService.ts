@@ -4,7 +4,7 @@ import {runTransaction, type Context} from '../platform/context';
 import {createFieldError, requireFound} from '../platform/errors';
 import type {RateLimit} from '../platform/rateLimiter';
 import {verifyPassword} from '../sessions/passwords';
-import {redeemCode, requestCode} from './codes';
+import {redeemCode, requestCode} from './codeService';
 import {selectAccount} from './queries';
 
 const PASSWORD_FAILURE_LIMIT: RateLimit = {

@@ -11,7 +11,7 @@ import type {Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
 import {requireThread} from '../threads/access';
 import type {Thread} from '../threads/queries';
-import {isTechPackEditable} from './drafts';
+import {isTechPackEditable} from './draftService';
 import * as queries from './queries';
 
 /** Like `requireThread`, but throws a 403 error once the business has lost the tech pack. */

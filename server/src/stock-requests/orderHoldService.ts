@@ -1,11 +1,11 @@
 import {getLineQty, isHoldActive} from '@seamlane/contract/stock-requests';
 import type {Context} from '../platform/context';
 import {lockItems} from '../stock/itemQueries';
-import {recordCounts} from '../stock/ledger';
-import {endRequests} from './ending';
+import {recordCounts} from '../stock/ledgerService';
 import {emitRequestUpdated, recordHoldEvent} from './events';
-import {getRequest} from './reading';
 import {selectLiveRequests, selectOrderItemIds} from './readQueries';
+import {getRequest} from './readService';
+import {endRequests} from './releaseService';
 import {selectRestoredCounts, updateHoldsUnshipped, updateShippedQuantities} from './writeQueries';
 
 /** Locks the items that an order asked to hold, and returns its open and active holds. */

@@ -1,14 +1,14 @@
 import {EMPTY_TECH_PACK} from '@seamlane/contract/tech-packs';
 import {isEqual} from 'es-toolkit';
-import {postSystemMessages} from '../chat/posting';
+import {postSystemMessages} from '../chat/postingService';
 import {linkFiles} from '../files/links';
-import {notifyThreads} from '../notifications/notify';
+import {notifyThreads} from '../notifications/notifyService';
 import type {Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
 import {lockWritableThread} from '../threads/access';
 import {emitToThread, recordOrderEvents} from '../threads/events';
-import {listFileIds, lockDraft} from './drafts';
+import {listFileIds, lockDraft} from './draftService';
 import * as queries from './queries';
 
 async function announceVersion(transaction: Context, orderId: string, version: number) {

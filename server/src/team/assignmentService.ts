@@ -1,14 +1,14 @@
 import {idSchema, isOfferLive, type Page} from '@seamlane/contract';
 import type {AssignableThread, Assignee} from '@seamlane/contract/team';
 import * as z from 'zod';
-import {notifyThreads} from '../notifications/notify';
+import {notifyThreads} from '../notifications/notifyService';
 import type {SupplierActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
 import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
 import {requireThread} from '../threads/access';
 import type {Thread} from '../threads/queries';
 import * as queries from './assignmentQueries';
-import {changeTeam} from './memberships';
+import {changeTeam} from './membershipService';
 import {selectMembers} from './queries';
 import {emitAccessUpdated, requireMember} from './service';
 

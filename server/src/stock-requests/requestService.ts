@@ -10,15 +10,15 @@ import {
   type StockRequest,
 } from '@seamlane/contract/stock-requests';
 import {chunk, groupBy, isSubset, uniq, uniqBy} from 'es-toolkit';
-import {notifyBusiness} from '../notifications/notify';
+import {notifyBusiness} from '../notifications/notifyService';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
-import {requireVariant} from '../stock/counting';
+import {requireVariant} from '../stock/countService';
 import {lockItems, selectVariants} from '../stock/itemQueries';
 import {buildTextValues, emitRequestUpdated, recordHoldEvent} from './events';
-import {getRequest} from './reading';
 import {selectLiveRequests, selectRequests} from './readQueries';
+import {getRequest} from './readService';
 import {insertRequests, lockOrder, type NewRequest} from './writeQueries';
 
 const INBOX_PATH = buildAppPath('StockRequests');

@@ -5,7 +5,7 @@ import type {
   OfficeApplication,
 } from '@seamlane/contract/applications';
 import * as z from 'zod';
-import {notifyBusiness} from '../notifications/notify';
+import {notifyBusiness} from '../notifications/notifyService';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
