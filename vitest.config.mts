@@ -15,7 +15,15 @@ export default defineConfig({
           isolate: false,
         },
       },
-      {test: {...timeouts, name: 'faults', include: ['test/faults/**/*.test.ts']}},
+      {
+        test: {
+          ...timeouts,
+          name: 'faults',
+          include: ['test/faults/**/*.test.ts'],
+          globalSetup: 'test/support/buildProduct.ts',
+          testTimeout: 120_000,
+        },
+      },
     ],
   },
 });

@@ -8,6 +8,7 @@ import {createPool} from './platform/database/pool';
 import {createApp} from './platform/http/app';
 import {createConnectionCloser} from './platform/http/connections';
 import {idempotencyCleanupJob} from './platform/idempotency/service';
+import {failedJobCleanupJob} from './platform/jobs/cleanup';
 import {mailJobHandler} from './platform/mail/service';
 import {createRateLimiter} from './platform/rateLimiter';
 import {acceptSockets} from './platform/realtime/acceptSockets';
@@ -19,6 +20,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 export const jobHandlers = [
   mailJobHandler,
   idempotencyCleanupJob,
+  failedJobCleanupJob,
   ...areas.flatMap(area => area.jobHandlers ?? []),
 ];
 

@@ -2,12 +2,17 @@ import {offerRoutes} from '@seamlane/contract/offers';
 import {createOwner, createStaff} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
 import {buildOrderFields, createAcceptedThread, createOrder, offerOrder} from '../support/orders';
+import {
+  acceptOfferInApp,
+  clickButton,
+  offerNewOrderInOffice,
+  shipOrderInApp,
+} from '../support/orderScreens';
 import {SHIPMENT} from '../support/steps';
 
 const TAKEN = 'Taken by another supplier';
 const {title: TITLE, dueDate: DUE_DATE} = buildOrderFields();
 
-const clickButton = (scope, name) => scope.getByRole('button', {name, exact: true}).click();
 const getStatus = (page, text) => page.getByRole('status').getByText(text, {exact: true});
 
 async function sendMessage(page, text) {
@@ -31,26 +36,11 @@ test('main job: an order goes from offer to shipment and is closed', async ({
   const office = await openOffice(await createStaff(server), '/orders');
 
   await test.step('head office creates the order and offers it', async () => {
-    await office.getByRole('link', {name: 'New order'}).click();
-    await office.getByLabel('Title', {exact: true}).fill(TITLE);
-    await office.getByLabel('Due date').fill(DUE_DATE);
-    await office.getByLabel('Target price').fill('4,20');
-    await office.getByRole('combobox', {name: 'Sizes'}).pressSequentially('M,L,');
-    await office.getByRole('combobox', {name: 'Colours'}).pressSequentially('Navy,');
-    await office.getByLabel('Navy M').fill('700');
-    await office.getByLabel('Navy L').fill('500');
-    await clickButton(office, 'Create order');
-    await clickButton(office, 'Offer to suppliers');
-    await office.getByRole('checkbox', {name: owner.businessName}).check();
-    await office.getByRole('checkbox', {name: rival.businessName}).check();
-    await clickButton(office, 'Send offer');
+    await offerNewOrderInOffice(office, [owner.businessName, rival.businessName]);
   });
 
   await test.step('the supplier accepts', async () => {
-    await app.getByRole('button', {name: TITLE}).click();
-    await expect(app.getByText('5,040.00 USD')).toBeVisible();
-    await clickButton(app, 'Accept');
-    await clickButton(app, 'Open order');
+    await acceptOfferInApp(app);
     await expect(office.getByRole('button', {name: rival.businessName})).toContainText('Lost');
   });
 
@@ -62,17 +52,7 @@ test('main job: an order goes from offer to shipment and is closed', async ({
   });
 
   await test.step('the supplier completes the steps and ships', async () => {
-    await app.getByRole('tab', {name: 'Steps'}).click();
-    await expect(app).toHaveURL(/\/steps$/);
-    await clickButton(app.getByTestId('step-sample'), 'Mark done');
-    await clickButton(app.getByRole('dialog'), 'Mark done');
-    for (const kind of ['sample_approval', 'bulk_production', 'qc', 'shipping']) {
-      await expect(app.getByTestId(`step-${kind}`)).not.toContainText('Pending');
-      await clickButton(app.getByTestId(`step-${kind}`), 'Mark done');
-    }
-    await app.getByLabel('Carrier').fill(SHIPMENT.carrier);
-    await app.getByLabel('Tracking number').fill(SHIPMENT.trackingNumber);
-    await clickButton(app.getByRole('dialog'), 'Mark done');
+    await shipOrderInApp(app);
   });
 
   await test.step('head office sees the shipment and closes the order', async () => {

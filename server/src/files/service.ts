@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Readable} from 'node:stream';
+import {BYTES_PER_MEGABYTE} from '@seamlane/contract';
 import {
   fileVariantSchema,
   type FileVariant,
@@ -19,7 +20,8 @@ import {prepareUpload} from './prepareUpload';
 import {deleteOneUnlinkedFile, insertFile, selectReadableFiles} from './queries';
 
 const UNLINKED_RETENTION_HOURS = 24;
-const UPLOAD_LIMIT: RateLimit = {name: 'upload', maxCount: 600, windowSeconds: 3600};
+/** Each file counts as at least one megabyte, so this also bounds the number of uploads. */
+const UPLOADED_MEGABYTES_LIMIT: RateLimit = {name: 'upload', maxCount: 1000, windowSeconds: 3600};
 
 function getStorageKey(fileId: string, variant: string): string {
   return `${fileId.slice(0, 2)}/${fileId}.${variant}`;
@@ -31,7 +33,8 @@ export async function storeUpload(
   upload: Upload,
   kind: UploadKind,
 ): Promise<StoredFile> {
-  await context.rateLimiter.consume(UPLOAD_LIMIT, uploaderId);
+  const megabytes = Math.ceil(upload.byteCount / BYTES_PER_MEGABYTE);
+  await context.rateLimiter.consume(UPLOADED_MEGABYTES_LIMIT, uploaderId, megabytes);
   return runInTemporaryDirectory(async directory => {
     const id = randomUUID();
     const prepared = await prepareUpload(context, upload, kind, directory);

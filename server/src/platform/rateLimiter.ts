@@ -12,8 +12,8 @@ export interface RateLimit {
 
 /** Counters shared by all server processes. Each call takes its own connection, so call it outside transactions. */
 export interface RateLimiter {
-  /** Counts one attempt for `key`, and throws a 429 error past the limit. */
-  consume(limit: RateLimit, key: string): Promise<void>;
+  /** Adds `count`, by default 1, for `key`, and throws a 429 error past the limit. */
+  consume(limit: RateLimit, key: string, count?: number): Promise<void>;
   /** Takes back one counted attempt. */
   refund(limit: RateLimit, key: string): Promise<void>;
 }
@@ -33,8 +33,11 @@ export function createRateLimiter(pool: Pool): RateLimiter {
   );
 
   return {
-    async consume(limit, key) {
-      const {consumedPoints, msBeforeNext} = await getCounter(limit).penalty(hash('sha256', key));
+    async consume(limit, key, count = 1) {
+      const {consumedPoints, msBeforeNext} = await getCounter(limit).penalty(
+        hash('sha256', key),
+        count,
+      );
       if (consumedPoints > limit.maxCount) {
         throw new ApiError('rate_limited', {minutes: Math.ceil(msBeforeNext / 60_000)});
       }

@@ -1,6 +1,7 @@
 import {hasPermission, PERMISSIONS} from '@seamlane/contract';
 import {routeCatalog} from '@seamlane/contract/catalog';
 import {chatRoutes, sendMessageEvent} from '@seamlane/contract/chat';
+import {stockRoutes} from '@seamlane/contract/stock';
 import {difference} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {
@@ -14,8 +15,13 @@ import {connectSocket} from '../../support/socketClient';
 
 const server = setUpTestServer();
 
-/** A file that a body refers to is a field of a form, so a hidden one is invalid input. */
-const HIDDEN_RECORD_STATUSES = {addProfilePhoto: 422};
+const HIDDEN_RECORD_STATUSES = {
+  // A file that a body refers to is a field of a form, so a hidden one is invalid input.
+  addProfilePhoto: 422,
+  startAiDraft: 422,
+  // A member of a business is refused before the invitation is looked up.
+  acceptInvitation: 409,
+};
 /** An approved business has no application left to submit. */
 const EXPECTED_CONFLICTS = {submitApplication: ['owner', 'rivalOwner']};
 
@@ -76,8 +82,10 @@ test.each(routeCatalog.filter(({route}) => route.permission !== 'public'))(
 );
 
 test.each(routeCatalog)('$name serves every authorized caller', async ({name, route}) => {
+  const sharedRecords = route.method === 'GET' ? await createRouteRecords(server) : undefined;
+
   for (const callerName of listAuthorizedCallers(name, route)) {
-    const records = await createRouteRecords(server);
+    const records = sharedRecords ?? (await createRouteRecords(server));
     const input = await buildRouteInput(records, name, route);
     const caller = await records.getCaller(callerName);
     const {status, body} = await caller.send(route, input);
@@ -106,6 +114,14 @@ test.each([
   const {error} = await socket.emitWithAck(sendMessageEvent.name, {...params, ...body});
 
   expect(error?.status).toBe(expectedStatus);
+});
+
+test("a rival's bulk confirmation skips the owner's stock", async () => {
+  const records = await createRouteRecords(server);
+  const input = await buildRouteInput(records, 'confirmStockItems', stockRoutes.confirmStockItems);
+  const rival = await records.getCaller('rivalOwner');
+
+  expect(await rival.call(stockRoutes.confirmStockItems, input)).toEqual({confirmedCount: 0});
 });
 
 test('an API key opens no socket', async () => {

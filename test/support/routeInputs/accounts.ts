@@ -73,6 +73,7 @@ export const accountInputs: InputFactories = {
     },
   }),
   addProfilePhoto: async ({getPhotoId}) => ({body: {id: await getPhotoId()}}),
+  startAiDraft: async ({getPhotoId}) => ({body: {fileIds: [await getPhotoId()]}}),
 
   readNotifications: () => ({body: {path: '/orders'}}),
   setNotificationToggle: () => ({body: {toggle: 'mail', isEnabled: false}}),

@@ -24,7 +24,7 @@ export async function buildRouteInput(records: RouteRecords, name: string, route
 }
 
 /** The routes whose body, and not their path, refers to a record of the owner's business. */
-const BODY_REFERENCE_ROUTES = ['addProfilePhoto', 'confirmStockItems'];
+const BODY_REFERENCE_ROUTES = ['addProfilePhoto', 'startAiDraft'];
 
 /** Returns whether the input of `buildRouteInput` refers to a record that the caller cannot see. */
 function isRecordHidden(callerName: CallerName, name: string, {path}: Route): boolean {

@@ -1,10 +1,12 @@
-import {timestampSchema, type Page} from '@seamlane/contract';
+import {idSchema, timestampSchema, type Page} from '@seamlane/contract';
 import {attempt} from 'es-toolkit';
-import type * as z from 'zod';
+import * as z from 'zod';
 import {createFieldError} from '../errors';
 
 /** An instant in a sort key. PostgreSQL rejects the year 0000 and large offsets, which ISO 8601 allows. */
 export const cursorTimestampSchema = timestampSchema.regex(/^2.*(Z|[+-](0\d|1[0-4]):\d\d)$/);
+
+export const timestampSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 /** Builds a keyset page from `rows`, which were selected with `LIMIT limit + 1`. */
 export function buildPage<Row>(

@@ -10,6 +10,9 @@ export interface JobHandler {
 
 const DEFAULT_MAX_ATTEMPTS = 15;
 
+/** The `priority` of a job that must not wait behind a backlog of mail. */
+export const HIGH_PRIORITY = -1;
+
 /** Declares a job that is retried with exponential backoff. It can run twice, so its handler must be idempotent. */
 export function defineJob<Payload>(name: string, maxAttempts = DEFAULT_MAX_ATTEMPTS) {
   return {

@@ -11,7 +11,7 @@ import {
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Context} from '../context';
-import type {JobHandler} from './jobs';
+import {HIGH_PRIORITY, type JobHandler} from './jobs';
 
 export const JOB_CONCURRENCY = 4;
 
@@ -52,7 +52,13 @@ export async function startRunner(context: Context, handlers: JobHandler[], pool
     ),
     parsedCronItems: parseCronItems(
       handlers.flatMap(({name, schedule}) =>
-        schedule ? {task: name, match: schedule, options: {jobKey: name, maxAttempts: 1}} : [],
+        schedule
+          ? {
+              task: name,
+              match: schedule,
+              options: {jobKey: name, maxAttempts: 1, priority: HIGH_PRIORITY},
+            }
+          : [],
       ),
     ),
   });
