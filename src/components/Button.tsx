@@ -1,10 +1,15 @@
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import type {PropsWithChildren} from 'react';
+import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../context/themeContext';
 import {applyOpacity, MIN_TOUCH_SIZE, type Tone} from '../utils/theme';
 import {Icon, type IconName} from './Icon';
+import {Row} from './Layout';
 import {CountBadge} from './Pill';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+/** Above this font scale, a label no longer fits a fixed share of a small phone's width. */
+const MAX_FIXED_WIDTH_FONT_SCALE = 1.15;
 
 interface ButtonProps {
   label: string;
@@ -14,6 +19,7 @@ interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
+  /** The button's share of a `ButtonRow`. */
   flex?: number;
 }
 
@@ -28,6 +34,9 @@ export function Button({
   flex,
 }: ButtonProps) {
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const flexStyle =
+    fontScale > MAX_FIXED_WIDTH_FONT_SCALE ? {flexGrow: flex, flexShrink: flex} : {flex};
   const {color, backgroundColor} = {
     primary: {color: colors.onPrimary, backgroundColor: colors.primary},
     secondary: {color: colors.primaryText, backgroundColor: applyOpacity(colors.primaryText, 0.1)},
@@ -44,7 +53,8 @@ export function Button({
       style={[
         styles.button,
         (isCompact || variant === 'link') && styles.compact,
-        {backgroundColor, flex},
+        flexStyle,
+        {backgroundColor},
       ]}>
       {isLoading ? (
         <ActivityIndicator aria-hidden color={color} />
@@ -55,6 +65,15 @@ export function Button({
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Buttons of equal height, side by side. They stack when large text leaves no room. */
+export function ButtonRow({children}: PropsWithChildren) {
+  return (
+    <Row wrap align="stretch">
+      {children}
+    </Row>
   );
 }
 

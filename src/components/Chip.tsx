@@ -1,5 +1,5 @@
 import {formatQuantity} from '@seamlane/contract';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, type ViewProps} from 'react-native';
 import {useTheme} from '../context/themeContext';
 import {GUTTER, MIN_TOUCH_SIZE} from '../utils/theme';
 import {Text} from './Text';
@@ -43,6 +43,11 @@ export function Chip({label, count, role, isSelected, onPress}: ChipProps) {
       </View>
     </Touchable>
   );
+}
+
+/** Chips that wrap. Their touch targets already space the rows. */
+export function ChipGroup(props: ViewProps) {
+  return <View {...props} style={styles.group} />;
 }
 
 interface ChipTabsProps<Value> {
@@ -98,6 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     alignItems: 'center',
   },
+  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   tabs: {flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER},
   tabsContent: {paddingHorizontal: GUTTER, gap: 8},
 });

@@ -2,9 +2,8 @@ import {useErrorText} from '@seamlane/client';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from './Banner';
-import {Button} from './Button';
-import {Row} from './Layout';
 import {Sheet, type SheetProps} from './Sheet';
+import {SheetActions} from './SheetActions';
 import {Text} from './Text';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
@@ -12,18 +11,20 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   confirmLabel: string;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onConfirm: () => unknown;
+  /** `onConfirm` changes only local state, so it stays enabled offline. */
+  worksOffline?: boolean;
 }
 
 export function ConfirmSheet({
   message,
   confirmLabel,
   onConfirm,
+  worksOffline,
   icon = 'alert-outline',
   tone = 'danger',
   children,
   ...sheetProps
 }: ConfirmSheetProps) {
-  const {t} = useTranslation();
   const {describeFailure} = useErrorText();
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorText, setErrorText] = useState<string | null>(null);
@@ -45,20 +46,18 @@ export function ConfirmSheet({
       icon={icon}
       tone={tone}
       footer={
-        <Row gap={12}>
-          <Button flex={1} variant="neutral" label={t('cancel')} onPress={sheetProps.onClose} />
-          <Button
-            flex={2}
-            variant={tone === 'danger' ? 'danger' : 'primary'}
-            label={confirmLabel}
-            isLoading={isConfirming}
-            onPress={confirmAction}
-          />
-        </Row>
+        <SheetActions
+          label={confirmLabel}
+          isDestructive={tone === 'danger'}
+          isLoading={isConfirming}
+          worksOffline={worksOffline}
+          onPress={confirmAction}
+          onCancel={sheetProps.onClose}>
+          {errorText !== null && <Banner tone="danger" message={errorText} />}
+        </SheetActions>
       }>
       <Text>{message}</Text>
       {children}
-      {errorText !== null && <Banner tone="danger" message={errorText} />}
     </Sheet>
   );
 }
@@ -67,6 +66,7 @@ export function DiscardSheet({onDiscard, onClose}: {onDiscard: () => void; onClo
   const {t} = useTranslation();
   return (
     <ConfirmSheet
+      worksOffline
       title={t('discardTitle')}
       message={t('discardMessage')}
       confirmLabel={t('discard')}

@@ -26,7 +26,8 @@ export function NoticeCard({
   children,
   ...cardProps
 }: NoticeCardProps) {
-  const color = useTheme().tones[tone];
+  const {colors, tones} = useTheme();
+  const color = tone === 'neutral' ? colors.chip : tones[tone];
   return (
     <Card {...cardProps} style={[styles.card, isHighlighted && {borderColor: color}]}>
       <View style={[styles.strip, {backgroundColor: color}]} />

@@ -9,23 +9,26 @@ export function Pill({
   label,
   tone = 'neutral',
   icon,
+  hasFixedWidthDigits,
 }: {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Keeps the width steady while a number in `label` changes. */
+  hasFixedWidthDigits?: boolean;
 }) {
   const {tones} = useTheme();
   return (
     <View style={[styles.pill, {backgroundColor: applyOpacity(tones[tone])}]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="captionStrong" tone={tone} style={styles.digits}>
+      <Text variant="captionStrong" tone={tone} style={hasFixedWidthDigits && styles.digits}>
         {label}
       </Text>
     </View>
   );
 }
 
-/** An unread count. It renders nothing for 0. */
+/** An unread count, which keeps its size so that it never covers its icon. It renders nothing for 0. */
 export function CountBadge({count}: {count: number}) {
   const {colors} = useTheme();
   if (count === 0) {
@@ -33,7 +36,7 @@ export function CountBadge({count}: {count: number}) {
   }
   return (
     <View style={[styles.badge, {backgroundColor: colors.danger}]}>
-      <Text variant="captionStrong" style={{color: colors.page}}>
+      <Text variant="captionStrong" allowFontScaling={false} style={{color: colors.page}}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

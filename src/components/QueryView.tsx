@@ -18,6 +18,16 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Returns whether the server refused a request, so that a retry would fail too. */
+export function isRefusal(error: unknown): boolean {
+  return isApiFailure(error) && !isRetryable(error);
+}
+
+export function RefusedState({error}: {error: unknown}) {
+  const {describeFailure} = useErrorText();
+  return <EmptyState icon="eye-off-outline" message={describeFailure(error)} />;
+}
+
 /** Renders a query's loading, failed or loaded state. Cached data stays visible unless the server refuses it. */
 export function QueryView<Data>({
   query,
@@ -28,8 +38,8 @@ export function QueryView<Data>({
   const {describeFailure} = useErrorText();
   const {currentData, error, isFetching, refetch} = query;
 
-  if (isApiFailure(error) && !isRetryable(error)) {
-    return <EmptyState icon="eye-off-outline" message={describeFailure(error)} />;
+  if (isRefusal(error)) {
+    return <RefusedState error={error} />;
   }
   if (currentData !== undefined) {
     return children(currentData);

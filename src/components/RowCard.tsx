@@ -10,17 +10,26 @@ interface RowCardProps {
   icon: IconName;
   tone?: Tone;
   title: string;
+  titleLineCount?: number;
   detail?: string;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function RowCard({icon, tone, title, detail, trailing, onPress}: RowCardProps) {
+export function RowCard({
+  icon,
+  tone,
+  title,
+  titleLineCount = 2,
+  detail,
+  trailing,
+  onPress,
+}: RowCardProps) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile name={icon} tone={tone} />
       <Column flex={1} gap={2}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {detail ? (

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Animated, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../context/themeContext';
+import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {applyOpacity, GUTTER, MAX_CONTENT_WIDTH, type Tone} from '../utils/theme';
 import {IconButton} from './Button';
 import {IconTile, type IconName} from './Icon';
@@ -27,6 +28,8 @@ export function Sheet({title, subtitle, icon, tone, onClose, footer, children}: 
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  // On a small phone, the full header and the keyboard would leave room for one field.
+  const hasFullHeader = !useIsKeyboardVisible();
   const [translateY] = useState(() => new Animated.Value(80));
 
   useEffect(() => {
@@ -56,13 +59,13 @@ export function Sheet({title, subtitle, icon, tone, onClose, footer, children}: 
           ]}>
           <View style={[styles.handle, {backgroundColor: colors.chip}]} />
           <Row gap={12} style={styles.header}>
-            {icon && <IconTile name={icon} tone={tone} size={50} isRound />}
+            {icon && hasFullHeader && <IconTile name={icon} tone={tone} size={50} isRound />}
             <Column flex={1} gap={2}>
               <Text role="heading" aria-level={2} variant="title">
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" tone="muted">
+                <Text variant="small" tone="muted" numberOfLines={hasFullHeader ? undefined : 1}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -72,7 +75,11 @@ export function Sheet({title, subtitle, icon, tone, onClose, footer, children}: 
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <Column style={styles.footer}>{footer}</Column>}
+          {footer && (
+            <Column gap={8} style={[styles.footer, {borderColor: colors.chip}]}>
+              {footer}
+            </Column>
+          )}
         </Animated.View>
       </KeyboardInsetView>
     </ModalLayer>
@@ -91,5 +98,5 @@ const styles = StyleSheet.create({
   handle: {alignSelf: 'center', width: 40, height: 5, borderRadius: 3, marginVertical: 10},
   header: {paddingLeft: 20, paddingRight: 8},
   content: {paddingHorizontal: 20, paddingVertical: GUTTER, gap: GUTTER},
-  footer: {paddingHorizontal: 20, paddingTop: 4, paddingBottom: GUTTER},
+  footer: {borderTopWidth: 1, paddingHorizontal: 20, paddingVertical: 12},
 });

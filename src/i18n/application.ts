@@ -2,7 +2,6 @@ import {defineTexts} from '@seamlane/contract';
 
 export const application = defineTexts({
   screenTitle: {en: 'Application', zh: '入驻申请'},
-  progress: {en: 'Step {{number}} of {{total}}', zh: '第 {{number}} 步，共 {{total}} 步'},
   'step.types': {en: 'Business type', zh: '企业类型'},
   'step.details': {en: 'Details', zh: '企业信息'},
   'step.agreement': {en: 'Agreement', zh: '签署协议'},

@@ -16,6 +16,10 @@ export const common = defineTexts({
   showCharacters: {en: 'Show characters', zh: '显示字符'},
   next: {en: 'Next', zh: '下一个'},
   previous: {en: 'Previous', zh: '上一个'},
+  currentStep: {
+    en: 'Step {{number}} of {{total}}: {{name}}',
+    zh: '第 {{number}} 步，共 {{total}} 步：{{name}}',
+  },
   searchForMore: {en: 'Search to find more.', zh: '搜索可查看更多选项。'},
 
   'connectivity.online': {en: 'Online', zh: '在线'},
@@ -29,10 +33,7 @@ export const common = defineTexts({
     en: 'Reconnecting. Showing what was saved.',
     zh: '正在重新连接，显示的是已保存的内容。',
   },
-  needsConnection: {
-    en: 'This needs a connection. It will work again when you are back online.',
-    zh: '此操作需要联网，恢复连接后即可使用。',
-  },
+  needsConnection: {en: 'This needs a connection.', zh: '此操作需要联网。'},
 
   openMenu: {en: 'Open menu', zh: '打开菜单'},
   closeMenu: {en: 'Close menu', zh: '关闭菜单'},

@@ -3,7 +3,7 @@ import {defineTexts} from '@seamlane/contract';
 
 export const orders = defineTexts({
   ...commonOrderTexts,
-  searchOrders: {en: 'Search by name or reference', zh: '搜索名称或订单号'},
+  searchOrders: {en: 'Name or order number', zh: '搜索名称或订单号'},
   'section.offered': {en: 'Offered', zh: '待接单'},
   'section.active': {en: 'Active', zh: '进行中'},
   'section.closed': {en: 'Closed', zh: '已结束'},

@@ -18,7 +18,7 @@ export const settings = defineTexts({
   'theme.dark': {en: 'Dark', zh: '深色'},
   timeZone: {en: 'Business time zone', zh: '企业时区'},
 
-  leave: {en: 'Leave', zh: '退出与注销'},
+  leave: {en: 'Sign out or delete', zh: '退出与注销'},
   deleteAccount: {en: 'Delete account', zh: '注销账号'},
   erasedTitle: {en: 'What is erased', zh: '将被删除的内容'},
   erasedDetail: {

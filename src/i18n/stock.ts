@@ -51,7 +51,7 @@ export const stock = defineTexts({
   },
 
   item: {en: 'Stock item', zh: '现货商品'},
-  itemHasRequest: {en: 'Head office is waiting for an answer', zh: '总部正在等待回复'},
+  itemHasRequest: {en: 'A request needs an answer', zh: '有请求待回复'},
   holds: {en: 'Holds', zh: '留货'},
   showEarlier: {en: 'Show earlier', zh: '查看更早记录'},
   recount: {en: 'Recount', zh: '盘点'},
@@ -87,6 +87,10 @@ export const stock = defineTexts({
     en: 'Separate several with commas: S, M, L, XL',
     zh: '多个尺码用逗号隔开，如：S，M，L，XL',
   },
+  rename: {en: 'Rename', zh: '改名'},
+  renameLabel: {en: 'Rename {{label}}', zh: '修改“{{label}}”'},
+  newLabel: {en: 'New name', zh: '新名称'},
+  labelUsed: {en: 'This item already has that name.', zh: '该商品已有此名称。'},
   removeLabel: {en: 'Remove {{label}}', zh: '移除 {{label}}'},
   removeLabelMessage: {en: 'Its quantities are removed with it.', zh: '对应的数量也会一并移除。'},
   gridHint: {
@@ -95,7 +99,7 @@ export const stock = defineTexts({
   },
   currency: {en: 'Currency', zh: '币种'},
   priceBasis: {en: 'Priced', zh: '计价方式'},
-  tierMinQty: {en: 'From quantity', zh: '起订量'},
+  tierMinQty: {en: 'From qty', zh: '起订量'},
   tierPrice: {en: 'Price', zh: '单价'},
   tierField: {en: 'Tier {{number}}: {{field}}', zh: '第 {{number}} 档{{field}}'},
   addTier: {en: 'Add a price tier', zh: '添加一档价格'},

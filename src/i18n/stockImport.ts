@@ -5,10 +5,6 @@ export const stockImport = defineTexts({
   'step.file': {en: 'File', zh: '选择文件'},
   'step.columns': {en: 'Columns', zh: '核对列'},
   'step.preview': {en: 'Preview', zh: '预览'},
-  currentStep: {
-    en: 'Step {{number}} of {{total}}: {{name}}',
-    zh: '第 {{number}} 步，共 {{total}} 步：{{name}}',
-  },
 
   chooseFile: {en: 'Choose a spreadsheet', zh: '选择库存表'},
   fileLimits: {

@@ -4,6 +4,7 @@ import {createAcceptedThread} from '../support/orders';
 import {
   buildVariants,
   createStockItem,
+  getStockItem,
   listQuantities,
   recountFirstVariant,
   requestCheck,
@@ -54,7 +55,7 @@ test('stock: an owner adds an item with a grid and a price tier', async ({server
   await page.getByLabel('Black / L').fill('1,200');
   await page.getByLabel('White / 7.5').fill('３０');
   await getButton(page, 'Add a price tier').click();
-  await page.getByLabel('Tier 1: From quantity').fill('50');
+  await page.getByLabel('Tier 1: From qty').fill('50');
   await page.getByLabel('Tier 1: Price').fill('4,20');
   await getButton(page, 'Save').click();
 
@@ -78,6 +79,34 @@ test('stock: saving an editor that was open during a recount keeps the recount',
 
   await expect(page.getByRole('group', {name: 'On hand 85 pcs'})).toBeVisible();
   expect(await listQuantities(owner, item)).toEqual([20, 65]);
+});
+
+test('stock: saving an editor that a link opened shows the item', async ({server, openApp}) => {
+  const owner = await createOwner(server);
+  const item = await createStockItem(owner);
+  const page = await openApp(owner, `/stock/items/${item.id}/edit`);
+
+  await page.getByLabel('Navy / M').fill('65');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('group', {name: 'On hand 65 pcs'})).toBeVisible();
+});
+
+test('stock: a renamed colour keeps its quantities', async ({server, openApp}) => {
+  const owner = await createOwner(server);
+  const item = await createStockItem(owner, {variants: buildVariants({S: 50, M: 60})});
+  const page = await openApp(owner, `/stock/items/${item.id}/edit`);
+
+  await getButton(page, 'Rename Navy').click();
+  await page.getByLabel('New name').fill('Midnight');
+  await getButton(page, 'Rename').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Item saved')).toBeVisible();
+  expect((await getStockItem(owner, item)).variants).toMatchObject([
+    {colour: 'Midnight', size: 'S', qty: 50},
+    {colour: 'Midnight', size: 'M', qty: 60},
+  ]);
 });
 
 test('stock: several stale items are confirmed as same at once', async ({server, openApp}) => {

@@ -1,7 +1,6 @@
 import {xor} from 'es-toolkit';
 import {useController, type FieldValues} from 'react-hook-form';
-import {Chip, type Option} from '../Chip';
-import {Row} from '../Layout';
+import {Chip, ChipGroup, type Option} from '../Chip';
 import {Field, type BoundFieldProps} from './Field';
 
 interface ChoiceFieldProps<Values extends FieldValues, Output> extends BoundFieldProps<
@@ -26,7 +25,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   const selectedValues: unknown[] = isMultiple ? field.value : [field.value];
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Row wrap role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={{rowGap: 0}}>
+      <ChipGroup role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map(option => (
           <Chip
             key={option.value}
@@ -38,7 +37,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
             }
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }

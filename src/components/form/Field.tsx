@@ -1,7 +1,7 @@
-import type {PropsWithChildren} from 'react';
+import {Children, type PropsWithChildren} from 'react';
 import {useFormState, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
 import {Banner} from '../Banner';
-import {Column} from '../Layout';
+import {Column, Row} from '../Layout';
 import {Text} from '../Text';
 
 /** The props of every field that is bound to a form. */
@@ -34,6 +34,17 @@ export function Field({
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+/** Fields of equal width, side by side. */
+export function FieldRow({children}: PropsWithChildren) {
+  return (
+    <Row gap={12} align="flex-start">
+      {Children.map(children, field => (
+        <Column flex={1}>{field}</Column>
+      ))}
+    </Row>
   );
 }
 

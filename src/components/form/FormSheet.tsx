@@ -1,13 +1,9 @@
 import type {SchemaForm} from '@seamlane/client';
 import {useState} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
-import {useIsOnline} from '../../context/connectivityContext';
-import {Button} from '../Button';
 import {DiscardSheet} from '../ConfirmSheet';
-import {Row} from '../Layout';
-import {OfflineNotice} from '../OfflineNotice';
 import {Sheet, type SheetProps} from '../Sheet';
+import {SheetActions} from '../SheetActions';
 import {FormError} from './Field';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Omit<SheetProps, 'footer'> {
@@ -30,8 +26,6 @@ export function FormSheet<Values extends FieldValues, Output>({
   children,
   ...sheetProps
 }: FormSheetProps<Values, Output>) {
-  const {t} = useTranslation();
-  const isBlocked = !useIsOnline() && !worksOffline;
   const {isDirty, isSubmitting} = useFormState({control: form.control});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
@@ -45,20 +39,16 @@ export function FormSheet<Values extends FieldValues, Output>({
       {...sheetProps}
       onClose={requestClose}
       footer={
-        <>
-          {isBlocked ? <OfflineNotice /> : <FormError control={form.control} />}
-          <Row gap={12}>
-            <Button flex={1} variant="neutral" label={t('cancel')} onPress={requestClose} />
-            <Button
-              flex={2}
-              variant={sheetProps.tone === 'danger' ? 'danger' : 'primary'}
-              label={submitLabel}
-              isLoading={isSubmitting}
-              disabled={isBlocked || isSubmitDisabled}
-              onPress={submitForm}
-            />
-          </Row>
-        </>
+        <SheetActions
+          label={submitLabel}
+          isDestructive={sheetProps.tone === 'danger'}
+          isLoading={isSubmitting}
+          disabled={isSubmitDisabled}
+          worksOffline={worksOffline}
+          onPress={submitForm}
+          onCancel={requestClose}>
+          <FormError control={form.control} />
+        </SheetActions>
       }>
       {children}
       {isConfirmingDiscard && (

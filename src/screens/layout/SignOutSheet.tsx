@@ -8,6 +8,7 @@ export function SignOutSheet({onClose}: {onClose: () => void}) {
   const dispatch = useAppDispatch();
   return (
     <ConfirmSheet
+      worksOffline
       icon="logout"
       title={t('signOutTitle')}
       message={t('signOutMessage')}

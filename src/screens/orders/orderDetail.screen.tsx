@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenParams, ScreenProps} from '../../../models/navigation';
 import {IconButton} from '../../components/Button';
+import {isRefusal, RefusedState} from '../../components/QueryView';
 import {usePermission} from '../../context/sessionContext';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useGetThreadQuery} from '../../services/ordersApi';
@@ -22,15 +23,24 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
   const {threadId, tab: requestedTab} = route.params;
   const {t} = useTranslation('orders');
   const navigation = useNavigation<NavigationProp<ScreenParams, 'OrderDetail'>>();
-  const {currentData: thread} = useGetThreadQuery({params: {threadId}});
+  const {currentData: thread, error} = useGetThreadQuery({params: {threadId}});
   const canAssign =
     usePermission('team.manage') && thread !== undefined && isThreadWritable(thread);
   const [isAssigning, setIsAssigning] = useState(false);
-  // On a small phone, the summary and the keyboard together would leave the chat no height.
   const isKeyboardVisible = useIsKeyboardVisible();
   const tabs = listOrderTabs(thread);
   const selectedTab = tabs.includes(requestedTab) ? requestedTab : 'chat';
   const Panel = PANELS[selectedTab];
+  // On a small phone, the summary, the tabs and the keyboard would leave the messages no height.
+  const isTypingMessage = isKeyboardVisible && selectedTab === 'chat';
+
+  if (isRefusal(error)) {
+    return (
+      <Screen title={t('order')}>
+        <RefusedState error={error} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
@@ -46,13 +56,15 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
           />
         )
       }>
-      {thread && !isKeyboardVisible && <OrderSummaryBar thread={thread} />}
-      <OrderTabs
-        tabs={tabs}
-        selectedTab={selectedTab}
-        unreadCount={thread?.unreadCount ?? 0}
-        onSelect={tab => navigation.setParams({tab})}
-      />
+      {thread && !isTypingMessage && <OrderSummaryBar thread={thread} />}
+      {!isTypingMessage && (
+        <OrderTabs
+          tabs={tabs}
+          selectedTab={selectedTab}
+          unreadCount={thread?.unreadCount ?? 0}
+          onSelect={tab => navigation.setParams({tab})}
+        />
+      )}
       <Panel key={threadId} threadId={threadId} />
       {isAssigning && <AssigneesSheet threadId={threadId} onClose={() => setIsAssigning(false)} />}
     </Screen>

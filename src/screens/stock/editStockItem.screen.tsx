@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../models/navigation';
 import {QueryView} from '../../components/QueryView';
+import {useOpenScreen} from '../../hooks/useOpenScreen';
 import {useGetStockItemQuery, useUpdateStockItemMutation} from '../../services/stockApi';
 import {Screen} from '../layout/Screen';
 import {ItemEditor} from './editor/ItemEditor';
@@ -22,6 +23,7 @@ function LoadedItemEditor({
   item: StockItem;
   fetchLatestItem: () => Promise<StockItem>;
 }) {
+  const openScreen = useOpenScreen();
   const [initialValues] = useState(() => buildFormValues(item));
   const [loadedVariants, setLoadedVariants] = useState<Variant[]>(item.variants);
   const form = useSchemaForm(itemFormSchema, initialValues);
@@ -40,7 +42,13 @@ function LoadedItemEditor({
     }
   }
 
-  return <ItemEditor form={form} onSave={saveItem} />;
+  return (
+    <ItemEditor
+      form={form}
+      onSave={saveItem}
+      onSaved={() => openScreen('StockItem', {itemId: item.id})}
+    />
+  );
 }
 
 export function EditStockItemScreen({route}: ScreenProps<'EditStockItem'>) {

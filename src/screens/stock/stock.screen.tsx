@@ -2,12 +2,11 @@ import {STALE_AFTER_DAYS, STOCK_FILTERS, type StockFilter} from '@seamlane/contr
 import {xor} from 'es-toolkit';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/Button';
 import {ChipTabs} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {FloatingActions} from '../../components/FloatingActions';
-import {Column} from '../../components/Layout';
+import {ListFilters} from '../../components/ListFilters';
 import {SearchBar} from '../../components/SearchBar';
 import type {Action} from '../../components/SwipeActions';
 import {showToast} from '../../components/Toast';
@@ -15,7 +14,6 @@ import {usePermission} from '../../context/sessionContext';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useOpenScreen} from '../../hooks/useOpenScreen';
 import {useGetStockSummaryQuery, useListStockItemsInfiniteQuery} from '../../services/stockApi';
-import {CARD_GAP, GUTTER} from '../../utils/theme';
 import {Screen} from '../layout/Screen';
 import {useStockExport} from '../stockImport/useStockExport';
 import {ConfirmStalePrompt, OpenRequestsPrompt} from './components/GridPrompts';
@@ -78,7 +76,7 @@ export function StockScreen() {
         {label: t('confirmMany'), icon: 'check-all', onPress: startSelection},
         {label: t('exportSheet'), icon: 'tray-arrow-down', onPress: startExport},
       ]}>
-      <Column gap={4} style={styles.filters}>
+      <ListFilters>
         <SearchBar placeholder={t('searchPlaceholder')} onSearch={setSearch} />
         <ChipTabs
           value={filter}
@@ -89,7 +87,7 @@ export function StockScreen() {
             count: itemCounts?.[value],
           }))}
         />
-      </Column>
+      </ListFilters>
       <ItemGrid
         key={`${filter} ${search}`}
         query={itemsQuery}
@@ -139,5 +137,3 @@ export function StockScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({filters: {paddingHorizontal: GUTTER, paddingTop: CARD_GAP}});

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ChipTabs} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
-import {Column} from '../../components/Layout';
+import {ListFilters} from '../../components/ListFilters';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {PagedList} from '../../components/PagedList';
 import {useGetStockSummaryQuery, useListStockRequestsInfiniteQuery} from '../../services/stockApi';
@@ -25,7 +25,7 @@ export function StockRequestsScreen() {
 
   return (
     <Screen title={t('stock:requests')}>
-      <Column gap={4} style={styles.filters}>
+      <ListFilters>
         <ChipTabs<RequestSection>
           value={section}
           onChange={setSection}
@@ -36,7 +36,7 @@ export function StockRequestsScreen() {
           ]}
         />
         {section === 'open' && <OfflineNotice />}
-      </Column>
+      </ListFilters>
       <PagedList
         key={section}
         query={requestsQuery}
@@ -58,7 +58,4 @@ export function StockRequestsScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  filters: {paddingHorizontal: GUTTER, paddingVertical: 8},
-  list: {padding: GUTTER, paddingTop: 0},
-});
+const styles = StyleSheet.create({list: {padding: GUTTER, paddingTop: 6}});

@@ -8,7 +8,7 @@ function declareColors(palette: Palette): string {
 }
 
 export const STYLESHEET = `
-:root{color-scheme:light dark;${declareColors(PALETTES.light)}}
+:root{color-scheme:light dark;scroll-padding-bottom:96px;${declareColors(PALETTES.light)}}
 @media(prefers-color-scheme:dark){:root{${declareColors(PALETTES.dark)}}}
 *{box-sizing:border-box;margin:0}
 body{background:var(--page);color:var(--text);overflow-wrap:anywhere;
@@ -28,7 +28,8 @@ h2{font-size:1.125rem;font-weight:800}
 .centered{justify-items:center;text-align:center}
 fieldset{min-width:0;padding:0;border:0}
 legend{padding:0 0 4px;font-weight:800}
-.sizes{display:grid;grid-template-columns:repeat(auto-fill,minmax(68px,1fr));gap:6px;text-align:center}
+.sizes{display:grid;grid-template-columns:repeat(auto-fit,minmax(3.25rem,1fr));gap:6px;text-align:center}
+.sizes input,.sizes p b{font-size:1rem}
 .wide .sizes{grid-template-columns:1fr 1fr}
 .single .sizes{grid-template-columns:1fr}
 label,.sizes p{color:var(--muted);font-size:.875rem;font-weight:700}
@@ -39,7 +40,8 @@ input[aria-invalid]{border:2px solid var(--danger)}
 .sizes b{background:var(--raised)}
 .error{color:var(--danger);font-weight:700}
 .card.error{border-color:var(--danger)}
-.pair{display:grid;grid-template-columns:1fr 1fr;gap:12px}
+.pair{position:sticky;bottom:0;display:grid;grid-template-columns:1fr 1fr;gap:12px;
+  margin:-12px 0;padding:12px 0;background:var(--page)}
 button,summary{width:100%;min-height:56px;padding:14px 8px;border:2px solid transparent;border-radius:12px;
   background:var(--primary);color:var(--onPrimary);font:inherit;font-size:1.125rem;font-weight:800;
   text-align:center;list-style:none;cursor:pointer}

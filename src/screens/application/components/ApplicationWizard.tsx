@@ -3,6 +3,8 @@ import {timeZoneSchema} from '@seamlane/contract';
 import type {ApplicationForm} from '@seamlane/contract/applications';
 import {omit} from 'es-toolkit';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StepIndicator} from '../../../components/StepIndicator';
 import {useServices} from '../../../context/servicesContext';
 import {sessionRefreshed} from '../../../features/authSlice';
 import {useHardwareBack} from '../../../hooks/useHardwareBack';
@@ -12,9 +14,11 @@ import {useApplicationDraft} from '../useApplicationDraft';
 import {AgreementStep} from './AgreementStep';
 import {BusinessDetailsStep} from './BusinessDetailsStep';
 import {BusinessTypeStep} from './BusinessTypeStep';
-import {StepIndicator} from './StepIndicator';
+
+const STEPS = ['types', 'details', 'agreement'] as const;
 
 export function ApplicationWizard({agreement, submitted}: ApplicationForm) {
+  const {t} = useTranslation('application');
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const {locale} = useServices();
@@ -42,7 +46,7 @@ export function ApplicationWizard({agreement, submitted}: ApplicationForm) {
 
   return (
     <>
-      <StepIndicator stepIndex={stepIndex} />
+      <StepIndicator labels={STEPS.map(step => t(`step.${step}`))} stepIndex={stepIndex} />
       {stepIndex === 0 && (
         <BusinessTypeStep draft={draft} onChange={updateDraft} onSubmit={() => openStep(1)} />
       )}

@@ -1,9 +1,8 @@
 import type {Invitation} from '@seamlane/contract/team';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {Row} from '../../../components/Layout';
 import {NoticeCard} from '../../../components/NoticeCard';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {SectionTitle} from '../../../components/SectionTitle';
@@ -35,7 +34,7 @@ function InvitationCard({memberId, businessName, ownerName, ownerEmail}: Invitat
       tone="primary"
       title={businessName}
       detail={t('invitedBy', {ownerName, ownerEmail})}>
-      <Row gap={12}>
+      <ButtonRow>
         <Button
           isCompact
           flex={1}
@@ -44,7 +43,7 @@ function InvitationCard({memberId, businessName, ownerName, ownerEmail}: Invitat
           onPress={() => setIsDeclining(true)}
         />
         <Button isCompact flex={2} label={t('join')} isLoading={isJoining} onPress={joinBusiness} />
-      </Row>
+      </ButtonRow>
       {isDeclining && (
         <ConfirmSheet
           title={t('declineTitle')}

@@ -3,9 +3,9 @@ import {useEffect, useEffectEvent, type PropsWithChildren, type Ref} from 'react
 import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {FormError} from '../../../components/form/Field';
-import {Column, Row} from '../../../components/Layout';
+import {Column} from '../../../components/Layout';
 import {ActionBar, ScrollBody} from '../../../components/ScrollBody';
 import {Text} from '../../../components/Text';
 import {GUTTER} from '../../../utils/theme';
@@ -63,7 +63,7 @@ export function WizardStep<Values extends FieldValues, Output>({
       </ScrollBody>
       <ActionBar>
         <FormError control={control} />
-        <Row gap={12}>
+        <ButtonRow>
           {onPrevious && (
             <Button flex={1} variant="neutral" label={t('previousStep')} onPress={onPrevious} />
           )}
@@ -73,7 +73,7 @@ export function WizardStep<Values extends FieldValues, Output>({
             isLoading={isSubmitting}
             onPress={form.createSubmitHandler(onSubmit)}
           />
-        </Row>
+        </ButtonRow>
       </ActionBar>
     </>
   );

@@ -69,6 +69,7 @@ export function ChatOverlay({overlay, onSent, onClose}: ChatOverlayProps) {
     case 'discard':
       return (
         <ConfirmSheet
+          worksOffline
           title={t('discardTitle')}
           message={t('discardMessage')}
           confirmLabel={t('discard')}

@@ -12,9 +12,10 @@ import {showToast} from '../../../components/Toast';
 import {Touchable} from '../../../components/Touchable';
 import {useTheme} from '../../../context/themeContext';
 import {useDraft} from '../../../hooks/useDraft';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useChat} from '../chatContext';
 import {useOutbox} from '../useOutbox';
-import {ComposerActions} from './ComposerActions';
+import {ComposerActions, UrgentSwitch} from './ComposerActions';
 import {StagedAttachments} from './StagedAttachments';
 
 /** Holds the text in its own state, so that a keystroke renders nothing else. */
@@ -26,6 +27,7 @@ export function Composer({searchButton, onSent}: {searchButton: ReactNode; onSen
   const [text, setText] = useState(() => draft.read() ?? '');
   const [isUrgent, setIsUrgent] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const canSend = text.trim() !== '' || stagedAttachments.length > 0;
   const remainingFileCount = MAX_MESSAGE_FILES - stagedAttachments.length;
 
@@ -60,11 +62,13 @@ export function Composer({searchButton, onSent}: {searchButton: ReactNode; onSen
   }
 
   return (
-    <View>
-      <Row gap={0}>
-        <ComposerActions isUrgent={isUrgent} onUrgentChange={setIsUrgent} />
-        {searchButton}
-      </Row>
+    <View style={isKeyboardVisible && styles.withoutActions}>
+      {!isKeyboardVisible && (
+        <Row gap={0}>
+          <ComposerActions isUrgent={isUrgent} onUrgentChange={setIsUrgent} />
+          {searchButton}
+        </Row>
+      )}
       {stagedAttachments.length > 0 && <StagedAttachments attachments={stagedAttachments} />}
       <Row gap={6} align="flex-end">
         <IconButton icon="paperclip" label={t('attach')} onPress={openPicker} />
@@ -82,6 +86,9 @@ export function Composer({searchButton, onSent}: {searchButton: ReactNode; onSen
             style={styles.input}
           />
         </Column>
+        {isKeyboardVisible && (
+          <UrgentSwitch isIconOnly isUrgent={isUrgent} onUrgentChange={setIsUrgent} />
+        )}
         <Touchable
           aria-label={t('send')}
           disabled={!canSend}
@@ -105,6 +112,7 @@ export function Composer({searchButton, onSent}: {searchButton: ReactNode; onSen
 }
 
 const styles = StyleSheet.create({
+  withoutActions: {paddingTop: 8},
   input: {
     maxHeight: 124,
     paddingTop: 12,

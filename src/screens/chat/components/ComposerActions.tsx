@@ -14,37 +14,58 @@ interface ActionChipProps {
   tone: Tone;
   /** Makes the chip a switch. */
   isChecked?: boolean;
+  isIconOnly?: boolean;
   onPress: () => void;
 }
 
-function ActionChip({icon, label, tone, isChecked, onPress}: ActionChipProps) {
+function ActionChip({icon, label, tone, isChecked, isIconOnly, onPress}: ActionChipProps) {
   const {colors, tones} = useTheme();
   const color = isChecked ? colors.card : tones[tone];
   const backgroundColor = isChecked ? tones[tone] : applyOpacity(tones[tone]);
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'switch'}
+      aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
       style={styles.target}>
       <Row gap={4} style={[styles.chip, {backgroundColor}]}>
         <Icon name={icon} size={16} color={color} />
-        <Text variant="smallStrong" style={{color}}>
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text variant="smallStrong" style={{color}}>
+            {label}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );
 }
 
-export function ComposerActions({
-  isUrgent,
-  onUrgentChange,
-}: {
+interface UrgentProps {
   isUrgent: boolean;
   onUrgentChange: (isUrgent: boolean) => void;
-}) {
-  const {t} = useTranslation(['quotes', 'chat']);
+}
+
+export function UrgentSwitch({
+  isUrgent,
+  onUrgentChange,
+  isIconOnly,
+}: UrgentProps & Pick<ActionChipProps, 'isIconOnly'>) {
+  const {t} = useTranslation('chat');
+  return (
+    <ActionChip
+      icon={isUrgent ? 'lightning-bolt' : 'lightning-bolt-outline'}
+      tone={isUrgent ? 'danger' : 'neutral'}
+      label={t('urgent')}
+      isChecked={isUrgent}
+      isIconOnly={isIconOnly}
+      onPress={() => onUrgentChange(!isUrgent)}
+    />
+  );
+}
+
+export function ComposerActions(urgentProps: UrgentProps) {
+  const {t} = useTranslation('quotes');
   const {pricing, canQuote, openOverlay} = useChat();
   const request = pricing?.priceRequests.find(({isAnswered}) => !isAnswered);
 
@@ -54,13 +75,7 @@ export function ComposerActions({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
-      <ActionChip
-        icon={isUrgent ? 'lightning-bolt' : 'lightning-bolt-outline'}
-        tone={isUrgent ? 'danger' : 'neutral'}
-        label={t('chat:urgent')}
-        isChecked={isUrgent}
-        onPress={() => onUrgentChange(!isUrgent)}
-      />
+      <UrgentSwitch {...urgentProps} />
       {canQuote && request && (
         <ActionChip
           icon="tag-outline"
@@ -85,6 +100,11 @@ export function ComposerActions({
 
 const styles = StyleSheet.create({
   content: {gap: 8, paddingLeft: 4},
-  target: {minHeight: MIN_TOUCH_SIZE + 4, justifyContent: 'center'},
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   chip: {minHeight: 32, borderRadius: 20, paddingHorizontal: 12},
 });

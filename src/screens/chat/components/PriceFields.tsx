@@ -4,9 +4,10 @@ import type {Price, Pricing} from '@seamlane/contract/quotes';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {FieldRow} from '../../../components/form/Field';
 import {SelectField} from '../../../components/form/SelectField';
 import {TextField} from '../../../components/form/TextField';
-import {Column, Row} from '../../../components/Layout';
+import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/themeContext';
 import {FactRow} from './PriceCard';
@@ -48,25 +49,21 @@ export function PriceFields(props: PriceFieldsProps) {
 
   return (
     <Column gap={8}>
-      <Row gap={12} align="flex-start">
-        <Column flex={1}>
-          <TextField
-            control={control}
-            name="unitPrice"
-            kind="decimal"
-            label={t('unitPrice')}
-            hint={describeBasis(priceBasis)}
-          />
-        </Column>
-        <Column flex={1}>
-          <SelectField
-            control={control}
-            name="currency"
-            label={t('currency')}
-            options={CURRENCY_OPTIONS}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <TextField
+          control={control}
+          name="unitPrice"
+          kind="decimal"
+          label={t('unitPrice')}
+          hint={describeBasis(priceBasis)}
+        />
+        <SelectField
+          control={control}
+          name="currency"
+          label={t('currency')}
+          options={CURRENCY_OPTIONS}
+        />
+      </FieldRow>
       {unitPrice !== undefined && (
         <PricePreview {...props} price={{unitPrice, currency, priceBasis}} />
       )}

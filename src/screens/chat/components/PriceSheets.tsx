@@ -12,9 +12,9 @@ import {
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
+import {FieldRow} from '../../../components/form/Field';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
-import {Column, Row} from '../../../components/Layout';
 import {useReplyToPriceRequestMutation, useSendQuoteMutation} from '../../../services/quotesApi';
 import {PriceFields} from './PriceFields';
 
@@ -79,20 +79,16 @@ export function QuoteSheet({
       <FormProvider {...form}>
         <PriceFields pricing={pricing} quantity={pricing.quantity} />
       </FormProvider>
-      <Row gap={12} align="flex-start">
-        <Column flex={1}>
-          <TextField control={control} name="moq" kind="integer" label={t('moq')} suffix={unit} />
-        </Column>
-        <Column flex={1}>
-          <TextField
-            control={control}
-            name="leadDays"
-            kind="integer"
-            label={t('leadTime')}
-            suffix={t('days')}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <TextField control={control} name="moq" kind="integer" label={t('moq')} suffix={unit} />
+        <TextField
+          control={control}
+          name="leadDays"
+          kind="integer"
+          label={t('leadTime')}
+          suffix={t('days')}
+        />
+      </FieldRow>
       <TextField
         control={control}
         name="terms"

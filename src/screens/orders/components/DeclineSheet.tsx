@@ -2,10 +2,9 @@ import {useSchemaForm} from '@seamlane/client';
 import {reasonRequestSchema} from '@seamlane/contract/offers';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/Chip';
+import {Chip, ChipGroup} from '../../../components/Chip';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
-import {Row} from '../../../components/Layout';
 import {useDeclineOfferMutation} from '../../../services/ordersApi';
 
 const COMMON_REASONS = ['capacity', 'price', 'dueDate', 'quantity', 'product'] as const;
@@ -30,7 +29,7 @@ export function DeclineSheet({threadId, onClose}: {threadId: string; onClose: ()
       onClose={onClose}>
       <TextField control={form.control} name="reason" kind="multiline" label={t('reason')} />
       {!hasOwnReason && (
-        <Row wrap role="radiogroup" aria-label={t('commonReasons')} gap={4}>
+        <ChipGroup role="radiogroup" aria-label={t('commonReasons')}>
           {commonReasons.map(reason => (
             <Chip
               key={reason}
@@ -40,7 +39,7 @@ export function DeclineSheet({threadId, onClose}: {threadId: string; onClose: ()
               onPress={() => form.setValue('reason', reason, {shouldValidate: true})}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
     </FormSheet>
   );

@@ -2,8 +2,7 @@ import {isApiFailure, useErrorText} from '@seamlane/client';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Layout';
+import {Button, ButtonRow} from '../../../components/Button';
 import {OfflineNotice} from '../../../components/OfflineNotice';
 import {ActionBar} from '../../../components/ScrollBody';
 import {useIsOnline} from '../../../context/connectivityContext';
@@ -34,7 +33,7 @@ export function OfferActions({threadId}: {threadId: string}) {
     <ActionBar>
       <OfflineNotice />
       {isOnline && error && <Banner tone="danger" message={describeFailure(error)} />}
-      <Row>
+      <ButtonRow>
         <Button
           variant="neutral"
           label={t('decline')}
@@ -55,7 +54,7 @@ export function OfferActions({threadId}: {threadId: string}) {
           isLoading={isAccepting}
           onPress={() => acceptOffer({params: {threadId}})}
         />
-      </Row>
+      </ButtonRow>
       {openSheet === 'decline' && <DeclineSheet threadId={threadId} onClose={closeSheet} />}
       {openSheet === 'ask' && <AskSheet threadId={threadId} onClose={closeSheet} />}
     </ActionBar>

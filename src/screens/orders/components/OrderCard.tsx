@@ -13,9 +13,9 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/themeContext';
 import {usePrefetchThread} from '../../../services/ordersApi';
-import {usePriceText} from '../usePriceText';
+import {useOrderPriceText} from '../useOrderPriceText';
 import {useThreadNavigation} from '../useThreadNavigation';
-import {StatusPill} from './StatusPills';
+import {StatusPill} from './StatusPill';
 
 const PICTURE_SIZE = 68;
 
@@ -58,7 +58,7 @@ export const OrderCard = memo(function OrderCard({thread}: {thread: ThreadSummar
   const {colors} = useTheme();
   const {formatOrderQuantity, formatLateness} = useOrderFormat();
   const {openOffer, openTab} = useThreadNavigation(threadId);
-  const priceText = usePriceText(thread);
+  const priceText = useOrderPriceText(thread);
   const prefetchThread = usePrefetchThread();
   const isOngoing = isThreadWritable(thread);
 

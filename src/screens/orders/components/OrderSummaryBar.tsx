@@ -1,43 +1,52 @@
 import {useOrderFormat} from '@seamlane/client/orders';
 import type {ThreadSummary} from '@seamlane/contract/orders';
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/Layout';
+import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useTheme} from '../../../context/themeContext';
-import {GUTTER} from '../../../utils/theme';
-import {usePriceText} from '../usePriceText';
+import {GUTTER, MIN_TOUCH_SIZE} from '../../../utils/theme';
+import {useOrderPriceText} from '../useOrderPriceText';
 import {useThreadNavigation} from '../useThreadNavigation';
-import {LatenessPill, StatusPill} from './StatusPills';
+import {StatusPill} from './StatusPill';
 
 /** The order's status and terms above its tabs. It opens the brief. */
 export function OrderSummaryBar({thread}: {thread: ThreadSummary}) {
   const {t} = useTranslation('orders');
   const {colors} = useTheme();
-  const {formatOrderQuantity} = useOrderFormat();
+  const {formatOrderQuantity, formatLateness} = useOrderFormat();
   const {openOffer} = useThreadNavigation(thread.threadId);
-  const priceText = usePriceText(thread);
+  const priceText = useOrderPriceText(thread);
+  const lateness = formatLateness(thread);
   return (
     <Touchable onPress={openOffer} style={[styles.bar, {backgroundColor: colors.card}]}>
-      <Row gap={0}>
-        <Row wrap flex={1} gap={6}>
-          <StatusPill thread={thread} />
-          <LatenessPill thread={thread} />
-        </Row>
-        <Text variant="smallStrong" tone="primary">
-          {t('details')}
+      <Column flex={1} gap={0}>
+        <Text
+          variant="smallStrong"
+          numberOfLines={1}>{`${formatOrderQuantity(thread)} · ${priceText}`}</Text>
+        <Text variant="caption" tone={lateness ? 'danger' : 'muted'} numberOfLines={1}>
+          {compact([lateness, t('dueOn', {date: thread.dueDate})]).join(' · ')}
         </Text>
-        <Icon name="chevron-right" size={18} tone="primary" />
-      </Row>
-      <Text variant="caption" tone="muted">
-        {[formatOrderQuantity(thread), priceText, t('dueOn', {date: thread.dueDate})].join(' · ')}
-      </Text>
+      </Column>
+      <StatusPill thread={thread} />
+      <View role="img" aria-label={t('details')}>
+        <Icon name="chevron-right" tone="primary" />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {gap: 6, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 2},
+  bar: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+    paddingTop: 8,
+  },
 });

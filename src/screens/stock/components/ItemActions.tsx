@@ -2,8 +2,7 @@ import {joinDetails} from '@seamlane/client/stock';
 import type {StockItem, VariantCount} from '@seamlane/contract/stock';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Layout';
+import {Button, ButtonRow} from '../../../components/Button';
 import {OfflineNotice} from '../../../components/OfflineNotice';
 import {ActionBar} from '../../../components/ScrollBody';
 import {showToast} from '../../../components/Toast';
@@ -35,7 +34,7 @@ export function CountActions({item}: {item: StockItem}) {
   return (
     <ActionBar>
       <OfflineNotice />
-      <Row>
+      <ButtonRow>
         <Button
           isCompact
           flex={1}
@@ -53,7 +52,7 @@ export function CountActions({item}: {item: StockItem}) {
             onPress={() => setIsRecounting(true)}
           />
         )}
-      </Row>
+      </ButtonRow>
       {isRecounting && (
         <CountSheet
           title={t('recount')}

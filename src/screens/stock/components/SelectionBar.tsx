@@ -1,6 +1,6 @@
 import {union} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {Row} from '../../../components/Layout';
 import {OfflineNotice} from '../../../components/OfflineNotice';
 import {ActionBar} from '../../../components/ScrollBody';
@@ -36,7 +36,7 @@ export function SelectionBar({selectedIds, loadedIds, onChange}: SelectionBarPro
           onPress={() => onChange(union(selectedIds, loadedIds))}
         />
       </Row>
-      <Row gap={12}>
+      <ButtonRow>
         <Button
           isCompact
           flex={1}
@@ -52,7 +52,7 @@ export function SelectionBar({selectedIds, loadedIds, onChange}: SelectionBarPro
           disabled={!isOnline || selectedIds.length === 0}
           onPress={() => confirmItems(selectedIds).then(endSelection, showFailure)}
         />
-      </Row>
+      </ButtonRow>
     </ActionBar>
   );
 }

@@ -48,6 +48,11 @@ export function GridSection({form}: {form: ItemForm}) {
     });
   }
 
+  function renameEntry(axis: keyof Axes, renamedEntry: AxisEntry) {
+    const entries = axes[axis].map(entry => (entry.id === renamedEntry.id ? renamedEntry : entry));
+    form.setValue(axis, entries, {shouldDirty: true});
+  }
+
   function requestRemoval(removal: Removal) {
     if (listRemovedCells(removal).some(cell => form.getValues(cell.name))) {
       setPendingRemoval(removal);
@@ -67,6 +72,7 @@ export function GridSection({form}: {form: ItemForm}) {
           onAdd={labels =>
             form.setValue(axis, appendLabels(axes[axis], labels), {shouldDirty: true})
           }
+          onRename={entry => renameEntry(axis, entry)}
           onRemove={entry => requestRemoval({axis, entry})}
         />
       ))}
@@ -78,6 +84,7 @@ export function GridSection({form}: {form: ItemForm}) {
       </Card>
       {pendingRemoval && (
         <ConfirmSheet
+          worksOffline
           title={t('removeLabel', {label: pendingRemoval.entry.label})}
           message={t('removeLabelMessage')}
           confirmLabel={t('common:remove')}

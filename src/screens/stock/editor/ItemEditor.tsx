@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {CATEGORIES, UNITS} from '@seamlane/contract';
 import {MAX_ITEM_PHOTOS, type NewItem} from '@seamlane/contract/stock';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Controller, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
@@ -22,13 +21,14 @@ import {PriceSection} from './PriceSection';
 
 interface ItemEditorProps {
   form: ItemForm;
-  /** The screen closes when this resolves. When it rejects, the form shows why and keeps its input. */
+  /** When this rejects, the form shows why and keeps its input. */
   onSave: (item: NewItem) => Promise<unknown>;
+  onSaved: () => void;
 }
 
-function SaveBar({form, onSave, isUploading}: ItemEditorProps & {isUploading: boolean}) {
+function SaveBar({form, onSave, onSaved, isUploading}: ItemEditorProps & {isUploading: boolean}) {
   const {t} = useTranslation(['stock', 'common']);
-  const navigation = useNavigation();
+  const leaveEditor = useEffectEvent(onSaved);
   const isOnline = useIsOnline();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
   const [isSaved, setIsSaved] = useState(false);
@@ -36,9 +36,9 @@ function SaveBar({form, onSave, isUploading}: ItemEditorProps & {isUploading: bo
   // Leaves in an effect, after the render that switches the guard off.
   useEffect(() => {
     if (isSaved) {
-      navigation.goBack();
+      leaveEditor();
     }
-  }, [isSaved, navigation]);
+  }, [isSaved]);
 
   const saveItem = form.createSubmitHandler(async item => {
     await onSave(item);
@@ -60,7 +60,7 @@ function SaveBar({form, onSave, isUploading}: ItemEditorProps & {isUploading: bo
   );
 }
 
-export function ItemEditor({form, onSave}: ItemEditorProps) {
+export function ItemEditor({form, onSave, onSaved}: ItemEditorProps) {
   const {t} = useTranslation(['stock', 'labels']);
   const uploads = useUploads();
   const {control} = form;
@@ -111,7 +111,12 @@ export function ItemEditor({form, onSave}: ItemEditorProps) {
         <GridSection form={form} />
         <PriceSection form={form} />
       </ScrollBody>
-      <SaveBar form={form} onSave={onSave} isUploading={uploads.progress !== null} />
+      <SaveBar
+        form={form}
+        onSave={onSave}
+        onSaved={onSaved}
+        isUploading={uploads.progress !== null}
+      />
     </>
   );
 }

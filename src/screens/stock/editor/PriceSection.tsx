@@ -4,6 +4,7 @@ import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
+import {FieldRow} from '../../../components/form/Field';
 import {SelectField} from '../../../components/form/SelectField';
 import {TextField} from '../../../components/form/TextField';
 import {Column, Row} from '../../../components/Layout';
@@ -23,24 +24,20 @@ export function PriceSection({form: {control}}: {form: ItemForm}) {
     <>
       <SectionTitle title={t('priceTiers')} />
       {tiers.length > 0 && (
-        <Row align="flex-start">
-          <Column flex={1}>
-            <SelectField
-              control={control}
-              name="currency"
-              label={t('currency')}
-              options={CURRENCIES.map(value => ({value, label: value}))}
-            />
-          </Column>
-          <Column flex={1}>
-            <SelectField
-              control={control}
-              name="priceBasis"
-              label={t('priceBasis')}
-              options={PRICE_BASES.map(value => ({value, label: t(`labels:priceBasis.${value}`)}))}
-            />
-          </Column>
-        </Row>
+        <FieldRow>
+          <SelectField
+            control={control}
+            name="currency"
+            label={t('currency')}
+            options={CURRENCIES.map(value => ({value, label: value}))}
+          />
+          <SelectField
+            control={control}
+            name="priceBasis"
+            label={t('priceBasis')}
+            options={PRICE_BASES.map(value => ({value, label: t(`labels:priceBasis.${value}`)}))}
+          />
+        </FieldRow>
       )}
       {tiers.map((tier, index) => (
         <Row key={tier.id} align="flex-start">

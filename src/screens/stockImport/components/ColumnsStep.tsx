@@ -12,9 +12,9 @@ import {RowCard} from '../../../components/RowCard';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Text} from '../../../components/Text';
 import {usePreviewStockImportMutation} from '../../../services/stockImportApi';
+import {ImportProgress} from './ImportProgress';
 import type {Preview} from './PreviewStep';
 import {StepActions} from './StepActions';
-import {StepIndicator} from './StepIndicator';
 import {TableCard} from './TableCard';
 
 const CURRENCY_OPTIONS = CURRENCIES.map(value => ({value, label: value}));
@@ -57,7 +57,7 @@ export function ColumnsStep({
 
   return (
     <>
-      <StepIndicator currentStep="columns" />
+      <ImportProgress currentStep="columns" />
       <ScrollBody>
         <Text variant="small" tone="muted">
           {t('columnsHint')}

@@ -16,8 +16,8 @@ import {useServices} from '../../../context/servicesContext';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {uploadStockSheet} from '../../../services/stockImportApi';
 import {useStockExport} from '../useStockExport';
+import {ImportProgress} from './ImportProgress';
 import {LayoutExamples} from './LayoutExamples';
-import {StepIndicator} from './StepIndicator';
 
 export function FileStep({onUploaded}: {onUploaded: (stockImport: StockImport) => void}) {
   const {t} = useTranslation(['stockImport', 'common']);
@@ -66,7 +66,7 @@ export function FileStep({onUploaded}: {onUploaded: (stockImport: StockImport) =
 
   return (
     <>
-      <StepIndicator currentStep="file" />
+      <ImportProgress currentStep="file" />
       <ScrollBody>
         <OfflineNotice />
         <UploadZone

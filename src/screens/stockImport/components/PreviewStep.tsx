@@ -15,8 +15,8 @@ import {
 } from '../../../services/stockImportApi';
 import {CARD_GAP, GUTTER} from '../../../utils/theme';
 import {EntryCard} from './EntryCard';
+import {ImportProgress} from './ImportProgress';
 import {StepActions} from './StepActions';
-import {StepIndicator} from './StepIndicator';
 
 export interface Preview extends ImportSummary {
   id: string;
@@ -89,7 +89,7 @@ export function PreviewStep({
 
   return (
     <>
-      <StepIndicator currentStep="preview" />
+      <ImportProgress currentStep="preview" />
       <Row wrap gap={0} role="tablist" style={styles.tabs}>
         {outcomes.map(value => (
           <Chip

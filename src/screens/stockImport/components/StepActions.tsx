@@ -2,8 +2,7 @@ import {useErrorText} from '@seamlane/client';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Layout';
+import {Button, ButtonRow} from '../../../components/Button';
 import {OfflineNotice} from '../../../components/OfflineNotice';
 import {ActionBar} from '../../../components/ScrollBody';
 import {useIsOnline} from '../../../context/connectivityContext';
@@ -35,7 +34,7 @@ export function StepActions({
       <OfflineNotice />
       {error !== undefined && isOnline && <Banner tone="danger" message={describeFailure(error)} />}
       {children}
-      <Row gap={12}>
+      <ButtonRow>
         <Button
           flex={1}
           variant="neutral"
@@ -50,7 +49,7 @@ export function StepActions({
           disabled={disabled || !isOnline}
           onPress={onContinue}
         />
-      </Row>
+      </ButtonRow>
     </ActionBar>
   );
 }

@@ -62,16 +62,12 @@ function RequestedItem({request}: {request: StockRequest}) {
       </Row>
       {hasNamedVariant &&
         summarizeRequestLines(request).map(({colour, quantities}) => (
-          <Row key={colour} wrap gap={2} justify="space-between">
-            {colour !== '' && (
-              <Text variant="smallStrong" style={styles.colour}>
-                {colour}
-              </Text>
-            )}
+          <Column key={colour} gap={0}>
+            {colour !== '' && <Text variant="smallStrong">{colour}</Text>}
             <Text variant="small" tone="neutral">
               {quantities}
             </Text>
-          </Row>
+          </Column>
         ))}
     </Touchable>
   );
@@ -126,5 +122,4 @@ export function RequestCard({request, children}: PropsWithChildren<{request: Sto
 const styles = StyleSheet.create({
   item: {borderRadius: 12, padding: 10, gap: 6},
   photo: {width: 60, height: 60, borderRadius: 10},
-  colour: {marginRight: 6},
 });

@@ -7,7 +7,7 @@ import {
 } from '@seamlane/contract/stock-requests';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
+import {Button, ButtonRow} from '../../../components/Button';
 import {Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {useIsOnline} from '../../../context/connectivityContext';
@@ -45,7 +45,7 @@ export function RequestControls({request, onOpenSheet}: RequestControlsProps) {
 
   return (
     <>
-      <Row align="stretch" gap={6}>
+      <ButtonRow>
         {ANSWERS_BY_KIND[request.kind].map(answer => (
           <Button
             key={answer}
@@ -57,7 +57,7 @@ export function RequestControls({request, onOpenSheet}: RequestControlsProps) {
             onPress={() => startAnswer(answer)}
           />
         ))}
-      </Row>
+      </ButtonRow>
       <Row justify="space-between" style={styles.linkRow}>
         <Text variant="caption" tone="muted">
           {request.linkExpiresAt

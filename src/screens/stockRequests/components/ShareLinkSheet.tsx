@@ -4,8 +4,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Layout';
+import {Button, ButtonRow} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useServices} from '../../../context/servicesContext';
@@ -46,10 +45,10 @@ function LinkActions({request, url}: {request: StockRequest; url: string}) {
           message={t(copyResult)}
         />
       )}
-      <Row gap={12}>
+      <ButtonRow>
         <Button flex={1} variant="secondary" label={t('copy')} onPress={copyLink} />
         <Button flex={2} icon="share-variant" label={t('share')} onPress={shareLink} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

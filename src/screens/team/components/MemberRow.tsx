@@ -33,6 +33,7 @@ export function MemberRow({member}: {member: Member}) {
           icon={isInvited ? 'email-outline' : 'account-outline'}
           tone={isInvited ? 'warning' : 'primary'}
           title={member.name ?? member.email}
+          titleLineCount={1}
           detail={t(isInvited ? 'notJoined' : accessKey)}
           onPress={() => openScreen('TeamMember', {memberId: member.id})}
         />

@@ -17,6 +17,7 @@ import {RemoveMemberSheet} from './RemoveMemberSheet';
 function MemberCard({member}: {member: Member}) {
   const {t} = useTranslation(['team', 'common']);
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const {resendInvitation, isResending} = useResendInvitation(member);
   const [isRemoving, setIsRemoving] = useState(false);
   const isInvited = member.inviteStatus === 'invited';
@@ -48,6 +49,7 @@ function MemberCard({member}: {member: Member}) {
             icon="email-sync-outline"
             label={t('resend')}
             isLoading={isResending}
+            disabled={!isOnline}
             onPress={resendInvitation}
           />
         )}

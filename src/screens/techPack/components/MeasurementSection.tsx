@@ -24,7 +24,7 @@ const ROWS_PER_HEADER = 10;
 const MIN_ROW_HEIGHT = 50;
 /** These lengths grow with the system's font scale. */
 const HEADER_HEIGHT = 40;
-const MIN_COLUMN_WIDTHS = {cm: 54, in: 74};
+const MIN_COLUMN_WIDTHS = {cm: 50, in: 74};
 const SIZE_CHARACTER_WIDTH = 7;
 
 interface RowProps {

@@ -3,7 +3,7 @@ import {getTargetPrice, type ThreadSummary} from '@seamlane/contract/orders';
 import {useTranslation} from 'react-i18next';
 
 /** Returns the agreed price, or the target price until there is one, with its label. */
-export function usePriceText(thread: ThreadSummary): string {
+export function useOrderPriceText(thread: ThreadSummary): string {
   const {t} = useTranslation('orders');
   const {formatPrice} = useOrderFormat();
   return thread.agreedPrice

@@ -1,24 +1,27 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Column, Row} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
-import {useTheme} from '../../../context/themeContext';
-import {GUTTER} from '../../../utils/theme';
+import {useTheme} from '../context/themeContext';
+import {GUTTER} from '../utils/theme';
+import {Column, Row} from './Layout';
+import {Text} from './Text';
 
-const STEPS = ['types', 'details', 'agreement'] as const;
-
-export function StepIndicator({stepIndex}: {stepIndex: number}) {
-  const {t} = useTranslation('application');
+/** A wizard's progress through the steps that `labels` name. */
+export function StepIndicator({labels, stepIndex}: {labels: string[]; stepIndex: number}) {
+  const {t} = useTranslation();
   const {colors} = useTheme();
   return (
     <Row
       accessible
       role="img"
-      aria-label={t('progress', {number: stepIndex + 1, total: STEPS.length})}
+      aria-label={t('currentStep', {
+        number: stepIndex + 1,
+        total: labels.length,
+        name: labels[stepIndex],
+      })}
       align="flex-start"
       style={[styles.indicator, {borderColor: colors.cardBorder}]}>
-      {STEPS.map((step, index) => (
-        <Column key={step} flex={1} gap={6}>
+      {labels.map((label, index) => (
+        <Column key={label} flex={1} gap={6}>
           <View
             style={[
               styles.bar,
@@ -26,7 +29,7 @@ export function StepIndicator({stepIndex}: {stepIndex: number}) {
             ]}
           />
           <Text variant="captionStrong" tone={index === stepIndex ? 'primary' : 'muted'}>
-            {`${index + 1}. ${t(`step.${step}`)}`}
+            {`${index + 1}. ${label}`}
           </Text>
         </Column>
       ))}

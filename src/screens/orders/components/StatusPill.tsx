@@ -13,6 +13,7 @@ function CountdownPill({clock}: {clock: OfferClock}) {
   const now = useServerTime(1000);
   return (
     <Pill
+      hasFixedWidthDigits
       icon={clock.pausedAt ? 'pause-circle-outline' : 'timer-outline'}
       tone={getClockTone(clock, now)}
       label={formatClock(clock, now)}
@@ -28,10 +29,4 @@ export function StatusPill({thread}: {thread: ThreadSummary}) {
   }
   const {labelKey, tone} = getThreadStatus(thread);
   return <Pill label={t(labelKey)} tone={tone} />;
-}
-
-/** It renders nothing for an order that is on time. */
-export function LatenessPill({thread}: {thread: ThreadSummary}) {
-  const lateness = useOrderFormat().formatLateness(thread);
-  return lateness ? <Pill icon="alert-outline" tone="danger" label={lateness} /> : null;
 }

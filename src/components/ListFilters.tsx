@@ -1,0 +1,15 @@
+import type {PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
+import {CARD_GAP, GUTTER} from '../utils/theme';
+import {Column} from './Layout';
+
+/** The search bar and chips that stay fixed above a list. */
+export function ListFilters({children}: PropsWithChildren) {
+  return (
+    <Column gap={4} style={styles.filters}>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({filters: {paddingHorizontal: GUTTER, paddingTop: CARD_GAP}});
