@@ -1,5 +1,14 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
+CREATE FUNCTION list_characters(search_text text) RETURNS text[] LANGUAGE sql IMMUTABLE
+RETURN string_to_array(lower(search_text), NULL);
+
+-- `search_text ILIKE pattern` for a pattern of the form %term%. A term of one or two characters, such as
+-- most Chinese words, has no trigram, so it can use a GIN index on list_characters(search_text) instead.
+CREATE FUNCTION matches_pattern(search_text text, pattern text) RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN search_text ILIKE pattern
+  AND (length(pattern) > 4 OR list_characters(search_text) @> list_characters(btrim(pattern, '%\')));
+
 CREATE DOMAIN language_code AS text CHECK (VALUE IN ('en', 'zh'));
 CREATE DOMAIN currency_code AS text CHECK (VALUE ~ '^[A-Z]{3}$');
 CREATE DOMAIN price AS numeric(11, 2) CHECK (VALUE > 0);

@@ -37,8 +37,10 @@ CREATE INDEX ON orders (status, due_date, number);
 CREATE INDEX ON orders (kind, number);
 CREATE INDEX ON orders (category, number);
 CREATE INDEX ON orders (staff_owner_id, number);
+CREATE INDEX ON orders (staff_owner_id, due_date, number);
 CREATE INDEX ON orders (winner_business_id, number);
 CREATE INDEX ON orders USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON orders USING gin (list_characters(search_text));
 
 -- One order offered to one business. Everything that a supplier sees of an order belongs to a thread.
 CREATE TABLE threads (

@@ -6,6 +6,7 @@ CREATE TABLE thread_assignees (
 CREATE INDEX ON thread_assignees (member_id);
 
 -- The supplier users who can read each thread. Routes, events, notifications and files all use it.
+-- OFFSET 0 keeps the assignee check an index lookup. Without it the planner may hash every assignment.
 CREATE VIEW thread_viewers AS
 SELECT threads.id AS thread_id, members.user_id, threads.*
 FROM threads
@@ -13,6 +14,7 @@ JOIN members ON members.business_id = threads.business_id AND members.invite_sta
 WHERE members.role = 'owner' OR members.sees_all_orders OR EXISTS (
   SELECT FROM thread_assignees
   WHERE thread_assignees.thread_id = threads.id AND thread_assignees.member_id = members.id
+  OFFSET 0
 );
 
 -- A record's reference to a file, and the audience that the reference opens the file to.

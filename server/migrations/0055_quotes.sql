@@ -28,17 +28,3 @@ CREATE TABLE price_requests (
 );
 CREATE INDEX ON price_requests (thread_id);
 CREATE INDEX price_requests_open ON price_requests (thread_id) WHERE answered_at IS NULL;
-
--- Returns the contract's Price: the approved quote's, else an accepted catalog order's, else NULL.
-CREATE FUNCTION get_agreed_price_json(priced_thread_id uuid) RETURNS json LANGUAGE sql STABLE
-RETURN coalesce(
-  (
-    SELECT json_build_object('unitPrice', unit_price::text, 'currency', currency, 'priceBasis', price_basis)
-    FROM quotes WHERE thread_id = priced_thread_id AND status = 'approved'
-  ),
-  (
-    SELECT json_build_object('unitPrice', target_price::text, 'currency', currency, 'priceBasis', price_basis)
-    FROM threads JOIN orders ON orders.id = threads.order_id
-    WHERE threads.id = priced_thread_id AND offer_state = 'accepted' AND kind = 'catalog'
-  )
-);

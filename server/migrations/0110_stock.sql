@@ -30,6 +30,7 @@ CREATE INDEX ON stock_items (style_key, id) WHERE archived_at IS NULL;
 CREATE INDEX ON stock_items (category, style_key, id) WHERE archived_at IS NULL;
 CREATE INDEX ON stock_items (on_hand) WHERE archived_at IS NULL;
 CREATE INDEX ON stock_items USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON stock_items USING gin (list_characters(search_text));
 
 -- colour or size is '' for an item that does not vary by it.
 CREATE TABLE stock_variants (
@@ -82,6 +83,7 @@ CREATE INDEX ON stock_requests (item_id, position);
 CREATE INDEX ON stock_requests (order_id) WHERE order_id IS NOT NULL;
 CREATE INDEX ON stock_requests (item_id) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
 CREATE INDEX ON stock_requests (business_id) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
+CREATE INDEX ON stock_requests (position) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
 CREATE INDEX ON stock_requests (hold_expires_at) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
 
 -- The variants that a request asks about. colour and size outlive a removed variant.

@@ -1,3 +1,5 @@
+import {AGREED_PRICE} from '../quotes/queries';
+
 /** Hides what happens to an order after the thread's own offer has ended. */
 export const VISIBLE_ORDER_STATUS = `
   CASE WHEN threads.offer_state = 'accepted' OR (threads.offer_state = 'withdrawn' AND orders.status = 'cancelled')
@@ -40,7 +42,7 @@ export const OFFER_DETAIL_COLUMNS = `
 /** Returns the columns of `fulfilmentSchema`. `nowParameter` is the placeholder of the current time. */
 export function buildFulfilmentColumns(nowParameter: `$${number}`): string {
   return `
-    get_agreed_price_json(threads.id) AS "agreedPrice",
+    ${AGREED_PRICE} AS "agreedPrice",
     (
       SELECT json_build_object(
         'doneStepCount', done_count, 'currentStep', current_step, 'currentStepDate', current_step_date,

@@ -24,58 +24,76 @@ const SUMMARY_COLUMNS = `${ORDER_TERMS_COLUMNS}, ${OFFER_SUMMARY_COLUMNS},
     WHERE thread_chats.thread_id = threads.id
   ), 0) AS "unreadCount"`;
 
-/**
- * The actor's threads whose order matches the pattern $1, or all of them when $1 is NULL.
- * The correlated subquery keeps a search from reading other businesses' orders.
- */
-const MATCHING_THREADS = `
-  thread_viewers WHERE user_id = actor.user_id AND business_id = actor.business_id
-  AND ($1::text IS NULL OR (SELECT search_text FROM orders WHERE orders.id = order_id) ILIKE $1)`;
+const ACTOR_THREADS =
+  'thread_viewers WHERE user_id = actor.user_id AND business_id = actor.business_id';
 
-const buildSearchPattern = (search: string) => (search ? buildContainsPattern(search) : null);
+/**
+ * Returns a function that builds a statement over the actor's threads, or over those that match `search`.
+ * A search has its own SQL and a custom plan: a rare term starts from the orders' text index, and a common
+ * one from the actor's threads. `patternParameter` is the placeholder that follows those of `values`.
+ */
+function createStatementBuilder(
+  buildSql: (threads: string) => string,
+  patternParameter: `$${number}`,
+) {
+  const listSql = buildSql(ACTOR_THREADS);
+  const searchSql = buildSql(
+    `${ACTOR_THREADS} AND order_id IN (SELECT id FROM orders WHERE matches_pattern(search_text, ${patternParameter}))`,
+  );
+  return (values: unknown[], search: string): JsonStatement =>
+    search === ''
+      ? {sql: listSql, values}
+      : {sql: searchSql, values: [...values, buildContainsPattern(search)], customPlan: true};
+}
 
 type ThreadSortKey = [listedAt: string, threadId: string];
 const FIRST_SORT_KEY: ThreadSortKey = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-/** The cursor is base64url JSON, as `buildPage` writes it. */
-const THREAD_PAGE_SQL = `
-  WITH page AS (
-    SELECT *, row_number() OVER (ORDER BY listed_at DESC, id DESC) AS position FROM (
-      SELECT * FROM ${MATCHING_THREADS} AND section = $2 AND (listed_at, id) < ($3, $4)
-      ORDER BY listed_at DESC, id DESC LIMIT $5 + 1
-    ) matches
-  )
-  SELECT json_build_object(
-    'items', array_to_json(ARRAY(
-      SELECT row_to_json(item) FROM page threads
-      JOIN orders ON orders.id = threads.order_id,
-      LATERAL (SELECT ${SUMMARY_COLUMNS}, ${buildFulfilmentColumns('$6')}) item
-      WHERE position <= $5 ORDER BY position
-    )),
-    'nextCursor', (
-      SELECT translate(encode(json_build_array(listed_at, id)::text::bytea, 'base64'), E'+/=\\n', '-_')
-      FROM page WHERE position = $5 AND EXISTS (SELECT FROM page WHERE position > $5)
+/**
+ * The cursor is base64url JSON, as `buildPage` writes it. The subqueries around $1 and $4 hide their values
+ * from the planner, so that it keeps one generic plan: planning takes as long as running the statement.
+ */
+const buildPageStatement = createStatementBuilder(
+  threads => `
+    WITH page AS (
+      SELECT *, row_number() OVER (ORDER BY listed_at DESC, id DESC) AS position FROM (
+        SELECT * FROM ${threads} AND section = (SELECT $1::text) AND (listed_at, id) < ($2, $3)
+        ORDER BY listed_at DESC, id DESC LIMIT (SELECT $4::integer + 1)
+      ) matches
     )
-  )`;
+    SELECT json_build_object(
+      'items', array_to_json(ARRAY(
+        SELECT row_to_json(item) FROM page threads
+        JOIN orders ON orders.id = threads.order_id,
+        LATERAL (SELECT ${SUMMARY_COLUMNS}, ${buildFulfilmentColumns('$5')}) item
+        WHERE position <= $4 ORDER BY position
+      )),
+      'nextCursor', (
+        SELECT translate(encode(json_build_array(listed_at, id)::text::bytea, 'base64'), E'+/=\\n', '-_')
+        FROM page WHERE position = $4 AND EXISTS (SELECT FROM page WHERE position > $4)
+      )
+    )`,
+  '$6',
+);
 
 export function buildThreadPageStatement(
   {section, search, limit}: {section: ThreadSection; search: string; limit: number},
   now: Date,
   after = FIRST_SORT_KEY,
 ): JsonStatement {
-  return {
-    sql: THREAD_PAGE_SQL,
-    values: [buildSearchPattern(search), section, ...after, limit, now],
-  };
+  return buildPageStatement([section, ...after, limit, now], search);
 }
 
+const buildCountsStatement = createStatementBuilder(
+  threads => `
+    SELECT json_object_agg(sections.name, (
+      SELECT count(*) FROM (SELECT FROM ${threads} AND section = sections.name LIMIT ${MAX_THREAD_COUNT}) matches
+    )) FROM unnest($1::text[]) AS sections (name)`,
+  '$2',
+);
+
 export function buildThreadCountsStatement(search: string): JsonStatement {
-  return {
-    sql: `SELECT json_object_agg(sections.name, (
-        SELECT count(*) FROM (SELECT FROM ${MATCHING_THREADS} AND section = sections.name LIMIT $3) matches
-      )) FROM unnest($2::text[]) AS sections (name)`,
-    values: [buildSearchPattern(search), THREAD_SECTIONS, MAX_THREAD_COUNT],
-  };
+  return buildCountsStatement([THREAD_SECTIONS], search);
 }
 
 export function selectThreadDetail(

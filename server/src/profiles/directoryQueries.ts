@@ -53,6 +53,7 @@ export function selectSuppliers(database: Database, filter: SupplierFilter) {
       filter.searchedCodes.services,
       filter.limit + 1,
     ],
+    {customPlan: true},
   );
 }
 

@@ -4,6 +4,22 @@ import {ACTOR_READS_THREAD} from '../chat/queries';
 import type {JsonStatement} from '../platform/auth/queries';
 import type {Database} from '../platform/database/database';
 
+const TARGET_PRICE = `json_build_object(
+  'unitPrice', orders.target_price::text, 'currency', orders.currency, 'priceBasis', orders.price_basis
+)`;
+
+/**
+ * The contract's Price for a row of `threads` and `orders`: the approved quote's, else an accepted catalog
+ * order's, else NULL. It is not an SQL function, which PostgreSQL would plan again in every statement.
+ */
+export const AGREED_PRICE = `coalesce(
+  (
+    SELECT json_build_object('unitPrice', unit_price::text, 'currency', currency, 'priceBasis', price_basis)
+    FROM quotes WHERE thread_id = threads.id AND status = 'approved'
+  ),
+  CASE WHEN threads.offer_state = 'accepted' AND orders.kind = 'catalog' THEN ${TARGET_PRICE} END
+)`;
+
 export function buildPricingStatement(threadId: string): JsonStatement {
   return {
     sql: `
@@ -11,10 +27,8 @@ export function buildPricingStatement(threadId: string): JsonStatement {
         'isWritable', ${IS_THREAD_WRITABLE},
         'quantity', orders.quantity,
         'unit', orders.unit,
-        'target', json_build_object(
-          'unitPrice', orders.target_price::text, 'currency', orders.currency, 'priceBasis', orders.price_basis
-        ),
-        'agreedPrice', get_agreed_price_json(threads.id),
+        'target', ${TARGET_PRICE},
+        'agreedPrice', ${AGREED_PRICE},
         'quotes', ARRAY(
           SELECT json_build_object('id', id, 'status', status, 'rejectReason', reject_reason)
           FROM quotes WHERE thread_id = threads.id

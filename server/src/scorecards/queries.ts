@@ -5,6 +5,7 @@ import {
 } from '@seamlane/contract/scorecards';
 import {getStaleCutoff} from '@seamlane/contract/stock';
 import type {Database} from '../platform/database/database';
+import {AGREED_PRICE} from '../quotes/queries';
 
 // Each fragment is about the current row of `businesses`, and reads the current time from `$1`.
 
@@ -62,7 +63,7 @@ const SELECT_MONTHLY_VOLUMES = `
       count(*) AS order_count, sum(round(quantity * "unitPrice" / "priceBasis", 2)) AS amount
     FROM threads
     JOIN orders ON orders.id = threads.order_id
-    CROSS JOIN json_to_record(get_agreed_price_json(threads.id))
+    CROSS JOIN json_to_record(${AGREED_PRICE})
       AS price ("unitPrice" numeric, currency text, "priceBasis" integer)
     WHERE business_id = businesses.id AND accepted_at >= ${PERIOD_START}
       AND offer_state = 'accepted' AND orders.status <> 'cancelled'

@@ -83,6 +83,7 @@ export function selectRequestPage(
       beforePosition,
       rowLimit,
     ],
+    {customPlan: true},
   );
 }
 

@@ -11,7 +11,7 @@ import type {Database} from '../platform/database/database';
 export type ItemSortKey = [styleNumber: string, id: string];
 
 interface ItemPageRequest {
-  /** LIKE patterns that must all match. The first one can use the trigram index. */
+  /** LIKE patterns that must all match. The first one can use an index. */
   patterns: string[];
   after: ItemSortKey;
   rowLimit: number;
@@ -61,6 +61,7 @@ export function selectBusinessItems(
        AND items.search_text LIKE ALL ($6) AND (items.style_key, items.id) > (lower($7), $8)
      ORDER BY items.style_key, items.id LIMIT $9`,
     [now, getStaleCutoff(now), 1, businessId, filter, patterns, ...after, rowLimit],
+    {customPlan: true},
   );
 }
 
@@ -75,7 +76,7 @@ export function selectApprovedItems(
      WHERE items.archived_at IS NULL AND businesses.status = 'approved'
        AND ($4::text IS NULL OR items.category = $4) AND ($5::uuid IS NULL OR items.business_id = $5)
        AND ($6::bigint IS NULL OR items.on_hand >= $6 AND items.on_hand - holds.held + holds.shortfall >= $6)
-       AND ($7::text IS NULL OR items.search_text LIKE $7) AND items.search_text LIKE ALL ($8)
+       AND ($7::text IS NULL OR matches_pattern(items.search_text, $7)) AND items.search_text LIKE ALL ($8)
        AND (items.style_key, items.id) > (lower($9), $10)
      ORDER BY items.style_key, items.id LIMIT $11`,
     [
@@ -90,6 +91,7 @@ export function selectApprovedItems(
       ...after,
       rowLimit,
     ],
+    {customPlan: true},
   );
 }
 

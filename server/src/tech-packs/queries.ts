@@ -41,9 +41,10 @@ export function selectOrdersWithDraft(
 ) {
   return database.queryRows<{orderId: string; reference: string; title: string}>(
     `SELECT order_id, reference, title FROM orders JOIN tech_pack_drafts ON order_id = orders.id
-     WHERE search_text ILIKE $1 AND order_id IS DISTINCT FROM $2
+     WHERE matches_pattern(search_text, $1) AND order_id IS DISTINCT FROM $2
      ORDER BY number DESC LIMIT 10`,
     [buildContainsPattern(search), excludedOrderId],
+    {customPlan: true},
   );
 }
 

@@ -1,5 +1,5 @@
 import type {Role} from '@seamlane/contract';
-import type {Database} from '../database/database';
+import type {Database, QueryOptions} from '../database/database';
 import type {Actor} from './actor';
 
 export function selectActor(database: Database, tokenHash: Buffer, now: Date) {
@@ -11,23 +11,25 @@ export function selectActor(database: Database, tokenHash: Buffer, now: Date) {
 }
 
 /** A subquery that yields one JSON value. It can refer to `actor`, the caller's row of `session_actors`. */
-export interface JsonStatement {
+export interface JsonStatement extends QueryOptions {
   sql: string;
   values: unknown[];
 }
 
-export function selectJsonAsActor(
+export async function selectJsonAsActor(
   database: Database,
-  {sql, values}: JsonStatement,
+  {sql, values, customPlan}: JsonStatement,
   tokenHash: Buffer,
   now: Date,
 ) {
-  return database.queryOptionalRow<{role: Role; json: string | null}>(
+  const [row] = await database.queryRows<{role: Role; json: string | null}>(
     `SELECT actor.role, (${sql})::text AS json
      FROM session_actors actor
      WHERE actor.token_hash = $${values.length + 1} AND actor.expires_at > $${values.length + 2}`,
     [...values, tokenHash, now],
+    {customPlan},
   );
+  return row;
 }
 
 export async function selectEndedSessionIds(database: Database, sessionIds: string[], now: Date) {

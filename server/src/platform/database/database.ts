@@ -2,15 +2,25 @@ import {hash} from 'node:crypto';
 import {camelCase, memoize, zipObject} from 'es-toolkit';
 import pg from 'pg';
 
+export interface QueryOptions {
+  /**
+   * Plans the statement for each call's values. A statement with optional filters needs this, because
+   * a prepared statement can settle on one generic plan, which cannot choose an index by filter.
+   */
+  customPlan?: boolean;
+}
+
 /**
  * Runs SQL as prepared statements. Rows have camelCase keys; `date` and `numeric` columns are
  * text, `timestamptz` is ISO 8601 text and `bigint` is a number.
  */
 export interface Database {
-  queryRows<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
+  queryRows<Row>(sql: string, values?: unknown[], options?: QueryOptions): Promise<Row[]>;
   /** Returns the first row, and throws when there is none. */
   queryRow<Row>(sql: string, values?: unknown[]): Promise<Row>;
   queryOptionalRow<Row>(sql: string, values?: unknown[]): Promise<Row | undefined>;
+  /** Returns the first column of each row. */
+  queryColumn<Value>(sql: string, values?: unknown[], options?: QueryOptions): Promise<Value[]>;
   /** Returns the number of affected rows. */
   execute(sql: string, values?: unknown[]): Promise<number>;
   runTransaction<Result>(operation: (database: Database) => Promise<Result>): Promise<Result>;
@@ -20,17 +30,17 @@ const getStatementName = memoize((sql: string) => hash('sha1', sql));
 const getColumnKey = memoize(camelCase);
 
 function createQueryMethods(client: pg.Pool | pg.PoolClient): Omit<Database, 'runTransaction'> {
-  function runStatement(sql: string, values: unknown[] = []) {
+  function runStatement(sql: string, values: unknown[] = [], {customPlan}: QueryOptions = {}) {
     return client.query<unknown[]>({
-      name: getStatementName(sql),
+      name: customPlan ? undefined : getStatementName(sql),
       text: sql,
       values,
       rowMode: 'array',
     });
   }
 
-  async function queryRows<Row>(sql: string, values?: unknown[]) {
-    const {fields, rows} = await runStatement(sql, values);
+  async function queryRows<Row>(sql: string, values?: unknown[], options?: QueryOptions) {
+    const {fields, rows} = await runStatement(sql, values, options);
     const keys = fields.map(field => getColumnKey(field.name));
     return rows.map(row => zipObject(keys, row) as Row);
   }
@@ -47,6 +57,10 @@ function createQueryMethods(client: pg.Pool | pg.PoolClient): Omit<Database, 'ru
     async queryOptionalRow<Row>(sql: string, values?: unknown[]) {
       const [row] = await queryRows<Row>(sql, values);
       return row;
+    },
+    async queryColumn<Value>(sql: string, values?: unknown[], options?: QueryOptions) {
+      const {rows} = await runStatement(sql, values, options);
+      return rows.map(([value]) => value as Value);
     },
     async execute(sql, values) {
       const {rowCount} = await runStatement(sql, values);

@@ -9,6 +9,8 @@ export interface Task<Input, Output> {
   script: string;
   timeoutMs: number;
   maxProcesses: number;
+  /** Node options for the child processes, such as heap limits. */
+  execArgv?: string[];
   /** Never set: it carries the script's input and output types. */
   signature?: (input: Input) => Output;
 }
@@ -29,11 +31,11 @@ export function createTaskRunner(scripts: {
 }): TaskRunner {
   const pools = new Map<string, {pool: Pool; idleTimer: NodeJS.Timeout}>();
 
-  function startPool(script: string, maxWorkers: number) {
+  function startPool({script, maxProcesses, execArgv = []}: Task<never, unknown>) {
     const pool = workerpool.pool(join(scripts.directory, `${script}.task${scripts.extension}`), {
       workerType: 'process',
-      maxWorkers,
-      forkOpts: {execArgv: scripts.execArgv, serialization: 'advanced'},
+      maxWorkers: maxProcesses,
+      forkOpts: {execArgv: [...scripts.execArgv, ...execArgv], serialization: 'advanced'},
     });
     const idleTimer = setTimeout(() => {
       if (pool.stats().busyWorkers > 0) {
@@ -49,7 +51,7 @@ export function createTaskRunner(scripts: {
 
   return {
     async run<Input, Output>(task: Task<Input, Output>, input: Input) {
-      const {pool, idleTimer} = pools.get(task.script) ?? startPool(task.script, task.maxProcesses);
+      const {pool, idleTimer} = pools.get(task.script) ?? startPool(task);
       idleTimer.refresh();
       const outcome = (await pool
         .exec('run', [input])
