@@ -9,6 +9,7 @@ import {I18nextProvider} from 'react-i18next';
 import {RouterProvider} from 'react-router/dom';
 import {queryClient} from './api/queryClient';
 import {MARK_URL} from './components/Mark';
+import './global.css';
 import {i18n} from './i18n';
 import {router} from './router';
 import {resolveCssVariables, theme} from './theme';

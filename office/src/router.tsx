@@ -1,3 +1,5 @@
+import {mapValues} from 'es-toolkit';
+import type {ComponentType} from 'react';
 import {createBrowserRouter, Navigate} from 'react-router';
 import {useToken} from './api/token';
 import {ErrorPage} from './layout/ErrorPage';
@@ -13,11 +15,34 @@ import {NewOrderPage} from './pages/orders/NewOrderPage';
 import {OrderPage} from './pages/orders/OrderPage';
 import {OrdersPage} from './pages/orders/OrdersPage';
 import {StaffPage} from './pages/staff/StaffPage';
-import {StockPage} from './pages/stock/StockPage';
 import {StockItemPage} from './pages/stock/StockItemPage';
+import {StockPage} from './pages/stock/StockPage';
 import {SupplierPage} from './pages/suppliers/SupplierPage';
 import {SuppliersPage} from './pages/suppliers/SuppliersPage';
 import {TechPackPage} from './pages/techPack/TechPackPage';
+import {PAGE_PATHS, type PageName} from './paths';
+
+const PAGES: Record<PageName, ComponentType> = {
+  attention: AttentionPage,
+  orders: OrdersPage,
+  newOrder: NewOrderPage,
+  order: OrderPage,
+  editOrder: EditOrderPage,
+  techPack: TechPackPage,
+  stock: StockPage,
+  stockItem: StockItemPage,
+  suppliers: SuppliersPage,
+  supplier: SupplierPage,
+  applications: ApplicationsPage,
+  application: ApplicationPage,
+  agreement: AgreementPage,
+  staff: StaffPage,
+  apiKeys: ApiKeysPage,
+};
+
+const pageRoutes = Object.values(
+  mapValues(PAGES, (Component, name) => ({path: PAGE_PATHS[name], Component})),
+);
 
 /** Sign in is shown at the requested URL, so a link opens its page afterwards. */
 function Root() {
@@ -30,24 +55,7 @@ export const router = createBrowserRouter(
     {
       Component: Root,
       ErrorBoundary: ErrorPage,
-      children: [
-        {index: true, Component: AttentionPage},
-        {path: 'orders', Component: OrdersPage},
-        {path: 'orders/new', Component: NewOrderPage},
-        {path: 'orders/:orderId', Component: OrderPage},
-        {path: 'orders/:orderId/edit', Component: EditOrderPage},
-        {path: 'orders/:orderId/tech-pack', Component: TechPackPage},
-        {path: 'stock', Component: StockPage},
-        {path: 'stock/:itemId', Component: StockItemPage},
-        {path: 'suppliers', Component: SuppliersPage},
-        {path: 'suppliers/:businessId', Component: SupplierPage},
-        {path: 'applications', Component: ApplicationsPage},
-        {path: 'applications/:businessId', Component: ApplicationPage},
-        {path: 'agreement', Component: AgreementPage},
-        {path: 'staff', Component: StaffPage},
-        {path: 'api-keys', Component: ApiKeysPage},
-        {path: '*', element: <Navigate to="/" replace />},
-      ],
+      children: [...pageRoutes, {path: '*', element: <Navigate to="/" replace />}],
     },
   ],
   {basename: '/office'},

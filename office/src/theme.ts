@@ -16,7 +16,11 @@ export const theme = createTheme({
   fontFamily: '"Inter Variable", "PingFang SC", "Noto Sans CJK SC", "Microsoft YaHei", sans-serif',
   headings: {
     fontWeight: '800',
-    sizes: {h1: {fontSize: '1.625rem'}, h2: {fontSize: '1.125rem'}, h3: {fontSize: '1rem'}},
+    sizes: {
+      h1: {fontSize: 'clamp(1.375rem, 4vw, 1.625rem)'},
+      h2: {fontSize: '1.125rem'},
+      h3: {fontSize: '1rem'},
+    },
   },
   defaultRadius: 'md',
   radius: {md: '0.625rem', lg: '1rem'},
@@ -36,7 +40,9 @@ export const theme = createTheme({
         bd: '1px solid var(--seamlane-card-border)',
       },
     },
-    Input: {styles: {input: {backgroundColor: 'var(--mantine-color-body)'}}},
+    Input: {
+      styles: {input: {backgroundColor: 'var(--mantine-color-body)', textOverflow: 'ellipsis'}},
+    },
     Modal: {
       defaultProps: {radius: 'lg', padding: 'lg'},
       styles: {title: {fontSize: 18, fontWeight: 800}},
@@ -45,13 +51,18 @@ export const theme = createTheme({
       defaultProps: {
         verticalSpacing: 'sm',
         borderColor: 'var(--seamlane-divider)',
-        highlightOnHoverColor: 'var(--seamlane-raised)',
       },
+    },
+    // A region that scrolls must be reachable by keyboard.
+    TableScrollContainer: {defaultProps: {type: 'native', tabIndex: 0}},
+    Tabs: {
+      defaultProps: {color: 'var(--mantine-color-anchor)'},
+      styles: {root: {'--tab-border-color': 'var(--seamlane-divider)'}},
     },
   },
 });
 
-function describeTone(name: string, color: string) {
+function buildToneVariables(name: string, color: string) {
   return {
     [`--mantine-color-${name}-text`]: color,
     [`--mantine-color-${name}-outline`]: color,
@@ -61,7 +72,7 @@ function describeTone(name: string, color: string) {
   };
 }
 
-function describePalette(palette: Palette) {
+function buildPaletteVariables(palette: Palette) {
   return {
     '--seamlane-page': palette.page,
     '--seamlane-raised': palette.raised,
@@ -73,14 +84,16 @@ function describePalette(palette: Palette) {
     '--mantine-color-placeholder': palette.muted,
     '--mantine-color-anchor': palette.primaryText,
     '--mantine-color-error': palette.danger,
+    '--mantine-color-disabled': palette.chip,
+    '--mantine-color-disabled-color': palette.muted,
     '--mantine-color-default': palette.card,
     '--mantine-color-default-hover': palette.raised,
     '--mantine-color-primary-filled-hover': darken(palette.primary, 0.12),
-    ...describeTone('primary', palette.primaryText),
-    ...describeTone('success', palette.success),
-    ...describeTone('warning', palette.warning),
-    ...describeTone('danger', palette.danger),
-    ...describeTone('neutral', palette.mutedOnRaised),
+    ...buildToneVariables('primary', palette.primaryText),
+    ...buildToneVariables('success', palette.success),
+    ...buildToneVariables('warning', palette.warning),
+    ...buildToneVariables('danger', palette.danger),
+    ...buildToneVariables('neutral', palette.mutedOnRaised),
   };
 }
 
@@ -93,6 +106,6 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
     '--mantine-color-dark-7': dark.page,
     '--mantine-color-dark-8': dark.page,
   },
-  light: describePalette(light),
-  dark: describePalette(dark),
+  light: buildPaletteVariables(light),
+  dark: buildPaletteVariables(dark),
 });

@@ -1,4 +1,4 @@
-import {createApiClient, saveBlob, type RequestOptions} from '@seamlane/client';
+import {createApiClient, type RequestOptions} from '@seamlane/client';
 import type {Route, RouteInput, RouteOutput} from '@seamlane/contract';
 import {getToken, setToken} from './token';
 
@@ -31,13 +31,4 @@ export async function callRoute<R extends Route>(
   }
   clockOffsetMs = (result.serverTime ?? Date.now()) - Date.now();
   return result.data;
-}
-
-/** Saves the response of a binary route to the browser's downloads. */
-export async function downloadRoute<R extends Route & {response: 'binary'}>(
-  route: R,
-  input: RouteInput<R>,
-  fileName: string,
-): Promise<void> {
-  saveBlob(await callRoute(route, input), fileName);
 }

@@ -9,7 +9,7 @@ export function EmptyState({
   children,
 }: PropsWithChildren<{icon: Icon; message: string}>) {
   return (
-    <Stack align="center" gap="sm" py={40}>
+    <Stack align="center" gap="sm" px="md" py={40}>
       <EmptyIcon aria-hidden size={48} stroke={1.3} color="var(--mantine-color-placeholder)" />
       <Text c="dimmed" ta="center">
         {message}

@@ -1,31 +1,22 @@
-import {Button, Modal, Stack, UnstyledButton} from '@mantine/core';
+import {Button, Stack, UnstyledButton} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {formatByteCount, PALETTES} from '@seamlane/contract';
 import {fileRoutes, type StoredFile} from '@seamlane/contract/files';
 import {IconDownload} from '@tabler/icons-react';
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {downloadRoute} from '../api/callRoute';
+import {useRouteDownload} from '../api/useRouteDownload';
+import {Dialog} from './Dialog';
 import {StoredImage} from './StoredImage';
-import {useShowFailure} from './toasts';
 
 export function FileDownloadButton({file}: {file: StoredFile}) {
-  const download = useMutation({
-    mutationFn: () =>
-      downloadRoute(
-        fileRoutes.downloadOfficeFile,
-        {params: {fileId: file.id, variant: 'original'}},
-        file.name,
-      ),
-    onError: useShowFailure(),
-  });
+  const download = useRouteDownload(fileRoutes.downloadOfficeFile, file.name);
   return (
     <Button
       variant="default"
       maw="100%"
       leftSection={<IconDownload aria-hidden size={16} />}
       loading={download.isPending}
-      onClick={() => download.mutate()}>
+      onClick={() => download.mutate({params: {fileId: file.id, variant: 'original'}})}>
       {`${file.name} · ${formatByteCount(file.byteCount)}`}
     </Button>
   );
@@ -49,24 +40,21 @@ export function FilePreview({file, size = 88}: {file: StoredFile; size?: number}
           bg={PALETTES.light.chip}
         />
       </UnstyledButton>
-      <Modal
-        opened={isOpen}
-        onClose={close}
-        title={file.name}
-        size="xl"
-        closeButtonProps={{'aria-label': t('close')}}>
-        <Stack align="center">
-          <StoredImage
-            fileId={file.id}
-            variant="preview"
-            alt={file.name}
-            fit="contain"
-            mah="70vh"
-            bg={PALETTES.light.chip}
-          />
-          <FileDownloadButton file={file} />
-        </Stack>
-      </Modal>
+      {isOpen && (
+        <Dialog onClose={close} title={file.name} size="xl">
+          <Stack align="center">
+            <StoredImage
+              fileId={file.id}
+              variant="preview"
+              alt={file.name}
+              fit="contain"
+              mah="70vh"
+              bg={PALETTES.light.chip}
+            />
+            <FileDownloadButton file={file} />
+          </Stack>
+        </Dialog>
+      )}
     </>
   );
 }

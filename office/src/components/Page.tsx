@@ -13,7 +13,7 @@ export function Page({title, description, actions, children}: PageProps) {
   return (
     <Stack maw={1400} mx="auto">
       <Group justify="space-between" align="flex-start">
-        <Box flex="1 1 280px" miw={0} style={{overflowWrap: 'anywhere'}}>
+        <Box flex="1 1 280px" miw={0}>
           <Title order={1}>{title}</Title>
           {description && (
             <Text component="div" c="dimmed" size="sm" mt={4}>
@@ -35,7 +35,7 @@ export function Section({title, description, actions, children}: PageProps) {
       <Stack>
         <Group justify="space-between">
           <Group gap={8} wrap="nowrap">
-            <Box w={4} h={16} bdrs={2} bg="var(--mantine-color-anchor)" />
+            <Box w={4} h={16} flex="none" bdrs={2} bg="var(--mantine-color-anchor)" />
             <Title order={2}>{title}</Title>
           </Group>
           {actions && <Group gap="xs">{actions}</Group>}

@@ -1,13 +1,20 @@
 import {Button, Skeleton, Stack} from '@mantine/core';
-import {useErrorText} from '@seamlane/client';
-import {IconCloudExclamation} from '@tabler/icons-react';
+import {isApiFailure, useErrorText} from '@seamlane/client';
+import {IconCloudExclamation, IconZoomQuestion} from '@tabler/icons-react';
 import {range} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Link} from 'react-router';
 import {EmptyState} from './EmptyState';
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: {data: Data | undefined; error: unknown; refetch: () => unknown};
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }
 
@@ -18,6 +25,15 @@ export function QueryView<Data>({query, children}: QueryViewProps<Data>) {
 
   if (query.data !== undefined) {
     return children(query.data);
+  }
+  if (isApiFailure(query.error) && query.error.code === 'not_found') {
+    return (
+      <EmptyState icon={IconZoomQuestion} message={describeFailure(query.error)}>
+        <Button variant="light" component={Link} to="/">
+          {t('backToStart')}
+        </Button>
+      </EmptyState>
+    );
   }
   if (query.error) {
     return (

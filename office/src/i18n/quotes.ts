@@ -11,8 +11,7 @@ export const quotes = defineTexts({
     en: '{{price}} {{basis}} becomes the agreed price with this supplier.',
     zh: '{{basis}} {{price}} 将成为与该供应商确认的价格。',
   },
-  reject: {en: 'Reject', zh: '不通过'},
-  rejectQuote: {en: 'Reject quote', zh: '不通过报价'},
-  reason: {en: 'Reason', zh: '原因'},
+  reject: {en: 'Reject', zh: '驳回'},
+  rejectQuote: {en: 'Reject quote', zh: '驳回报价'},
   reasonHint: {en: 'The supplier reads this.', zh: '供应商可以看到此内容。'},
 });

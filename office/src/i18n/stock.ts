@@ -13,9 +13,7 @@ export const stock = defineTexts({
   colour: {en: 'Colour', zh: '颜色'},
   price: {en: 'Price', zh: '价格'},
   lastConfirmed: {en: 'Confirmed', zh: '最近确认'},
-  allCategories: {en: 'All categories', zh: '全部品类'},
-  allSuppliers: {en: 'All suppliers', zh: '全部供应商'},
-  minAvailable: {en: 'Available, at least', zh: '可用数量不少于'},
+  minAvailable: {en: 'Min. available', zh: '最低可用数量'},
   noItems: {en: 'No approved supplier has listed ready stock yet.', zh: '还没有供应商上架现货。'},
   noMatchingItems: {
     en: 'No stock matches. Try fewer words or filters.',
@@ -64,7 +62,6 @@ export const stock = defineTexts({
   'view.answered': {en: 'Answered', zh: '已处理'},
   request: {en: 'Request', zh: '请求'},
   status: {en: 'Status', zh: '状态'},
-  actions: {en: 'Actions', zh: '操作'},
   noRequests: {en: 'No checks or holds here.', zh: '暂无库存核对或留货请求。'},
   orderHolds: {en: 'Stock holds', zh: '留货'},
   'release.action': {en: 'Release', zh: '解除留货'},
@@ -81,6 +78,4 @@ export const stock = defineTexts({
   },
   event: {en: 'Event', zh: '事件'},
   details: {en: 'Details', zh: '明细'},
-  before: {en: 'Before', zh: '变动前'},
-  after: {en: 'After', zh: '变动后'},
 });

@@ -1,31 +1,12 @@
-import {AppShell, Burger, Group, NavLink, ScrollArea, Text} from '@mantine/core';
+import {AppShell, Burger, Group, ScrollArea, Text} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
-import {
-  IconBellRinging,
-  IconBuildingFactory2,
-  IconClipboardList,
-  IconContract,
-  IconKey,
-  IconShirt,
-  IconUserCheck,
-  IconUsers,
-} from '@tabler/icons-react';
+import {IconCloudOff} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {Outlet, NavLink as RouterLink, ScrollRestoration} from 'react-router';
-import {useLiveUpdates} from '../api/socket';
+import {Outlet, ScrollRestoration} from 'react-router';
+import {useIsDisconnected, useLiveUpdates} from '../api/socket';
 import {Mark} from '../components/Mark';
 import {AccountMenu} from './AccountMenu';
-
-const DESTINATIONS = [
-  {path: '/', labelKey: 'attention', Icon: IconBellRinging},
-  {path: '/orders', labelKey: 'orders', Icon: IconClipboardList},
-  {path: '/stock', labelKey: 'stock', Icon: IconShirt},
-  {path: '/suppliers', labelKey: 'suppliers', Icon: IconBuildingFactory2},
-  {path: '/applications', labelKey: 'applications', Icon: IconUserCheck},
-  {path: '/agreement', labelKey: 'agreement', Icon: IconContract},
-  {path: '/staff', labelKey: 'staff', Icon: IconUsers},
-  {path: '/api-keys', labelKey: 'apiKeys', Icon: IconKey},
-] as const;
+import {Navigation} from './Navigation';
 
 function Brand() {
   return (
@@ -38,14 +19,36 @@ function Brand() {
   );
 }
 
+function ConnectionNotice() {
+  const {t} = useTranslation();
+  return (
+    <Group
+      role="alert"
+      h="100%"
+      px="md"
+      gap="xs"
+      justify="center"
+      wrap="nowrap"
+      c="warning"
+      bg="var(--mantine-color-warning-light)">
+      <IconCloudOff aria-hidden size={20} />
+      <Text size="sm" fw={600} lh="xs">
+        {t('connectionLost')}
+      </Text>
+    </Group>
+  );
+}
+
 export function SignedInLayout({token}: {token: string}) {
   const {t} = useTranslation();
   const [isMenuOpen, {toggle: toggleMenu, close: closeMenu}] = useDisclosure();
+  const isDisconnected = useIsDisconnected();
   useLiveUpdates(token);
 
   return (
     <AppShell
-      padding="lg"
+      padding={{base: 'md', sm: 'lg'}}
+      footer={{height: 48, collapsed: !isDisconnected}}
       header={{height: {base: 56, md: 0}}}
       navbar={{width: 220, breakpoint: 'md', collapsed: {mobile: !isMenuOpen}}}
       style={{'--app-shell-border-color': 'var(--seamlane-card-border)'}}>
@@ -60,19 +63,7 @@ export function SignedInLayout({token}: {token: string}) {
           <Brand />
         </AppShell.Section>
         <AppShell.Section grow component={ScrollArea}>
-          {DESTINATIONS.map(({path, labelKey, Icon}) => (
-            <NavLink
-              key={path}
-              component={RouterLink}
-              to={path}
-              label={t(labelKey)}
-              leftSection={<Icon aria-hidden size={20} stroke={1.7} />}
-              fw={600}
-              bdrs="md"
-              mb={2}
-              onClick={closeMenu}
-            />
-          ))}
+          <Navigation onNavigate={closeMenu} />
         </AppShell.Section>
         <AccountMenu />
       </AppShell.Navbar>
@@ -80,6 +71,7 @@ export function SignedInLayout({token}: {token: string}) {
         <Outlet />
         <ScrollRestoration getKey={location => location.pathname} />
       </AppShell.Main>
+      <AppShell.Footer>{isDisconnected && <ConnectionNotice />}</AppShell.Footer>
     </AppShell>
   );
 }

@@ -1,8 +1,9 @@
-import {Button, Group, Modal, Stack, type ModalProps} from '@mantine/core';
+import {Button, Group, Stack, type ModalProps} from '@mantine/core';
 import type {SchemaForm} from '@seamlane/client';
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import type {PropsWithChildren} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Dialog} from '../Dialog';
 import {Form, FormError} from './Form';
 
 interface FormModalProps<Values extends FieldValues, Output> extends PropsWithChildren {
@@ -29,9 +30,6 @@ export function FormModal<Values extends FieldValues, Output>({
 }: FormModalProps<Values, Output>) {
   const {t} = useTranslation();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
-  // Mantine returns focus only when `opened` changes, not on unmount.
-  const [opener] = useState(document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus(), [opener]);
 
   async function submitAndClose(values: Output) {
     await onSubmit(values);
@@ -39,14 +37,12 @@ export function FormModal<Values extends FieldValues, Output>({
   }
 
   return (
-    <Modal
-      opened
+    <Dialog
       title={title}
       size={size}
       onClose={onClose}
       closeOnClickOutside={!isDirty}
-      closeOnEscape={!isDirty}
-      closeButtonProps={{'aria-label': t('close')}}>
+      closeOnEscape={!isDirty}>
       <Form form={form} onSubmit={submitAndClose}>
         <Stack>
           {children}
@@ -64,6 +60,6 @@ export function FormModal<Values extends FieldValues, Output>({
           </Group>
         </Stack>
       </Form>
-    </Modal>
+    </Dialog>
   );
 }

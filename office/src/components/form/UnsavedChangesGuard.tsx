@@ -1,7 +1,8 @@
+import {Button, Group, Text} from '@mantine/core';
 import {useWindowEvent} from '@mantine/hooks';
 import {useTranslation} from 'react-i18next';
 import {useBlocker} from 'react-router';
-import {Button, Group, Modal, Text} from '@mantine/core';
+import {Dialog} from '../Dialog';
 
 /** Asks before the user leaves the page while `hasChanges` is true. */
 export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
@@ -15,11 +16,7 @@ export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
 
   return (
     blocker.state === 'blocked' && (
-      <Modal
-        opened
-        title={t('discardTitle')}
-        onClose={blocker.reset}
-        closeButtonProps={{'aria-label': t('close')}}>
+      <Dialog title={t('discardTitle')} onClose={blocker.reset}>
         <Text>{t('discardMessage')}</Text>
         <Group justify="flex-end" mt="md">
           <Button variant="default" onClick={blocker.reset}>
@@ -29,7 +26,7 @@ export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
             {t('discard')}
           </Button>
         </Group>
-      </Modal>
+      </Dialog>
     )
   );
 }

@@ -1,9 +1,11 @@
-import {Group, Modal, SegmentedControl, Stack, Text, Title} from '@mantine/core';
+import {Group, SegmentedControl, Stack, Title} from '@mantine/core';
 import {LANGUAGES, type Language} from '@seamlane/contract';
 import {applicationRoutes, splitAgreement} from '@seamlane/contract/applications';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteQuery} from '../../api/hooks';
+import {Dialog} from '../../components/Dialog';
+import {MultilineText} from '../../components/MultilineText';
 import {QueryView} from '../../components/QueryView';
 
 interface AgreementModalProps {
@@ -13,17 +15,12 @@ interface AgreementModalProps {
 }
 
 export function AgreementModal({version, initialLanguage, onClose}: AgreementModalProps) {
-  const {t} = useTranslation(['applications', 'common', 'labels']);
+  const {t} = useTranslation(['applications', 'labels']);
   const agreement = useRouteQuery(applicationRoutes.getAgreement, {query: {version}});
   const [language, setLanguage] = useState(initialLanguage);
 
   return (
-    <Modal
-      opened
-      size="xl"
-      title={t('agreementVersion', {version})}
-      onClose={onClose}
-      closeButtonProps={{'aria-label': t('common:close')}}>
+    <Dialog size="xl" title={t('agreementVersion', {version})} onClose={onClose}>
       <Stack lang={language}>
         <Group>
           <SegmentedControl
@@ -38,12 +35,12 @@ export function AgreementModal({version, initialLanguage, onClose}: AgreementMod
             splitAgreement(text[language]).map(({heading, body}, index) => (
               <div key={index}>
                 {heading !== null && <Title order={3}>{heading}</Title>}
-                <Text style={{whiteSpace: 'pre-wrap'}}>{body}</Text>
+                <MultilineText>{body}</MultilineText>
               </div>
             ))
           }
         </QueryView>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

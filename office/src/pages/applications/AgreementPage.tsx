@@ -47,19 +47,19 @@ export function AgreementPage() {
   const {t} = useTranslation(['applications', 'common']);
   const language = useLanguage();
   const query = useRouteQuery(applicationRoutes.getAgreement, {query: {}});
+  const current = query.data;
   return (
-    <QueryView query={query}>
-      {agreement => (
-        <Page
-          title={t('common:agreement')}
-          description={t('currentVersion', {
-            version: agreement.version,
-            time: formatTimestamp(agreement.publishedAt, language),
-          })}
-          actions={<VersionMenu currentVersion={agreement.version} />}>
-          <AgreementEditor current={agreement} />
-        </Page>
-      )}
-    </QueryView>
+    <Page
+      title={t('common:agreement')}
+      description={
+        current &&
+        t('currentVersion', {
+          version: current.version,
+          time: formatTimestamp(current.publishedAt, language),
+        })
+      }
+      actions={current && <VersionMenu currentVersion={current.version} />}>
+      <QueryView query={query}>{agreement => <AgreementEditor current={agreement} />}</QueryView>
+    </Page>
   );
 }

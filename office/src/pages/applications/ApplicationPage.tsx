@@ -1,9 +1,9 @@
-import {Anchor, Button, Grid, Text} from '@mantine/core';
+import {Anchor, Button, Grid} from '@mantine/core';
 import {applicationRoutes, type ApplicationSummary} from '@seamlane/contract/applications';
-import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, useParams} from 'react-router';
 import {useRouteQuery} from '../../api/hooks';
+import {LabelledValue} from '../../components/LabelledValue';
 import {Page, Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {useCountryName} from '../../components/useCountryName';
@@ -11,17 +11,6 @@ import {BusinessStatusBadge} from './BusinessStatusBadge';
 import {BusinessTypeBadges} from './BusinessTypeBadges';
 import {ReviewActions} from './ReviewActions';
 import {SubmissionHistory} from './SubmissionHistory';
-
-function LabelledValue({label, children}: PropsWithChildren<{label: string}>) {
-  return (
-    <div>
-      <Text size="xs" fw={700} c="dimmed" mb={4}>
-        {label}
-      </Text>
-      {children}
-    </div>
-  );
-}
 
 function BusinessDetails({application}: {application: ApplicationSummary}) {
   const {t} = useTranslation('applications');
@@ -35,8 +24,10 @@ function BusinessDetails({application}: {application: ApplicationSummary}) {
       <LabelledValue label={t('location')}>{`${city} · ${getCountryName(country)}`}</LabelledValue>
       {ownerEmail !== null && (
         <LabelledValue label={t('contact')}>
-          <Text>{ownerName}</Text>
-          <Anchor href={`mailto:${ownerEmail}`}>{ownerEmail}</Anchor>
+          {ownerName}
+          <Anchor inherit href={`mailto:${ownerEmail}`}>
+            {ownerEmail}
+          </Anchor>
         </LabelledValue>
       )}
     </Section>
@@ -63,10 +54,10 @@ export function ApplicationPage() {
             </>
           }>
           <Grid>
-            <Grid.Col span={{base: 12, lg: 5}}>
+            <Grid.Col span={{base: 12, md: 5}}>
               <BusinessDetails application={application} />
             </Grid.Col>
-            <Grid.Col span={{base: 12, lg: 7}}>
+            <Grid.Col span={{base: 12, md: 7}}>
               <SubmissionHistory submissions={application.submissions} />
             </Grid.Col>
           </Grid>

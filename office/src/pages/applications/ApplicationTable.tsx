@@ -1,58 +1,42 @@
-import {Anchor, Table, Text} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {formatTimestamp} from '@seamlane/contract';
 import type {ApplicationSummary} from '@seamlane/contract/applications';
+import {IconBuildingFactory2} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {Link} from 'react-router';
+import {CellText} from '../../components/list/CellText';
+import {DataTable, type Column} from '../../components/list/DataTable';
+import {RecordLink} from '../../components/list/RecordLink';
 import {useCountryName} from '../../components/useCountryName';
 import {BusinessTypeBadges} from './BusinessTypeBadges';
 
-function ApplicationRow({application}: {application: ApplicationSummary}) {
-  const language = useLanguage();
-  const getCountryName = useCountryName();
-  return (
-    <Table.Tr>
-      <Table.Td>
-        <Anchor component={Link} to={`/applications/${application.businessId}`} size="sm" fw={700}>
-          {application.name}
-        </Anchor>
-        <Text
-          size="xs"
-          c="dimmed">{`${application.city} · ${getCountryName(application.country)}`}</Text>
-      </Table.Td>
-      <Table.Td>
-        <BusinessTypeBadges types={application.types} />
-      </Table.Td>
-      <Table.Td>
-        {application.ownerName}
-        <Text size="xs" c="dimmed">
-          {application.ownerEmail}
-        </Text>
-      </Table.Td>
-      <Table.Td>{formatTimestamp(application.submittedAt, language)}</Table.Td>
-    </Table.Tr>
-  );
-}
-
 export function ApplicationTable({applications}: {applications: ApplicationSummary[]}) {
   const {t} = useTranslation('applications');
-  return (
-    <Table.ScrollContainer minWidth={720}>
-      <Table highlightOnHover>
-        <Table.Thead>
-          <Table.Tr>
-            <Table.Th>{t('business')}</Table.Th>
-            <Table.Th>{t('types')}</Table.Th>
-            <Table.Th>{t('contact')}</Table.Th>
-            <Table.Th w={190}>{t('submitted')}</Table.Th>
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {applications.map(application => (
-            <ApplicationRow key={application.businessId} application={application} />
-          ))}
-        </Table.Tbody>
-      </Table>
-    </Table.ScrollContainer>
-  );
+  const language = useLanguage();
+  const getCountryName = useCountryName();
+  const columns: Column<ApplicationSummary>[] = [
+    {
+      label: t('business'),
+      width: '34%',
+      renderCell: ({businessId, name, city, country}) => (
+        <RecordLink
+          to={`/applications/${businessId}`}
+          title={name}
+          detail={`${city} · ${getCountryName(country)}`}
+          icon={IconBuildingFactory2}
+        />
+      ),
+    },
+    {label: t('types'), renderCell: ({types}) => <BusinessTypeBadges types={types} />},
+    {
+      label: t('contact'),
+      isOptional: true,
+      renderCell: ({ownerName, ownerEmail}) => <CellText detail={ownerEmail}>{ownerName}</CellText>,
+    },
+    {
+      label: t('submitted'),
+      width: 190,
+      renderCell: ({submittedAt}) => formatTimestamp(submittedAt, language),
+    },
+  ];
+  return <DataTable rows={applications} columns={columns} getRowKey={row => row.businessId} />;
 }

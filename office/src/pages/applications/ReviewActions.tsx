@@ -1,5 +1,4 @@
 import {Button} from '@mantine/core';
-import {useSchemaForm} from '@seamlane/client';
 import {
   applicationRoutes,
   rejectionSchema,
@@ -9,42 +8,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
 import {ConfirmModal} from '../../components/ConfirmModal';
-import {TextareaField} from '../../components/form/fields';
-import {FormModal} from '../../components/form/FormModal';
-
-function RejectModal({
-  application: {businessId, name},
-  onClose,
-}: {
-  application: ApplicationSummary;
-  onClose: () => void;
-}) {
-  const {t} = useTranslation('applications');
-  const rejection = useRouteMutation(applicationRoutes.rejectApplication);
-  const form = useSchemaForm(rejectionSchema, {reason: ''});
-  return (
-    <FormModal
-      isDestructive
-      form={form}
-      title={t('rejectTitle', {name})}
-      submitLabel={t('reject')}
-      onSubmit={body => rejection.mutateAsync({params: {businessId}, body})}
-      onClose={onClose}>
-      <TextareaField
-        control={form.control}
-        name="reason"
-        label={t('reason')}
-        description={t('reasonHint')}
-        data-autofocus
-      />
-    </FormModal>
-  );
-}
+import {ReasonModal} from '../../components/form/ReasonModal';
 
 /** An open modal outlives a colleague's decision, so that it keeps its text and reports the conflict. */
 export function ReviewActions({application}: {application: ApplicationSummary}) {
   const {t} = useTranslation('applications');
   const approval = useRouteMutation(applicationRoutes.approveApplication);
+  const rejection = useRouteMutation(applicationRoutes.rejectApplication);
   const [openModal, setOpenModal] = useState<'approve' | 'reject' | null>(null);
   const closeModal = () => setOpenModal(null);
   const {businessId, name, status} = application;
@@ -59,7 +29,17 @@ export function ReviewActions({application}: {application: ApplicationSummary}) 
           <Button onClick={() => setOpenModal('approve')}>{t('approve')}</Button>
         </>
       )}
-      {openModal === 'reject' && <RejectModal application={application} onClose={closeModal} />}
+      {openModal === 'reject' && (
+        <ReasonModal
+          isDestructive
+          schema={rejectionSchema}
+          title={t('rejectTitle', {name})}
+          hint={t('reasonHint')}
+          submitLabel={t('reject')}
+          onSubmit={body => rejection.mutateAsync({params: {businessId}, body})}
+          onClose={closeModal}
+        />
+      )}
       {openModal === 'approve' && (
         <ConfirmModal
           title={t('approveTitle', {name})}

@@ -5,6 +5,7 @@ import {formatTimestamp} from '@seamlane/contract';
 import type {Submission} from '@seamlane/contract/applications';
 import {IconContract} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
+import {MultilineText} from '../../components/MultilineText';
 import {Section} from '../../components/Page';
 import {AgreementModal} from './AgreementModal';
 import {BusinessStatusBadge} from './BusinessStatusBadge';
@@ -25,11 +26,7 @@ function ReviewSummary({
           size="sm"
           c="dimmed">{`${reviewerName ?? t('role.staff')} · ${formatTimestamp(reviewedAt, language)}`}</Text>
       </Group>
-      {rejectReason !== null && (
-        <Text size="sm" style={{whiteSpace: 'pre-wrap'}}>
-          {rejectReason}
-        </Text>
-      )}
+      {rejectReason !== null && <MultilineText>{rejectReason}</MultilineText>}
     </Stack>
   );
 }

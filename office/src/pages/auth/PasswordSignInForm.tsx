@@ -1,10 +1,9 @@
-import {Button, Stack} from '@mantine/core';
 import {useSchemaForm} from '@seamlane/client';
 import {credentialsSchema, sessionRoutes} from '@seamlane/contract/sessions';
 import {useTranslation} from 'react-i18next';
 import {callRoute} from '../../api/callRoute';
 import {TextField} from '../../components/form/fields';
-import {Form, FormError} from '../../components/form/Form';
+import {AuthForm, EMAIL_FIELD_PROPS} from './AuthForm';
 import {PasswordField} from './PasswordField';
 import {startSession} from './startSession';
 
@@ -12,31 +11,18 @@ export function PasswordSignInForm() {
   const {t} = useTranslation('auth');
   const form = useSchemaForm(credentialsSchema, {email: '', password: ''});
   return (
-    <Form
+    <AuthForm
+      submitLabel={t('signIn')}
       form={form}
       onSubmit={body => callRoute(sessionRoutes.signInStaff, {body}).then(startSession)}>
-      <Stack>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('email')}
-          size="md"
-          inputMode="email"
-          autoComplete="username"
-          autoFocus
-        />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={t('password')}
-          size="md"
-          autoComplete="current-password"
-        />
-        <FormError control={form.control} />
-        <Button type="submit" size="md" loading={form.formState.isSubmitting}>
-          {t('signIn')}
-        </Button>
-      </Stack>
-    </Form>
+      <TextField control={form.control} label={t('email')} {...EMAIL_FIELD_PROPS} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        size="md"
+        autoComplete="current-password"
+      />
+    </AuthForm>
   );
 }

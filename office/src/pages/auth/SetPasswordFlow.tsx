@@ -11,7 +11,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {callRoute} from '../../api/callRoute';
 import {TextField} from '../../components/form/fields';
-import {Form, FormError} from '../../components/form/Form';
+import {AuthForm, EMAIL_FIELD_PROPS} from './AuthForm';
 import {PasswordField} from './PasswordField';
 import {startSession} from './startSession';
 
@@ -25,8 +25,8 @@ function NewPasswordForm({email, onSubmit, onRestart}: NewPasswordFormProps) {
   const {t} = useTranslation('auth');
   const form = useSchemaForm(passwordResetSchema, {email, code: '', newPassword: ''});
   return (
-    <Form form={form} onSubmit={onSubmit}>
-      <Stack>
+    <Stack>
+      <AuthForm form={form} submitLabel={t('saveAndSignIn')} onSubmit={onSubmit}>
         <Text size="sm" c="dimmed">
           {t('codeSentIfStaff', {email, length: CODE_LENGTH})}
         </Text>
@@ -48,15 +48,11 @@ function NewPasswordForm({email, onSubmit, onRestart}: NewPasswordFormProps) {
           size="md"
           autoComplete="new-password"
         />
-        <FormError control={form.control} />
-        <Button type="submit" size="md" loading={form.formState.isSubmitting}>
-          {t('saveAndSignIn')}
-        </Button>
-        <Button variant="subtle" onClick={onRestart}>
-          {t('resend')}
-        </Button>
-      </Stack>
-    </Form>
+      </AuthForm>
+      <Button variant="subtle" onClick={onRestart}>
+        {t('resend')}
+      </Button>
+    </Stack>
   );
 }
 
@@ -87,25 +83,11 @@ export function SetPasswordFlow({onComplete}: {onComplete: () => void}) {
     );
   }
   return (
-    <Form form={form} onSubmit={requestCode}>
-      <Stack>
-        <Text size="sm" c="dimmed">
-          {t('setPasswordHint')}
-        </Text>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('email')}
-          size="md"
-          inputMode="email"
-          autoComplete="username"
-          autoFocus
-        />
-        <FormError control={form.control} />
-        <Button type="submit" size="md" loading={form.formState.isSubmitting}>
-          {t('sendCode')}
-        </Button>
-      </Stack>
-    </Form>
+    <AuthForm form={form} submitLabel={t('sendCode')} onSubmit={requestCode}>
+      <Text size="sm" c="dimmed">
+        {t('setPasswordHint')}
+      </Text>
+      <TextField control={form.control} label={t('email')} {...EMAIL_FIELD_PROPS} />
+    </AuthForm>
   );
 }

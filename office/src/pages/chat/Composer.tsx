@@ -12,7 +12,12 @@ import {UploadButton} from '../../components/UploadButton';
 import {PriceRequestModal} from './PriceRequestModal';
 import {useMessageDraft} from './useMessageDraft';
 
-const TOOL_BUTTON_PROPS = {variant: 'subtle', size: 'compact-sm'};
+const TOOL_BUTTON_PROPS = {
+  variant: 'subtle',
+  size: 'compact-sm',
+  px: 6,
+  styles: {section: {marginInlineEnd: 4}},
+};
 
 interface ComposerProps {
   userId: string;
@@ -51,7 +56,7 @@ export function Composer({userId, threadId, pricing, searchButton, onSent}: Comp
 
   return (
     <>
-      <Group gap={4}>
+      <Group gap={2}>
         <UploadButton
           {...TOOL_BUTTON_PROPS}
           multiple
@@ -78,7 +83,7 @@ export function Composer({userId, threadId, pricing, searchButton, onSent}: Comp
         <Tooltip label={t('urgentHint')} refProp="rootRef">
           <Switch
             color="danger"
-            mx="xs"
+            ml={4}
             label={t('urgent')}
             checked={draft.isUrgent}
             onChange={event => setDraft({...draft, isUrgent: event.target.checked})}

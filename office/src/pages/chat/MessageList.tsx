@@ -79,7 +79,7 @@ export function MessageList({
         tabIndex={0}
         className={classes.scroller}
         onScroll={event => trackScroll(event.currentTarget)}>
-        <Box pb="xs">
+        <Box pb="xs" mb="auto">
           {hasOlder && <PageLoader key={`older-${messages.length}`} onLoad={loadOlder} />}
           {messages.map((message, index) => (
             <MessageRow

@@ -13,6 +13,7 @@ import {IconBolt, IconCheck, IconChecks, IconCopy} from '@tabler/icons-react';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FilePreview} from '../../components/FilePreview';
+import {MultilineText} from '../../components/MultilineText';
 import classes from './chat.module.css';
 import {PriceCard} from './PriceCard';
 
@@ -69,9 +70,7 @@ function TextBubble({message}: {message: Message}) {
           {heading}
         </Text>
       )}
-      <Text size="sm" className={classes.typedText}>
-        {message.body}
-      </Text>
+      <MultilineText>{message.body}</MultilineText>
     </div>
   );
 }

@@ -1,18 +1,17 @@
-import {Button, CloseButton, Group, Stack, Text, TextInput, UnstyledButton} from '@mantine/core';
-import {useDebouncedState} from '@mantine/hooks';
+import {Button, CloseButton, Group, Stack, Text, UnstyledButton} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {buildExcerpt, useMessageText} from '@seamlane/client/chat';
 import {formatTimestamp} from '@seamlane/contract';
 import {chatRoutes, type Message} from '@seamlane/contract/chat';
 import {IconSearch} from '@tabler/icons-react';
 import {useInfiniteQuery} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {callRoute} from '../../api/callRoute';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
+import {SearchInput} from '../../components/SearchInput';
 import classes from './chat.module.css';
-
-const DEBOUNCE_MS = 250;
 
 interface SearchProps {
   threadId: string;
@@ -92,19 +91,16 @@ function SearchResults({threadId, term, onSelect}: SearchProps & {term: string})
 
 export function MessageSearch({onClose, ...props}: SearchProps & {onClose: () => void}) {
   const {t} = useTranslation('chat');
-  const [term, setTerm] = useDebouncedState('', DEBOUNCE_MS);
+  const [term, setTerm] = useState('');
   return (
     <>
       <Group p="sm" gap="xs">
-        <TextInput
+        <SearchInput
           autoFocus
-          type="search"
           flex={1}
-          maxLength={100}
-          aria-label={t('searchChat')}
           placeholder={t('searchChat')}
-          leftSection={<IconSearch aria-hidden size={16} />}
-          onChange={event => setTerm(event.target.value.trim())}
+          value={term}
+          onSearch={setTerm}
         />
         <CloseButton size="lg" aria-label={t('closeSearch')} onClick={onClose} />
       </Group>

@@ -3,7 +3,7 @@ import {usePriceCard, type PriceMessage} from '@seamlane/client/chat';
 import type {Pricing} from '@seamlane/contract/quotes';
 import {IconMessage, IconReceipt, IconTag} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import classes from './chat.module.css';
+import {MultilineText} from '../../components/MultilineText';
 import {QuoteDecision} from './QuoteDecision';
 
 interface PriceCardProps {
@@ -58,11 +58,7 @@ export function PriceCard({threadId, pricing, message}: PriceCardProps) {
             </Group>
           ))}
         </Stack>
-        {message.body !== '' && (
-          <Text size="sm" className={classes.typedText}>
-            {message.body}
-          </Text>
-        )}
+        {message.body !== '' && <MultilineText>{message.body}</MultilineText>}
         {rejectReason && (
           <Alert role="note" color="neutral" p="xs" icon={<IconMessage aria-hidden />}>
             {rejectReason}

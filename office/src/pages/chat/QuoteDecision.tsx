@@ -1,12 +1,10 @@
 import {Button, Group} from '@mantine/core';
-import {useSchemaForm} from '@seamlane/client';
 import {quoteRejectionSchema, quoteRoutes} from '@seamlane/contract/quotes';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
 import {ConfirmModal} from '../../components/ConfirmModal';
-import {TextareaField} from '../../components/form/fields';
-import {FormModal} from '../../components/form/FormModal';
+import {ReasonModal} from '../../components/form/ReasonModal';
 
 interface QuoteProps {
   params: {threadId: string; quoteId: string};
@@ -30,23 +28,16 @@ function ApproveModal({params, price, onClose}: QuoteProps & {onClose: () => voi
 function RejectModal({params, onClose}: Pick<QuoteProps, 'params'> & {onClose: () => void}) {
   const {t} = useTranslation('quotes');
   const rejectQuote = useRouteMutation(quoteRoutes.rejectQuote);
-  const form = useSchemaForm(quoteRejectionSchema, {reason: ''});
   return (
-    <FormModal
+    <ReasonModal
       isDestructive
-      form={form}
+      schema={quoteRejectionSchema}
       title={t('rejectQuote')}
+      hint={t('reasonHint')}
       submitLabel={t('reject')}
       onSubmit={body => rejectQuote.mutateAsync({params, body})}
-      onClose={onClose}>
-      <TextareaField
-        data-autofocus
-        control={form.control}
-        name="reason"
-        label={t('reason')}
-        description={t('reasonHint')}
-      />
-    </FormModal>
+      onClose={onClose}
+    />
   );
 }
 

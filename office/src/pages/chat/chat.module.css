@@ -78,13 +78,10 @@
   color: var(--mantine-color-white);
 }
 
-.typedText {
-  overflow-wrap: anywhere;
-  white-space: pre-wrap;
-}
-
-.message:not(:hover, :focus-within) .copyButton {
-  opacity: 0;
+@media (hover: hover) {
+  .message:not(:hover, :focus-within) .copyButton {
+    opacity: 0;
+  }
 }
 
 .searchResult {

@@ -8,11 +8,16 @@ import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
 import {TextareaField} from '../../components/form/fields';
 import {Form, FormError} from '../../components/form/Form';
+import {MultilineText} from '../../components/MultilineText';
 
-export function AnswerForm({thread: {threadId, exchange}}: {thread: OfficeThread}) {
-  const {t} = useTranslation('orders');
+/** Shown while a question is open, and afterwards for as long as it holds unsent text. */
+export function AnswerForm({thread: {threadId, offerState, exchange}}: {thread: OfficeThread}) {
+  const {t} = useTranslation(['orders', 'common']);
   const form = useSchemaForm(offerMessageSchema, {text: ''});
+  const {isDirty} = form.formState;
   const answerQuestion = useRouteMutation(offerRoutes.answerQuestion);
+  // The refresh that this user's own answer causes can arrive before its response.
+  const isQuestionOpen = offerState === 'asked' || answerQuestion.isPending;
   const pendingQuestions = takeRightWhile(exchange, entry => entry.kind !== 'answer').filter(
     entry => entry.kind === 'question',
   );
@@ -22,26 +27,33 @@ export function AnswerForm({thread: {threadId, exchange}}: {thread: OfficeThread
     form.reset();
   }
 
+  if (!isQuestionOpen && !isDirty) {
+    return null;
+  }
   return (
     <Card padding="md" bd="1px solid var(--mantine-color-warning-text)">
       <Form form={form} onSubmit={sendAnswer}>
         <Stack gap="xs">
           <Group gap={6} c="warning">
-            <IconPlayerPause aria-hidden size={16} />
+            {isQuestionOpen && <IconPlayerPause aria-hidden size={16} />}
             <Text size="sm" fw={700}>
-              {t('questionPending')}
+              {t(isQuestionOpen ? 'questionPending' : 'questionSettled')}
             </Text>
           </Group>
           {pendingQuestions.map(({seq, text}) => (
-            <Text key={seq} style={{whiteSpace: 'pre-wrap', overflowWrap: 'anywhere'}}>
-              {text}
-            </Text>
+            <MultilineText key={seq}>{text}</MultilineText>
           ))}
           <TextareaField control={form.control} name="text" label={t('answer')} minRows={2} />
           <FormError control={form.control} />
-          <Button type="submit" ml="auto" loading={answerQuestion.isPending}>
-            {t('sendAnswer')}
-          </Button>
+          {isQuestionOpen ? (
+            <Button type="submit" ml="auto" loading={answerQuestion.isPending}>
+              {t('sendAnswer')}
+            </Button>
+          ) : (
+            <Button variant="default" ml="auto" onClick={() => form.reset()}>
+              {t('common:discard')}
+            </Button>
+          )}
         </Stack>
       </Form>
     </Card>

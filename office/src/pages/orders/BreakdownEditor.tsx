@@ -61,7 +61,7 @@ function QuantityGrid({axes, entries, getError, onChange}: QuantityGridProps) {
   }
 
   return (
-    <Table.ScrollContainer minWidth={0} type="native">
+    <Table.ScrollContainer minWidth={0}>
       <Table w="auto" withRowBorders={false} verticalSpacing={4} horizontalSpacing={4} tabularNums>
         <Table.Thead>
           <Table.Tr>

@@ -18,7 +18,12 @@ export function EditOrderPage() {
     return <Navigate replace to={orderPath} />;
   }
   return (
-    <Page title={t('editOrder')} description={t('editHint')}>
+    <Page
+      title={t('editOrder')}
+      description={
+        query.data &&
+        `${query.data.reference} · ${t(query.data.status === 'draft' ? 'draftHint' : 'editHint')}`
+      }>
       <QueryView query={query}>
         {order => (
           <OrderForm

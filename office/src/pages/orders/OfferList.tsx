@@ -1,20 +1,12 @@
 import {Badge, Group, NavLink, ScrollArea, Text} from '@mantine/core';
-import {useInterval} from '@mantine/hooks';
 import {getClockTone, OFFER_STATE_TONES, useOrderFormat} from '@seamlane/client/orders';
 import {formatTime, isOfferLive} from '@seamlane/contract';
 import type {OfferClock} from '@seamlane/contract/offers';
 import type {OfficeThread} from '@seamlane/contract/orders';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getServerTime} from '../../api/callRoute';
+import {useServerTime} from '../../api/useServerTime';
 import {useListParams} from '../../components/list/useListParams';
 import {Section} from '../../components/Page';
-
-function useServerTime(intervalMs: number): number {
-  const [now, setNow] = useState(getServerTime);
-  useInterval(() => setNow(getServerTime()), intervalMs, {autoInvoke: true});
-  return now;
-}
 
 function Countdown({clock}: {clock: OfferClock}) {
   const {formatClock} = useOrderFormat();

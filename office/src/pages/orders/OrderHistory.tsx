@@ -18,9 +18,7 @@ function HistoryRow({
   const language = useLanguage();
   const actorName = actor && (actor.name ?? t('labels:role.former_member'));
   return (
-    <Box
-      pl="sm"
-      style={{borderLeft: '2px solid var(--seamlane-divider)', overflowWrap: 'anywhere'}}>
+    <Box pl="sm" style={{borderLeft: '2px solid var(--seamlane-divider)'}}>
       <Text size="sm" fw={500}>
         {t(type, {...values})}
       </Text>

@@ -1,11 +1,9 @@
-import {Alert, Grid, Group, Stack} from '@mantine/core';
+import {Alert, Group, Stack} from '@mantine/core';
 import {orderRoutes, type OfficeOrder} from '@seamlane/contract/orders';
-import {IconSend} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
 import {useRouteQuery} from '../../api/hooks';
-import {EmptyState} from '../../components/EmptyState';
-import {Page, Section} from '../../components/Page';
+import {Page} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {OrderHolds} from '../stock/OrderHolds';
 import {TechPackSummary} from '../techPack/TechPackSummary';
@@ -14,35 +12,28 @@ import {OrderActions} from './OrderActions';
 import {OrderBadges} from './OrderBadges';
 import {OrderDetails} from './OrderDetails';
 import {OrderHistory} from './OrderHistory';
+import classes from './OrderPage.module.css';
 import {ThreadPanels} from './ThreadPanels';
 import {useSelectedThread} from './useSelectedThread';
 
 function OrderColumns({order}: {order: OfficeOrder}) {
-  const {t} = useTranslation('orders');
   const thread = useSelectedThread(order.threads);
   return (
-    <Grid>
-      <Grid.Col span={{base: 12, lg: 7.5}}>
+    <div className={classes.columns}>
+      {thread && <OfferList threads={order.threads} selectedThreadId={thread.threadId} />}
+      <div className={classes.mainColumn}>
         {thread ? (
           <ThreadPanels key={thread.threadId} thread={thread} orderStatus={order.status} />
         ) : (
-          <Stack>
-            <OrderDetails order={order} />
-            <Section title={t('offers')}>
-              <EmptyState icon={IconSend} message={t('notOffered')} />
-            </Section>
-          </Stack>
+          <OrderDetails order={order} />
         )}
-      </Grid.Col>
-      <Grid.Col span={{base: 12, lg: 4.5}}>
-        <Stack>
-          {thread && <OfferList threads={order.threads} selectedThreadId={thread.threadId} />}
-          {thread && <OrderDetails order={order} />}
-          <TechPackSummary orderId={order.orderId} />
-          <OrderHistory orderId={order.orderId} />
-        </Stack>
-      </Grid.Col>
-    </Grid>
+      </div>
+      <Stack>
+        {thread && <OrderDetails order={order} />}
+        <TechPackSummary orderId={order.orderId} />
+        <OrderHistory orderId={order.orderId} />
+      </Stack>
+    </div>
   );
 }
 
@@ -60,6 +51,7 @@ export function OrderPage() {
             <Group gap="xs">
               {order.reference}
               <OrderBadges order={order} />
+              {order.status === 'draft' && t('draftHint')}
             </Group>
           }
           actions={<OrderActions order={order} />}>

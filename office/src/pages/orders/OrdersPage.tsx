@@ -1,19 +1,16 @@
-import {Button, Card} from '@mantine/core';
+import {Button} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {getCalendarDate} from '@seamlane/contract';
 import {orderFiltersSchema, orderRoutes} from '@seamlane/contract/orders';
 import {IconClipboardList, IconDownload, IconPlus} from '@tabler/icons-react';
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
-import {downloadRoute} from '../../api/callRoute';
 import {useRouteQuery} from '../../api/hooks';
+import {useRouteDownload} from '../../api/useRouteDownload';
 import {EmptyState} from '../../components/EmptyState';
-import {Pager} from '../../components/list/Pager';
+import {PagedList} from '../../components/list/PagedList';
 import {useListParams} from '../../components/list/useListParams';
 import {Page} from '../../components/Page';
-import {QueryView} from '../../components/QueryView';
-import {useShowFailure} from '../../components/toasts';
 import {hasActiveFilter, OrderFilterBar} from './OrderFilterBar';
 import {OrdersTable} from './OrdersTable';
 
@@ -29,15 +26,11 @@ export function OrdersPage() {
     {query: {...filters, cursor: params.cursor}},
     {keepsPreviousData: true},
   );
-  const exportOrders = useMutation({
-    mutationFn: () =>
-      downloadRoute(
-        orderRoutes.exportOrders,
-        {query: {...filters, language}},
-        `orders-${getCalendarDate(Date.now())}.xlsx`,
-      ),
-    onError: useShowFailure(),
-  });
+  const exportOrders = useRouteDownload(
+    orderRoutes.exportOrders,
+    `orders-${getCalendarDate(Date.now())}.xlsx`,
+  );
+  const emptyMessage = t(hasActiveFilter(filters) ? 'noMatchingOrders' : 'noOrders');
 
   return (
     <Page
@@ -47,8 +40,9 @@ export function OrdersPage() {
           <Button
             variant="default"
             leftSection={<IconDownload aria-hidden size={16} />}
+            disabled={query.data?.items.length === 0}
             loading={exportOrders.isPending}
-            onClick={() => exportOrders.mutate()}>
+            onClick={() => exportOrders.mutate({query: {...filters, language}})}>
             {t('exportOrders')}
           </Button>
           <Button
@@ -60,23 +54,11 @@ export function OrdersPage() {
         </>
       }>
       <OrderFilterBar filters={filters} />
-      <QueryView query={query}>
-        {({items, nextCursor}) => (
-          <>
-            <Card padding={0}>
-              {items.length > 0 ? (
-                <OrdersTable orders={items} filters={filters} />
-              ) : (
-                <EmptyState
-                  icon={IconClipboardList}
-                  message={t(hasActiveFilter(filters) ? 'noMatchingOrders' : 'noOrders')}
-                />
-              )}
-            </Card>
-            <Pager nextCursor={nextCursor} />
-          </>
-        )}
-      </QueryView>
+      <PagedList
+        query={query}
+        emptyState={<EmptyState icon={IconClipboardList} message={emptyMessage} />}>
+        {orders => <OrdersTable orders={orders} filters={filters} />}
+      </PagedList>
     </Page>
   );
 }

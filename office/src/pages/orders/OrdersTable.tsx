@@ -1,4 +1,4 @@
-import {Anchor, Box, Group, Table, Text, ThemeIcon, UnstyledButton} from '@mantine/core';
+import {Group, Text, UnstyledButton} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {useOrderFormat} from '@seamlane/client/orders';
 import {formatCalendarDate} from '@seamlane/contract';
@@ -9,9 +9,10 @@ import {
 } from '@seamlane/contract/orders';
 import {IconArrowDown, IconArrowsSort, IconArrowUp, IconHanger} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {Link} from 'react-router';
+import {CellText} from '../../components/list/CellText';
+import {DataTable, type Column} from '../../components/list/DataTable';
+import {RecordLink} from '../../components/list/RecordLink';
 import {useListParams} from '../../components/list/useListParams';
-import {StoredImage} from '../../components/StoredImage';
 import {OrderBadges} from './OrderBadges';
 
 const SORT_STATES = {
@@ -20,126 +21,109 @@ const SORT_STATES = {
   none: {ariaSort: 'none', SortIcon: IconArrowsSort, nextDirection: 'asc'},
 } as const;
 
-const NO_WRAP = {whiteSpace: 'nowrap'};
-
-interface SortHeaderProps {
-  label: string;
-  sort: OrderFilters['sort'];
-  filters: OrderFilters;
-  align?: 'right';
-}
-
-function SortHeader({label, sort, filters, align}: SortHeaderProps) {
+/** Returns a function that builds the header of a column that the server can sort by. */
+function useSortHeader(filters: OrderFilters) {
   const {updateParams} = useListParams();
-  const isSorted = filters.sort === sort;
-  const {ariaSort, SortIcon, nextDirection} = SORT_STATES[isSorted ? filters.direction : 'none'];
-  return (
-    <Table.Th aria-sort={ariaSort} ta={align}>
+  return (sort: OrderFilters['sort'], label: string) => {
+    const isSorted = filters.sort === sort;
+    const {ariaSort, SortIcon, nextDirection} = SORT_STATES[isSorted ? filters.direction : 'none'];
+    const header = (
       <UnstyledButton
-        fz="sm"
-        fw={700}
+        fz="inherit"
+        fw="inherit"
         onClick={() => updateParams({sort, direction: nextDirection})}>
-        <Group gap={4} wrap="nowrap" style={NO_WRAP}>
+        <Group gap={4} wrap="nowrap" mih={24}>
           {label}
           <SortIcon aria-hidden size={14} opacity={isSorted ? 1 : 0.45} />
         </Group>
       </UnstyledButton>
-    </Table.Th>
-  );
+    );
+    return {label, header, ariaSort};
+  };
 }
 
-function OrderCell({order}: {order: OfficeOrderSummary}) {
-  const {t} = useTranslation('labels');
+function SupplierCell({order: {winner, progress, liveOfferCount}}: {order: OfficeOrderSummary}) {
+  const {t} = useTranslation(['orders', 'labels']);
+  if (!winner) {
+    return liveOfferCount > 0 && <CellText detail={t('liveOffers', {count: liveOfferCount})} />;
+  }
+  const currentStep = progress?.currentStep;
+  return <CellText detail={currentStep && t(`labels:step.${currentStep}`)}>{winner.name}</CellText>;
+}
+
+function PriceCell({order}: {order: OfficeOrderSummary}) {
+  const {t} = useTranslation('orders');
+  const {formatPrice} = useOrderFormat();
   return (
-    <Group gap="sm" wrap="nowrap">
-      {order.pictureFileId ? (
-        <StoredImage fileId={order.pictureFileId} w={44} h={44} />
-      ) : (
-        <ThemeIcon variant="light" size={44}>
-          <IconHanger aria-hidden size={22} />
-        </ThemeIcon>
-      )}
-      <Box miw={0}>
-        <Anchor
-          component={Link}
-          to={`/orders/${order.orderId}`}
-          size="sm"
-          fw={700}
-          lineClamp={2}
-          style={{overflowWrap: 'anywhere'}}>
-          {order.title}
-        </Anchor>
-        <Text size="xs" c="dimmed">{`${order.reference} · ${t(`orderKind.${order.kind}`)}`}</Text>
-      </Box>
-    </Group>
+    <>
+      {formatPrice(order.agreedPrice ?? getTargetPrice(order))}
+      <Text size="xs" c={order.agreedPrice ? 'success' : 'dimmed'}>
+        {t(order.agreedPrice ? 'agreedPrice' : 'targetPrice')}
+      </Text>
+    </>
   );
 }
 
-function OrderRow({order}: {order: OfficeOrderSummary}) {
+interface OrdersTableProps {
+  orders: OfficeOrderSummary[];
+  filters: OrderFilters;
+}
+
+export function OrdersTable({orders, filters}: OrdersTableProps) {
   const {t} = useTranslation(['orders', 'labels']);
   const language = useLanguage();
-  const {formatOrderQuantity, formatPrice} = useOrderFormat();
-  const currentStep = order.progress?.currentStep;
-  return (
-    <Table.Tr>
-      <Table.Td miw={250}>
-        <OrderCell order={order} />
-      </Table.Td>
-      <Table.Td>
+  const {formatOrderQuantity} = useOrderFormat();
+  const buildSortHeader = useSortHeader(filters);
+  const columns: Column<OfficeOrderSummary>[] = [
+    {
+      ...buildSortHeader('reference', t('order')),
+      renderCell: order => (
+        <RecordLink
+          to={`/orders/${order.orderId}`}
+          title={order.title}
+          detail={`${order.reference} · ${t(`labels:orderKind.${order.kind}`)}`}
+          photoId={order.pictureFileId}
+          icon={IconHanger}
+        />
+      ),
+    },
+    {
+      label: t('status'),
+      width: 150,
+      renderCell: order => (
         <Group gap={4}>
           <OrderBadges order={order} />
         </Group>
-      </Table.Td>
-      <Table.Td miw={140}>
-        {order.winner?.name}
-        <Text size="xs" c="dimmed">
-          {currentStep && t(`labels:step.${currentStep}`)}
-          {order.liveOfferCount > 0 && t('liveOffers', {count: order.liveOfferCount})}
-        </Text>
-      </Table.Td>
-      <Table.Td ta="right" style={NO_WRAP}>
-        {formatOrderQuantity(order)}
-      </Table.Td>
-      <Table.Td ta="right" miw={116}>
-        {formatPrice(order.agreedPrice ?? getTargetPrice(order))}
-        <Text size="xs" c={order.agreedPrice ? 'success' : 'dimmed'}>
-          {t(order.agreedPrice ? 'agreedPrice' : 'targetPrice')}
-        </Text>
-      </Table.Td>
-      <Table.Td style={NO_WRAP}>{formatCalendarDate(order.dueDate, language)}</Table.Td>
-      <Table.Td miw={112}>{order.staffOwner.name || t('labels:role.former_member')}</Table.Td>
-    </Table.Tr>
-  );
-}
-
-export function OrdersTable({
-  orders,
-  filters,
-}: {
-  orders: OfficeOrderSummary[];
-  filters: OrderFilters;
-}) {
-  const {t} = useTranslation('orders');
-  return (
-    <Table.ScrollContainer minWidth={960} type="native">
-      <Table highlightOnHover horizontalSpacing="sm" verticalSpacing="xs" tabularNums>
-        <Table.Thead>
-          <Table.Tr>
-            <SortHeader label={t('order')} sort="reference" filters={filters} />
-            <Table.Th>{t('status')}</Table.Th>
-            <Table.Th>{t('supplier')}</Table.Th>
-            <SortHeader label={t('quantity')} sort="quantity" filters={filters} align="right" />
-            <Table.Th ta="right">{t('price')}</Table.Th>
-            <SortHeader label={t('dueDate')} sort="dueDate" filters={filters} />
-            <Table.Th>{t('staffOwner')}</Table.Th>
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {orders.map(order => (
-            <OrderRow key={order.orderId} order={order} />
-          ))}
-        </Table.Tbody>
-      </Table>
-    </Table.ScrollContainer>
-  );
+      ),
+    },
+    {label: t('supplier'), width: '17%', renderCell: order => <SupplierCell order={order} />},
+    {
+      ...buildSortHeader('quantity', t('quantity')),
+      width: 108,
+      align: 'right',
+      renderCell: formatOrderQuantity,
+    },
+    {
+      label: t('price'),
+      width: 120,
+      align: 'right',
+      isOptional: true,
+      renderCell: order => <PriceCell order={order} />,
+    },
+    {
+      ...buildSortHeader('dueDate', t('dueDate')),
+      width: 146,
+      align: 'right',
+      renderCell: order => formatCalendarDate(order.dueDate, language),
+    },
+    {
+      label: t('staffOwner'),
+      width: 124,
+      isOptional: true,
+      renderCell: order => (
+        <CellText>{order.staffOwner.name || t('labels:role.former_member')}</CellText>
+      ),
+    },
+  ];
+  return <DataTable rows={orders} columns={columns} getRowKey={order => order.orderId} />;
 }

@@ -1,4 +1,4 @@
-import {Button, Text} from '@mantine/core';
+import {Button, Group, Text} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {formatTimestamp, isThreadWritable, type OrderStatus} from '@seamlane/contract';
 import {offerRoutes} from '@seamlane/contract/offers';
@@ -28,7 +28,7 @@ export function ThreadActions({
     );
 
   return (
-    <>
+    <Group gap="xs">
       {remindedAt && (
         <Text size="xs" c="dimmed">
           {t('remindedAt', {time: formatTimestamp(remindedAt, language)})}
@@ -47,6 +47,6 @@ export function ThreadActions({
       <Button component={Link} to={`/suppliers/${businessId}`} variant="default" size="xs">
         {t('supplierProfile')}
       </Button>
-    </>
+    </Group>
   );
 }

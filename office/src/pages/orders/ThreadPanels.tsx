@@ -1,12 +1,15 @@
-import {Card, Group, Stack, Tabs, Title} from '@mantine/core';
+import {Card, Group, Stack, Title} from '@mantine/core';
 import type {OrderStatus} from '@seamlane/contract';
 import type {OfficeThread} from '@seamlane/contract/orders';
 import {useTranslation} from 'react-i18next';
 import {useListParams} from '../../components/list/useListParams';
+import {ViewTabs} from '../../components/ViewTabs';
 import {ChatPanel} from '../chat/ChatPanel';
 import {StepsPanel} from '../steps/StepsPanel';
 import {AnswerForm} from './AnswerForm';
 import {ThreadActions} from './ThreadActions';
+
+const TABS = ['chat', 'steps'] as const;
 
 /** One supplier's open question, chat and steps. The URL's `tab` parameter selects the panel. */
 export function ThreadPanels({
@@ -19,36 +22,36 @@ export function ThreadPanels({
   const {t} = useTranslation('orders');
   const {params, updateParams} = useListParams();
   const {threadId, businessName} = thread;
+  const tab = params.tab === 'steps' ? 'steps' : 'chat';
+
+  /** Keeps the page on the thread being typed in, even if another supplier accepts meanwhile. */
+  function pinThread() {
+    if (params.thread !== threadId) {
+      updateParams({thread: threadId});
+    }
+  }
+
   return (
-    <Stack component="section" aria-label={businessName} gap="xs">
+    <Stack onInput={pinThread} component="section" aria-label={businessName} gap="xs">
       <Group gap="xs">
         <Title order={2} mr="auto">
           {businessName}
         </Title>
         <ThreadActions thread={thread} orderStatus={orderStatus} />
       </Group>
-      {thread.offerState === 'asked' && <AnswerForm thread={thread} />}
-      <Tabs
-        keepMounted={false}
-        value={params.tab === 'steps' ? 'steps' : 'chat'}
-        onChange={tab => updateParams({thread: threadId, tab})}>
-        <Tabs.List mb="md">
-          <Tabs.Tab value="chat" fw={600}>
-            {t('tab.chat')}
-          </Tabs.Tab>
-          <Tabs.Tab value="steps" fw={600}>
-            {t('tab.steps')}
-          </Tabs.Tab>
-        </Tabs.List>
-        <Tabs.Panel value="chat">
+      <AnswerForm thread={thread} />
+      <ViewTabs
+        value={tab}
+        options={TABS.map(value => ({value, label: t(`tab.${value}`)}))}
+        onChange={value => updateParams({thread: threadId, tab: value})}>
+        {tab === 'chat' ? (
           <ChatPanel threadId={threadId} />
-        </Tabs.Panel>
-        <Tabs.Panel value="steps">
-          <Card>
+        ) : (
+          <Card padding="md">
             <StepsPanel threadId={threadId} />
           </Card>
-        </Tabs.Panel>
-      </Tabs>
+        )}
+      </ViewTabs>
     </Stack>
   );
 }

@@ -9,43 +9,41 @@ import {useRouteMutation, useRouteQuery} from '../../api/hooks';
 import {ConfirmModal} from '../../components/ConfirmModal';
 import {SelectField, TextareaField, TextField} from '../../components/form/fields';
 import {FormModal} from '../../components/form/FormModal';
+import {ReasonModal} from '../../components/form/ReasonModal';
 
 export interface OrderModalProps {
   order: OfficeOrder;
   onClose: () => void;
 }
 
-const REASON_ROUTES = {cancel: orderRoutes.cancelOrder, release: offerRoutes.releaseWinner};
+const TERMINATION_ROUTES = {cancel: orderRoutes.cancelOrder, release: offerRoutes.releaseWinner};
 
-function ReasonModal({
+function TerminationModal({
   action,
   order: {orderId},
   onClose,
-}: OrderModalProps & {action: keyof typeof REASON_ROUTES}) {
+}: OrderModalProps & {action: keyof typeof TERMINATION_ROUTES}) {
   const {t} = useTranslation('orders');
-  const form = useSchemaForm(reasonRequestSchema, {reason: ''});
-  const {mutateAsync} = useRouteMutation(REASON_ROUTES[action]);
+  const {mutateAsync} = useRouteMutation(TERMINATION_ROUTES[action]);
   return (
-    <FormModal
+    <ReasonModal
       isDestructive
-      form={form}
+      schema={reasonRequestSchema}
       title={t(action)}
+      hint={t(`${action}Hint`)}
       submitLabel={t(action)}
       onSubmit={body => mutateAsync({params: {orderId}, body})}
-      onClose={onClose}>
-      <TextareaField
-        data-autofocus
-        control={form.control}
-        name="reason"
-        label={t('reason')}
-        description={t(`${action}Hint`)}
-      />
-    </FormModal>
+      onClose={onClose}
+    />
   );
 }
 
-export const CancelModal = (props: OrderModalProps) => <ReasonModal action="cancel" {...props} />;
-export const ReleaseModal = (props: OrderModalProps) => <ReasonModal action="release" {...props} />;
+export const CancelModal = (props: OrderModalProps) => (
+  <TerminationModal action="cancel" {...props} />
+);
+export const ReleaseModal = (props: OrderModalProps) => (
+  <TerminationModal action="release" {...props} />
+);
 
 interface DueDateModalProps {
   action: 'moveDueDate' | 'repeat';

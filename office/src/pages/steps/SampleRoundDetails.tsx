@@ -3,6 +3,7 @@ import {useTimelineText} from '@seamlane/client/steps';
 import type {MeasuredValue, SampleRound} from '@seamlane/contract/samples';
 import {formatLength, formatTolerance, getMeasurementKey} from '@seamlane/contract/tech-packs';
 import {useTranslation} from 'react-i18next';
+import {MultilineText} from '../../components/MultilineText';
 import {StatusBadge} from './StatusBadge';
 
 const COLUMNS = ['point', 'size', 'target', 'measured', 'result'] as const;
@@ -11,28 +12,35 @@ function MeasuredValuesTable({values}: {values: MeasuredValue[]}) {
   const {t} = useTranslation('steps');
   const {describeTolerance} = useTimelineText();
   return (
-    <Table verticalSpacing={4} tabularNums aria-label={t('measurements')}>
-      <Table.Thead>
-        <Table.Tr>
-          {COLUMNS.map(column => (
-            <Table.Th key={column}>{t(`column.${column}`)}</Table.Th>
-          ))}
-        </Table.Tr>
-      </Table.Thead>
-      <Table.Tbody>
-        {values.map(value => (
-          <Table.Tr key={getMeasurementKey(value.point, value.size)}>
-            <Table.Td>{value.point}</Table.Td>
-            <Table.Td>{value.size}</Table.Td>
-            <Table.Td>{`${formatLength(value.valueCm, 'cm')} ${formatTolerance(value.tolCm, 'cm')}`}</Table.Td>
-            <Table.Td fw={700}>{formatLength(value.measuredCm, 'cm')}</Table.Td>
-            <Table.Td>
-              <StatusBadge {...describeTolerance(value, 'cm')} />
-            </Table.Td>
+    <Table.ScrollContainer minWidth={0}>
+      <Table
+        fz="xs"
+        horizontalSpacing={4}
+        verticalSpacing={4}
+        tabularNums
+        aria-label={t('measurements')}>
+        <Table.Thead>
+          <Table.Tr>
+            {COLUMNS.map(column => (
+              <Table.Th key={column}>{t(`column.${column}`)}</Table.Th>
+            ))}
           </Table.Tr>
-        ))}
-      </Table.Tbody>
-    </Table>
+        </Table.Thead>
+        <Table.Tbody>
+          {values.map(value => (
+            <Table.Tr key={getMeasurementKey(value.point, value.size)}>
+              <Table.Td>{value.point}</Table.Td>
+              <Table.Td>{value.size}</Table.Td>
+              <Table.Td>{`${formatLength(value.valueCm, 'cm')} ${formatTolerance(value.tolCm, 'cm')}`}</Table.Td>
+              <Table.Td fw={700}>{formatLength(value.measuredCm, 'cm')}</Table.Td>
+              <Table.Td>
+                <StatusBadge {...describeTolerance(value, 'cm')} />
+              </Table.Td>
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Table.ScrollContainer>
   );
 }
 
@@ -66,9 +74,7 @@ export function SampleRoundDetails({round}: {round: SampleRound}) {
       )}
       {decision && (
         <Box p="sm" bdrs="md" bg="var(--seamlane-raised)">
-          <Text size="sm" fw={600} style={{whiteSpace: 'pre-wrap', overflowWrap: 'anywhere'}}>
-            {decision.comment || describeRound(round).label}
-          </Text>
+          <MultilineText fw={600}>{decision.comment || describeRound(round).label}</MultilineText>
           <Text size="xs" c="dimmed">
             {describeAttribution(decision.attribution)}
           </Text>

@@ -5,6 +5,8 @@ import {isThreadWritable} from '@seamlane/contract';
 import {findLastDoneStep, type Step, type StepEntry, type Timeline} from '@seamlane/contract/steps';
 import {useTranslation} from 'react-i18next';
 import {FilePreview} from '../../components/FilePreview';
+import {LabelledValue} from '../../components/LabelledValue';
+import {MultilineText} from '../../components/MultilineText';
 import {SampleDecisionButtons} from './SampleDecisionButtons';
 import {SampleRoundDetails} from './SampleRoundDetails';
 import {StatusBadge} from './StatusBadge';
@@ -38,11 +40,7 @@ function HistoryEntry({threadId, timeline, entry}: ThreadTimeline & {entry: Step
           {describeAttribution(entry.attribution)}
         </Text>
       </Group>
-      {entry.note && (
-        <Text size="sm" style={{whiteSpace: 'pre-wrap', overflowWrap: 'anywhere'}}>
-          {entry.note}
-        </Text>
-      )}
+      {entry.note && <MultilineText>{entry.note}</MultilineText>}
       {entry.photos.length > 0 && (
         <Group gap="xs">
           {entry.photos.map(photo => (
@@ -81,16 +79,11 @@ export function StepDetails({threadId, timeline, step}: ThreadTimeline & {step: 
         </Text>
       </div>
       {shipmentDetails && (
-        <Group gap="xl">
+        <Group gap="8px 32px">
           {shipmentDetails.map(({label, value}) => (
-            <div key={label}>
-              <Text size="xs" c="dimmed">
-                {label}
-              </Text>
-              <Text size="sm" fw={700}>
-                {value}
-              </Text>
-            </div>
+            <LabelledValue key={label} label={label}>
+              {value}
+            </LabelledValue>
           ))}
         </Group>
       )}

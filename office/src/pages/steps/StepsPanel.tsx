@@ -19,12 +19,7 @@ function Forecast({threadId, timeline}: {threadId: string; timeline: Timeline}) 
   const [isEditingPlan, planModal] = useDisclosure();
 
   return (
-    <Group
-      justify="space-between"
-      p="md"
-      bg="var(--mantine-color-body)"
-      bdrs="lg"
-      bd="1px solid var(--seamlane-card-border)">
+    <Group justify="space-between" p="md" bg="var(--seamlane-page)" bdrs="md">
       <div>
         <Text size="xs" fw={800} tt="uppercase" c="dimmed">
           {t(timeline.shipment ? 'shipDate' : 'projectedShipDate')}

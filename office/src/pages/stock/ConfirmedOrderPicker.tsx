@@ -1,15 +1,13 @@
-import {Radio, ScrollArea, Stack, Text, TextInput} from '@mantine/core';
-import {useDebouncedState} from '@mantine/hooks';
+import {Radio, ScrollArea, Stack, Text} from '@mantine/core';
 import {joinDetails, useStockText} from '@seamlane/client/stock';
 import {orderRoutes, type OfficeOrderSummary} from '@seamlane/contract/orders';
-import {IconSearch} from '@tabler/icons-react';
 import {compact, uniqBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteQuery} from '../../api/hooks';
 import {QueryView} from '../../components/QueryView';
+import {SearchInput} from '../../components/SearchInput';
 
-const DEBOUNCE_MS = 250;
 const ORDERS_PER_STATUS = 10;
 
 interface ConfirmedOrderPickerProps {
@@ -22,7 +20,7 @@ interface ConfirmedOrderPickerProps {
 export function ConfirmedOrderPicker({businessId, error, onSelect}: ConfirmedOrderPickerProps) {
   const {t} = useTranslation('stock');
   const {formatUnits} = useStockText();
-  const [search, setSearch] = useDebouncedState('', DEBOUNCE_MS);
+  const [search, setSearch] = useState('');
   const [selection, setSelection] = useState<OfficeOrderSummary>();
   const query = {
     search,
@@ -50,14 +48,13 @@ export function ConfirmedOrderPicker({businessId, error, onSelect}: ConfirmedOrd
 
   return (
     <Stack gap="xs">
-      <TextInput
-        type="search"
+      <SearchInput
+        data-autofocus
         label={t('order')}
         placeholder={t('searchOrders')}
-        maxLength={100}
-        leftSection={<IconSearch aria-hidden size={16} />}
         error={error}
-        onChange={event => setSearch(event.target.value.trim())}
+        value={search}
+        onSearch={setSearch}
       />
       <QueryView query={accepted}>
         {() => (

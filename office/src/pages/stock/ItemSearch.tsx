@@ -6,71 +6,59 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
-import {Pager} from '../../components/list/Pager';
+import {PagedList} from '../../components/list/PagedList';
 import {useListParams} from '../../components/list/useListParams';
-import {QueryView} from '../../components/QueryView';
 import {CheckModal} from './CheckModal';
 import {ItemTable} from './ItemTable';
 import {StockFilters} from './StockFilters';
 
 export function ItemSearch() {
   const {t} = useTranslation('stock');
-  const query = pick(useListParams().params, [
-    'search',
-    'category',
-    'businessId',
-    'minAvailable',
-    'cursor',
-  ]);
+  const {params} = useListParams();
+  const filters = pick(params, ['search', 'category', 'businessId', 'minAvailable']);
   const itemsQuery = useRouteQuery(
     stockRoutes.searchOfficeStock,
-    {query},
+    {query: {...filters, cursor: params.cursor}},
     {keepsPreviousData: true},
   );
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
-  const [isAsking, setIsAsking] = useState(false);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  const [isRequestingCheck, setIsRequestingCheck] = useState(false);
   // An item that a new search hides is not asked about.
-  const selectedIds = intersection(tickedIds, itemsQuery.data?.items.map(item => item.id) ?? []);
-  const isFiltered = Object.values(query).some(Boolean);
+  const selectedIds = intersection(checkedIds, itemsQuery.data?.items.map(item => item.id) ?? []);
+  const isFiltered = Object.values(filters).some(Boolean);
 
   return (
     <Stack>
-      <StockFilters />
-      <QueryView query={itemsQuery}>
-        {({items, nextCursor}) => (
-          <>
-            {items.length === 0 ? (
-              <EmptyState
-                icon={IconHanger}
-                message={t(isFiltered ? 'noMatchingItems' : 'noItems')}
-              />
-            ) : (
-              <ItemTable
-                items={items}
-                pricedQty={Number(query.minAvailable ?? 0)}
-                selectedIds={selectedIds}
-                onSelect={setTickedIds}
-              />
-            )}
-            <Pager nextCursor={nextCursor} />
-          </>
+      <StockFilters isFiltered={isFiltered} />
+      <PagedList
+        query={itemsQuery}
+        emptyState={
+          <EmptyState icon={IconHanger} message={t(isFiltered ? 'noMatchingItems' : 'noItems')} />
+        }>
+        {items => (
+          <ItemTable
+            items={items}
+            pricedQty={Number(filters.minAvailable ?? 0)}
+            selectedIds={selectedIds}
+            onSelect={setCheckedIds}
+          />
         )}
-      </QueryView>
+      </PagedList>
       {selectedIds.length > 0 && (
-        <Group pos="sticky" bottom={16} justify="center">
+        <Group pos="sticky" bottom={16} mx="auto" style={{zIndex: 2}}>
           <Button
             size="md"
             leftSection={<IconClipboardCheck aria-hidden size={18} />}
-            onClick={() => setIsAsking(true)}>
+            onClick={() => setIsRequestingCheck(true)}>
             {t('askSelected', {itemCount: selectedIds.length})}
           </Button>
         </Group>
       )}
-      {isAsking && (
+      {isRequestingCheck && (
         <CheckModal
           itemIds={selectedIds}
-          onSent={() => setTickedIds([])}
-          onClose={() => setIsAsking(false)}
+          onSent={() => setCheckedIds([])}
+          onClose={() => setIsRequestingCheck(false)}
         />
       )}
     </Stack>

@@ -1,4 +1,4 @@
-import {Anchor, Badge, Button, Group, Table, Text, VisuallyHidden} from '@mantine/core';
+import {Anchor, Badge, Button, Group, Text} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {getRequestTone, summarizeRequestLines, useStockText} from '@seamlane/client/stock';
 import {formatTimestamp} from '@seamlane/contract';
@@ -10,14 +10,14 @@ import {
   stockRequestRoutes,
   type StockRequest,
 } from '@seamlane/contract/stock-requests';
-import {IconInbox} from '@tabler/icons-react';
+import {IconHanger} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {useRouteMutation} from '../../api/hooks';
 import {ConfirmModal} from '../../components/ConfirmModal';
-import {EmptyState} from '../../components/EmptyState';
-import {ItemLink} from './ItemLink';
+import {DataTable, type Column} from '../../components/list/DataTable';
+import {RecordLink} from '../../components/list/RecordLink';
 
 function getEndAction(request: StockRequest) {
   return request.state === 'open' ? 'withdraw' : 'release';
@@ -39,108 +39,104 @@ function EndRequestModal({request, onClose}: {request: StockRequest; onClose: ()
   );
 }
 
-function RequestCells({request}: {request: StockRequest}) {
-  const {t} = useTranslation(['stock', 'labels']);
+function RequestCell({request: {kind, order, createdAt, note}}: {request: StockRequest}) {
+  const {t} = useTranslation('labels');
   const language = useLanguage();
-  const {formatUnits, describeAnswer} = useStockText();
   return (
     <>
-      <Table.Td maw={240}>
-        <Group gap={6}>
-          <Text size="sm" fw={600}>
-            {t(`labels:stockRequestKind.${request.kind}`)}
-          </Text>
-          {request.order && (
-            <Anchor component={Link} to={`/orders/${request.order.id}`} size="sm" fw={600}>
-              {request.order.reference}
-            </Anchor>
-          )}
-        </Group>
-        <Text size="xs" c="dimmed">
-          {formatTimestamp(request.createdAt, language)}
-        </Text>
-        <Text size="xs" c="dimmed" lineClamp={2}>
-          {request.note}
-        </Text>
-      </Table.Td>
-      <Table.Td maw={320}>
-        <Text size="sm" fw={700}>
-          {formatUnits(getRequestTotal(request), request.item.unit)}
-        </Text>
-        {summarizeRequestLines(request).map(({colour, quantities}) => (
-          <Text key={colour} size="xs" c="dimmed">
-            <b>{colour}</b> {quantities}
-          </Text>
-        ))}
-      </Table.Td>
-      <Table.Td maw={220}>
-        <Group gap={6}>
-          <Badge color={getRequestTone(request)}>
-            {t(`labels:${getRequestStatusLabel(request)}`)}
-          </Badge>
-          {hasShortfall(request) && <Badge color="danger">{t('short')}</Badge>}
-        </Group>
-        <Text size="xs" c="dimmed" mt={4}>
-          {describeAnswer(request)}
-        </Text>
-      </Table.Td>
+      <Group gap="0 6px" fw={600}>
+        {t(`stockRequestKind.${kind}`)}
+        {order && (
+          <Anchor inherit component={Link} to={`/orders/${order.id}`}>
+            {order.reference}
+          </Anchor>
+        )}
+      </Group>
+      <Text size="xs" c="dimmed">
+        {formatTimestamp(createdAt, language)}
+      </Text>
+      <Text size="xs" c="dimmed" lineClamp={3}>
+        {note}
+      </Text>
     </>
   );
 }
 
-export function RequestTable({
-  requests,
-  showsItem,
-}: {
+function QuantityCell({request}: {request: StockRequest}) {
+  const {formatUnits} = useStockText();
+  return (
+    <>
+      <b>{formatUnits(getRequestTotal(request), request.item.unit)}</b>
+      {summarizeRequestLines(request).map(({colour, quantities}) => (
+        <Text key={colour} size="xs" c="dimmed">
+          <b>{colour}</b> {quantities}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+function StatusCell({request}: {request: StockRequest}) {
+  const {t} = useTranslation(['stock', 'labels']);
+  const {describeAnswer} = useStockText();
+  return (
+    <>
+      <Group gap={6}>
+        <Badge color={getRequestTone(request)}>
+          {t(`labels:${getRequestStatusLabel(request)}`)}
+        </Badge>
+        {hasShortfall(request) && <Badge color="danger">{t('short')}</Badge>}
+      </Group>
+      <Text size="xs" c="dimmed" mt={4}>
+        {describeAnswer(request)}
+      </Text>
+    </>
+  );
+}
+
+interface RequestTableProps {
   requests: StockRequest[];
   showsItem?: boolean;
-}) {
+}
+
+export function RequestTable({requests, showsItem}: RequestTableProps) {
   const {t} = useTranslation('stock');
   const [endingRequest, setEndingRequest] = useState<StockRequest | null>(null);
-  if (requests.length === 0) {
-    return <EmptyState icon={IconInbox} message={t('noRequests')} />;
-  }
+  const itemColumn: Column<StockRequest> = {
+    label: t('item'),
+    renderCell: ({item, businessName}) => (
+      <RecordLink
+        to={`/stock/${item.id}`}
+        title={item.styleNumber}
+        detail={businessName}
+        photoId={item.photo?.id}
+        icon={IconHanger}
+      />
+    ),
+  };
+  const columns: Column<StockRequest>[] = [
+    {label: t('request'), renderCell: request => <RequestCell request={request} />},
+    {label: t('quantity'), width: '23%', renderCell: request => <QuantityCell request={request} />},
+    {label: t('status'), width: '18%', renderCell: request => <StatusCell request={request} />},
+  ];
+  const renderEndButton = (request: StockRequest) =>
+    isRequestLive(request) && (
+      <Button variant="default" size="xs" onClick={() => setEndingRequest(request)}>
+        {t(`${getEndAction(request)}.action`)}
+      </Button>
+    );
+
   return (
-    <Table.ScrollContainer minWidth={720}>
-      <Table>
-        <Table.Thead>
-          <Table.Tr>
-            {showsItem && <Table.Th>{t('item')}</Table.Th>}
-            <Table.Th>{t('request')}</Table.Th>
-            <Table.Th>{t('quantity')}</Table.Th>
-            <Table.Th>{t('status')}</Table.Th>
-            <Table.Th w={120}>
-              <VisuallyHidden>{t('actions')}</VisuallyHidden>
-            </Table.Th>
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {requests.map(request => (
-            <Table.Tr key={request.id}>
-              {showsItem && (
-                <Table.Td>
-                  <ItemLink
-                    item={request.item}
-                    photoId={request.item.photo?.id}
-                    detail={request.businessName}
-                  />
-                </Table.Td>
-              )}
-              <RequestCells request={request} />
-              <Table.Td ta="right">
-                {isRequestLive(request) && (
-                  <Button variant="default" size="xs" onClick={() => setEndingRequest(request)}>
-                    {t(`${getEndAction(request)}.action`)}
-                  </Button>
-                )}
-              </Table.Td>
-            </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
+    <>
+      <DataTable
+        rows={requests}
+        columns={showsItem ? [itemColumn, ...columns] : columns}
+        actions={{width: 112, renderCell: renderEndButton}}
+        getRowKey={request => request.id}
+      />
       {endingRequest && (
         <EndRequestModal request={endingRequest} onClose={() => setEndingRequest(null)} />
       )}
-    </Table.ScrollContainer>
+    </>
   );
 }

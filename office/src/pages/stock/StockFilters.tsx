@@ -1,92 +1,51 @@
-import {Group, NativeSelect, Select, TextInput} from '@mantine/core';
-import {useDebouncedCallback, useDebouncedState} from '@mantine/hooks';
-import {allowBlank, CATEGORIES, quantitySchema} from '@seamlane/contract';
-import {profileRoutes} from '@seamlane/contract/profiles';
-import {compact, uniqBy} from 'es-toolkit';
+import {TextInput} from '@mantine/core';
+import {useDebouncedCallback} from '@mantine/hooks';
+import {allowBlank, quantitySchema} from '@seamlane/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRouteQuery} from '../../api/hooks';
-import {SearchInput} from '../../components/list/SearchInput';
+import {CategoryFilter, FILTER_FLEX, FilterBar} from '../../components/list/filters';
+import {SupplierFilter} from '../../components/list/SupplierFilter';
 import {useListParams} from '../../components/list/useListParams';
+import {SEARCH_DEBOUNCE_MS} from '../../components/SearchInput';
 
-const DEBOUNCE_MS = 250;
-const SUPPLIER_OPTION_COUNT = 20;
-
-function SupplierFilter() {
-  const {t} = useTranslation(['stock', 'common']);
-  const {params, updateParams} = useListParams();
-  const {businessId = ''} = params;
-  const [search, setSearch] = useDebouncedState('', DEBOUNCE_MS);
-  const matches = useRouteQuery(
-    profileRoutes.listSuppliers,
-    {query: {search, limit: SUPPLIER_OPTION_COUNT}},
-    {keepsPreviousData: true},
-  );
-  const selection = useRouteQuery(
-    profileRoutes.getSupplier,
-    {params: {businessId}},
-    {enabled: businessId !== ''},
-  );
-  const suppliers = uniqBy(
-    compact([selection.data, ...(matches.data?.items ?? [])]),
-    supplier => supplier.id,
-  );
-  return (
-    <Select
-      searchable
-      clearable
-      w={240}
-      aria-label={t('supplier')}
-      placeholder={t('allSuppliers')}
-      nothingFoundMessage={t('common:noMatches')}
-      clearButtonProps={{'aria-label': t('common:clear')}}
-      data={suppliers.map(supplier => ({value: supplier.id, label: supplier.name}))}
-      value={businessId || null}
-      onSearchChange={setSearch}
-      onChange={value => updateParams({businessId: value})}
-    />
-  );
-}
+const minAvailableSchema = allowBlank(quantitySchema);
 
 function MinAvailableFilter() {
   const {t} = useTranslation(['stock', 'errors']);
   const {params, updateParams} = useListParams();
-  const [isInvalid, setIsInvalid] = useState(false);
-  const applyText = useDebouncedCallback((text: string) => {
-    const result = allowBlank(quantitySchema).safeParse(text);
-    setIsInvalid(!result.success);
-    updateParams({minAvailable: result.data ? String(result.data) : null});
-  }, DEBOUNCE_MS);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? params.minAvailable ?? '';
+  const applyText = useDebouncedCallback((newText: string) => {
+    const quantity = minAvailableSchema.safeParse(newText).data;
+    updateParams({minAvailable: quantity ? String(quantity) : null});
+  }, SEARCH_DEBOUNCE_MS);
   return (
     <TextInput
-      w={170}
+      flex={FILTER_FLEX}
       inputMode="numeric"
       aria-label={t('minAvailable')}
       placeholder={t('minAvailable')}
-      defaultValue={params.minAvailable}
-      error={isInvalid && t('errors:invalid_integer')}
-      onChange={event => applyText(event.target.value)}
+      value={text}
+      error={!minAvailableSchema.safeParse(text).success && t('errors:invalid_integer')}
+      onChange={event => {
+        setTypedText(event.target.value);
+        applyText(event.target.value);
+      }}
+      onBlur={() => {
+        applyText.flush();
+        setTypedText(null);
+      }}
     />
   );
 }
 
-export function StockFilters() {
-  const {t} = useTranslation(['stock', 'labels']);
-  const {params, updateParams} = useListParams();
+export function StockFilters({isFiltered}: {isFiltered: boolean}) {
+  const {t} = useTranslation('stock');
   return (
-    <Group gap="xs" align="flex-start">
-      <SearchInput placeholder={t('searchPlaceholder')} />
-      <NativeSelect
-        aria-label={t('category')}
-        value={params.category ?? ''}
-        onChange={event => updateParams({category: event.target.value})}
-        data={[
-          {value: '', label: t('allCategories')},
-          ...CATEGORIES.map(value => ({value, label: t(`labels:category.${value}`)})),
-        ]}
-      />
+    <FilterBar searchPlaceholder={t('searchPlaceholder')} isFiltered={isFiltered}>
+      <CategoryFilter />
       <SupplierFilter />
       <MinAvailableFilter />
-    </Group>
+    </FilterBar>
   );
 }

@@ -10,8 +10,9 @@ import {Page, Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {CheckModal} from './CheckModal';
 import {ConfirmationDate} from './ConfirmationDate';
+import {HistorySection} from './HistorySection';
 import {HoldModal} from './HoldModal';
-import {HistorySection, PriceSection, QuantitySection, RequestSection} from './ItemSections';
+import {PriceSection, QuantitySection, RequestSection} from './ItemSections';
 
 function FigureCard({label, children}: PropsWithChildren<{label: string}>) {
   return (

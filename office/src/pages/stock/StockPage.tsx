@@ -1,13 +1,14 @@
-import {Card, Stack, Tabs} from '@mantine/core';
 import {REQUEST_SECTION_FILTERS, type RequestSection} from '@seamlane/client/stock';
 import {stockRequestRoutes} from '@seamlane/contract/stock-requests';
+import {IconInbox} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {useRouteQuery} from '../../api/hooks';
-import {Pager} from '../../components/list/Pager';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/list/PagedList';
 import {useListParams} from '../../components/list/useListParams';
 import {Page} from '../../components/Page';
-import {QueryView} from '../../components/QueryView';
+import {ViewTabs} from '../../components/ViewTabs';
 import {ItemSearch} from './ItemSearch';
 import {RequestTable} from './RequestTable';
 
@@ -15,19 +16,17 @@ const VIEWS = ['items', 'open', 'held', 'answered'] as const;
 const viewSchema = z.enum(VIEWS).catch('items');
 
 function RequestList({section}: {section: RequestSection}) {
+  const {t} = useTranslation('stock');
   const {cursor} = useListParams().params;
   const requestsQuery = useRouteQuery(stockRequestRoutes.listOfficeStockRequests, {
     query: {...REQUEST_SECTION_FILTERS[section], cursor},
   });
   return (
-    <QueryView query={requestsQuery}>
-      {({items, nextCursor}) => (
-        <Stack>
-          <RequestTable showsItem requests={items} />
-          <Pager nextCursor={nextCursor} />
-        </Stack>
-      )}
-    </QueryView>
+    <PagedList
+      query={requestsQuery}
+      emptyState={<EmptyState icon={IconInbox} message={t('noRequests')} />}>
+      {requests => <RequestTable showsItem requests={requests} />}
+    </PagedList>
   );
 }
 
@@ -37,21 +36,12 @@ export function StockPage() {
   const view = viewSchema.parse(params.view);
   return (
     <Page title={t('common:stock')} description={t('description')}>
-      {/* A clipping card would keep the selection's button from sticking to the window. */}
-      <Card style={{overflow: 'visible'}}>
-        <Tabs value={view} onChange={value => updateParams({view: value})}>
-          <Tabs.List mb="md">
-            {VIEWS.map(value => (
-              <Tabs.Tab key={value} value={value}>
-                {t(`view.${value}`)}
-              </Tabs.Tab>
-            ))}
-          </Tabs.List>
-          <Tabs.Panel value={view}>
-            {view === 'items' ? <ItemSearch /> : <RequestList section={view} />}
-          </Tabs.Panel>
-        </Tabs>
-      </Card>
+      <ViewTabs
+        value={view}
+        options={VIEWS.map(value => ({value, label: t(`view.${value}`)}))}
+        onChange={value => updateParams({view: value})}>
+        {view === 'items' ? <ItemSearch /> : <RequestList section={view} />}
+      </ViewTabs>
     </Page>
   );
 }

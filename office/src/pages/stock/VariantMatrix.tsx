@@ -9,7 +9,7 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-const MIN_COLUMN_WIDTH = 84;
+const MIN_COLUMN_WIDTH = 64;
 
 interface VariantMatrixProps {
   variants: StockVariant[];

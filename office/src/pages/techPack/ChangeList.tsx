@@ -28,7 +28,7 @@ export function ChangeList({before, after}: {before: TechPackContent; after: Tec
       mah={280}
       bdrs="md"
       bg="var(--seamlane-raised)"
-      style={{overflowY: 'auto', overflowWrap: 'anywhere'}}>
+      style={{overflowY: 'auto'}}>
       {groupChangesBySection(changes).map(group => (
         <Box key={group.section}>
           <Text size="xs" fw={800} tt="uppercase" c="dimmed">

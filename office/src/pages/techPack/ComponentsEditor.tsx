@@ -37,7 +37,7 @@ export function ComponentsEditor({
         </Button>
       }>
       {rows.length > 0 && (
-        <Table.ScrollContainer type="native" minWidth={600}>
+        <Table.ScrollContainer minWidth={600}>
           <Table withRowBorders={false} horizontalSpacing={4} verticalSpacing={4}>
             <Table.Thead>
               <Table.Tr>

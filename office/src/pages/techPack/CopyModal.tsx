@@ -1,9 +1,9 @@
-import {Radio, Stack, Text, TextInput} from '@mantine/core';
-import {useDebouncedState} from '@mantine/hooks';
+import {Radio, Stack, Text} from '@mantine/core';
 import {useSchemaForm} from '@seamlane/client';
 import {orderParamsSchema} from '@seamlane/contract';
 import {techPackRoutes, type TechPackContent} from '@seamlane/contract/tech-packs';
 import {IconSearch} from '@tabler/icons-react';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {callRoute} from '../../api/callRoute';
@@ -11,8 +11,7 @@ import {useRouteQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
 import {FormModal} from '../../components/form/FormModal';
 import {QueryView} from '../../components/QueryView';
-
-const DEBOUNCE_MS = 250;
+import {SearchInput} from '../../components/SearchInput';
 
 interface CopyModalProps {
   targetOrderId: string;
@@ -22,7 +21,7 @@ interface CopyModalProps {
 
 export function CopyModal({targetOrderId, onCopy, onClose}: CopyModalProps) {
   const {t} = useTranslation('techPack');
-  const [search, setSearch] = useDebouncedState('', DEBOUNCE_MS);
+  const [search, setSearch] = useState('');
   const form = useSchemaForm(orderParamsSchema, {orderId: ''});
   const {field, fieldState} = useController({control: form.control, name: 'orderId'});
   const sourcesQuery = useRouteQuery(
@@ -44,14 +43,11 @@ export function CopyModal({targetOrderId, onCopy, onClose}: CopyModalProps) {
       submitLabel={t('copyConfirm')}
       onSubmit={copyDraft}
       onClose={onClose}>
-      <TextInput
+      <SearchInput
         data-autofocus
-        type="search"
-        maxLength={100}
-        aria-label={t('copySearch')}
         placeholder={t('copySearch')}
-        leftSection={<IconSearch aria-hidden size={16} />}
-        onChange={event => setSearch(event.target.value)}
+        value={search}
+        onSearch={setSearch}
       />
       <QueryView query={sourcesQuery}>
         {({items}) => (

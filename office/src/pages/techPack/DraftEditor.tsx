@@ -1,60 +1,19 @@
 import {Alert, Badge, Button, Card, Fieldset, Group, Stack, Text} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {formatTimestamp} from '@seamlane/contract';
-import {
-  COMPONENT_SECTIONS,
-  type TechPackContent,
-  type TechPackDraft,
-  type TechPackStatus,
-} from '@seamlane/contract/tech-packs';
+import type {TechPackContent, TechPackDraft, TechPackStatus} from '@seamlane/contract/tech-packs';
 import {IconCopy} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmModal} from '../../components/ConfirmModal';
-import {TextareaField} from '../../components/form/fields';
 import {Form, FormError} from '../../components/form/Form';
 import {UnsavedChangesGuard} from '../../components/form/UnsavedChangesGuard';
-import {Section} from '../../components/Page';
 import {showToast} from '../../components/toasts';
-import {ComponentsEditor} from './ComponentsEditor';
 import {ConflictModal} from './ConflictModal';
 import {CopyModal} from './CopyModal';
-import type {EditorForm} from './editorForm';
-import {ArtworkEditor, LogosEditor} from './FileEditors';
-import {MeasurementsEditor} from './measurements/MeasurementsEditor';
+import {EditorSections} from './EditorSections';
 import {PublishModal} from './PublishModal';
 import {useDraftEditor} from './useDraftEditor';
-
-function TextEditor({form, section}: {form: EditorForm; section: 'fit' | 'construction'}) {
-  const {t} = useTranslation(['techPack', 'labels']);
-  const title = t(`labels:techPackSection.${section}`);
-  return (
-    <Section title={title}>
-      <TextareaField
-        control={form.control}
-        name={section}
-        minRows={2}
-        aria-label={title}
-        placeholder={t(`${section}Placeholder`)}
-      />
-    </Section>
-  );
-}
-
-function EditorSections({form}: {form: EditorForm}) {
-  return (
-    <Stack>
-      <TextEditor form={form} section="fit" />
-      <MeasurementsEditor form={form} />
-      {COMPONENT_SECTIONS.map(section => (
-        <ComponentsEditor key={section} form={form} section={section} />
-      ))}
-      <TextEditor form={form} section="construction" />
-      <LogosEditor form={form} />
-      <ArtworkEditor form={form} />
-    </Stack>
-  );
-}
 
 interface DraftEditorProps {
   orderId: string;

@@ -5,8 +5,9 @@ import {Link, useParams} from 'react-router';
 import {useRouteQuery} from '../../api/hooks';
 import {Page, Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
+import {AcknowledgementList} from './AcknowledgementList';
 import {DraftEditor} from './DraftEditor';
-import {AcknowledgementList, VersionList} from './Publication';
+import {VersionList} from './VersionList';
 
 export function TechPackPage() {
   const {t} = useTranslation('techPack');

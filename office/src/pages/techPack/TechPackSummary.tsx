@@ -5,7 +5,8 @@ import {Link} from 'react-router';
 import {useRouteQuery} from '../../api/hooks';
 import {Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
-import {AcknowledgementList, VersionList} from './Publication';
+import {AcknowledgementList} from './AcknowledgementList';
+import {VersionList} from './VersionList';
 
 /** A card with an order's latest version, who has acknowledged it, and a link to the editor. */
 export function TechPackSummary({orderId}: {orderId: string}) {

@@ -1,8 +1,9 @@
-import {Alert, Button, Group, Modal, Stack, Textarea} from '@mantine/core';
+import {Alert, Button, Group, Stack, Textarea} from '@mantine/core';
 import {useErrorText} from '@seamlane/client';
 import {MEASUREMENT_TABLE_TOO_LARGE, type LengthUnit} from '@seamlane/contract/tech-packs';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Dialog} from '../../../components/Dialog';
 import {readPastedTable} from './pastedTable';
 import {isSheetTooLarge, type Sheet} from './sheet';
 import {UnitControl} from './UnitControl';
@@ -34,12 +35,7 @@ export function PasteModal({currentSheet, initialText, onReplace, onClose}: Past
   }
 
   return (
-    <Modal
-      opened
-      size="xl"
-      title={t('paste')}
-      onClose={onClose}
-      closeButtonProps={{'aria-label': t('common:close')}}>
+    <Dialog size="xl" title={t('paste')} onClose={onClose}>
       <Stack>
         <Textarea
           data-autofocus
@@ -75,6 +71,6 @@ export function PasteModal({currentSheet, initialText, onReplace, onClose}: Past
           </Button>
         </Group>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

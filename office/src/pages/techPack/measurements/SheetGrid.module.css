@@ -1,9 +1,11 @@
 .viewport {
+  --point-column-width: min(220px, 32vw);
+
   max-height: 70vh;
   overflow: auto;
   border: 1px solid var(--seamlane-divider);
   border-radius: var(--mantine-radius-md);
-  scroll-padding: 40px 0 0 220px;
+  scroll-padding: 40px 0 0 var(--point-column-width);
 }
 
 .table {
@@ -37,7 +39,7 @@
   left: 0;
   z-index: 1;
   width: 30%;
-  min-width: 220px;
+  min-width: var(--point-column-width);
   font-weight: 600;
   text-align: left;
   text-indent: 10px;

@@ -16,7 +16,7 @@ import {
 import classes from './SheetGrid.module.css';
 import {useCellLabel} from './useCellLabel';
 
-/** Both callbacks must be stable, so that a keystroke renders only its own row. */
+/** Both callbacks must be stable, so that a keystroke renders only its own cell. */
 interface GridCallbacks {
   onUpdate: (update: (sheet: Sheet) => Sheet) => void;
   /** Called instead of `onUpdate` when the pasted text has its own row of sizes. */
@@ -71,17 +71,22 @@ function CellInput({label, text, issue, onChange, onPaste}: CellInputProps) {
   );
 }
 
-const GridRow = memo(function GridRow({
-  cells,
+interface GridCellProps extends GridCallbacks, Pick<CellInputProps, 'label' | 'text' | 'issue'> {
+  rowIndex: number;
+  columnIndex: number;
+}
+
+const GridCell = memo(function GridCell({
   rowIndex,
-  sizes,
-  issues,
+  columnIndex,
   onUpdate,
   onPasteTable,
-}: GridRowProps) {
-  const getCellLabel = useCellLabel();
+  ...inputProps
+}: GridCellProps) {
+  const writeBlock = (block: string[][]) =>
+    onUpdate(sheet => writeCells(sheet, rowIndex, columnIndex, block));
 
-  function pasteCells(event: ClipboardEvent, columnIndex: number) {
+  function pasteCells(event: ClipboardEvent) {
     const text = event.clipboardData.getData('text/plain');
     if (!/[\t\n]/.test(text)) {
       return;
@@ -90,29 +95,44 @@ const GridRow = memo(function GridRow({
     if (readPastedTable(text)) {
       onPasteTable(text);
     } else {
-      onUpdate(sheet => writeCells(sheet, rowIndex, columnIndex, splitCells(text)));
+      writeBlock(splitCells(text));
     }
   }
 
   return (
+    <td>
+      <CellInput {...inputProps} onChange={text => writeBlock([[text]])} onPaste={pasteCells} />
+    </td>
+  );
+}, isEqual);
+
+const GridRow = memo(function GridRow({
+  cells,
+  rowIndex,
+  sizes,
+  issues,
+  ...callbacks
+}: GridRowProps) {
+  const getCellLabel = useCellLabel();
+  return (
     <tr>
       {cells.map((text, columnIndex) => (
-        <td key={columnIndex}>
-          <CellInput
-            label={getCellLabel({rowIndex, columnIndex}, cells, sizes)}
-            text={text}
-            issue={issues.find(issue => issue.columnIndex === columnIndex)}
-            onChange={newText =>
-              onUpdate(sheet => writeCells(sheet, rowIndex, columnIndex, [[newText]]))
-            }
-            onPaste={event => pasteCells(event, columnIndex)}
-          />
-        </td>
+        <GridCell
+          key={columnIndex}
+          {...callbacks}
+          rowIndex={rowIndex}
+          columnIndex={columnIndex}
+          label={getCellLabel({rowIndex, columnIndex}, cells, sizes)}
+          text={text}
+          issue={issues.find(issue => issue.columnIndex === columnIndex)}
+        />
       ))}
       <td>
         <RemoveRowButton
           rowIndex={rowIndex}
-          onRemove={() => onUpdate(sheet => ({...sheet, rows: sheet.rows.toSpliced(rowIndex, 1)}))}
+          onRemove={() =>
+            callbacks.onUpdate(sheet => ({...sheet, rows: sheet.rows.toSpliced(rowIndex, 1)}))
+          }
         />
       </td>
     </tr>

@@ -1,9 +1,11 @@
-import {Avatar, Badge, Button, Group, Table, Text} from '@mantine/core';
+import {Avatar, Badge, Button, Group} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {staffRoutes, type StaffUser} from '@seamlane/contract/staff';
 import {useTranslation} from 'react-i18next';
 import {useCurrentStaff, useRouteMutation} from '../../api/hooks';
 import {ConfirmModal} from '../../components/ConfirmModal';
+import {CellText} from '../../components/list/CellText';
+import {DataTable, type Column} from '../../components/list/DataTable';
 import {showToast, useShowFailure} from '../../components/toasts';
 
 function StaffActions({id: staffId, name, email, hasPassword}: StaffUser) {
@@ -21,13 +23,17 @@ function StaffActions({id: staffId, name, email, hasPassword}: StaffUser) {
   }
 
   return (
-    <Group gap="xs" justify="flex-end" wrap="nowrap">
+    <Group gap="xs" justify="flex-end">
       {!hasPassword && (
-        <Button variant="subtle" loading={resending.isPending} onClick={resendInvitation}>
+        <Button
+          variant="default"
+          size="xs"
+          loading={resending.isPending}
+          onClick={resendInvitation}>
           {t('resend')}
         </Button>
       )}
-      <Button variant="subtle" color="danger" onClick={startRemoving}>
+      <Button variant="light" size="xs" color="danger" onClick={startRemoving}>
         {t('common:remove')}
       </Button>
       {isRemoving && (
@@ -44,27 +50,43 @@ function StaffActions({id: staffId, name, email, hasPassword}: StaffUser) {
   );
 }
 
-export function StaffRow({user}: {user: StaffUser}) {
+export function StaffTable({users}: {users: StaffUser[]}) {
   const {t} = useTranslation('staff');
-  const isCurrentUser = useCurrentStaff()?.id === user.id;
-  return (
-    <Table.Tr>
-      <Table.Td>
+  const currentUserId = useCurrentStaff()?.id;
+  const columns: Column<StaffUser>[] = [
+    {
+      label: t('name'),
+      renderCell: ({id, name, email}) => (
         <Group gap="sm" wrap="nowrap">
-          <Avatar aria-hidden name={user.name} color="primary" size={36} />
-          <Text size="sm" fw={700}>
-            {user.name}
-          </Text>
-          {isCurrentUser && <Badge color="primary">{t('you')}</Badge>}
+          <Avatar aria-hidden name={name} color="primary" size={44} />
+          <div>
+            <CellText detail={email}>
+              <b>{name}</b>
+            </CellText>
+          </div>
+          {id === currentUserId && <Badge>{t('you')}</Badge>}
         </Group>
-      </Table.Td>
-      <Table.Td>{user.email}</Table.Td>
-      <Table.Td>
-        <Badge color={user.hasPassword ? 'success' : 'warning'}>
-          {t(user.hasPassword ? 'active' : 'invited')}
+      ),
+    },
+    {
+      label: t('status'),
+      width: 140,
+      renderCell: ({hasPassword}) => (
+        <Badge color={hasPassword ? 'success' : 'warning'}>
+          {t(hasPassword ? 'active' : 'invited')}
         </Badge>
-      </Table.Td>
-      <Table.Td>{!isCurrentUser && <StaffActions {...user} />}</Table.Td>
-    </Table.Tr>
+      ),
+    },
+  ];
+  return (
+    <DataTable
+      rows={users}
+      columns={columns}
+      getRowKey={user => user.id}
+      actions={{
+        width: 270,
+        renderCell: user => user.id !== currentUserId && <StaffActions {...user} />,
+      }}
+    />
   );
 }
