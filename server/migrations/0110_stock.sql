@@ -66,6 +66,8 @@ CREATE TABLE stock_requests (
   hold_end_reason text CHECK (hold_end_reason IN ('date_passed', 'order_ended', 'released', 'shipped')),
   link_token_hash bytea UNIQUE,
   link_expires_at timestamptz,
+  -- Who shared the link, which stops working when they leave the business.
+  link_member_id uuid REFERENCES members,
   CHECK (state IN ('open', 'expired') OR CASE kind
     WHEN 'check' THEN state IN ('same', 'changed', 'out')
     ELSE state IN ('hold_accepted', 'hold_declined')
@@ -74,7 +76,7 @@ CREATE TABLE stock_requests (
   CHECK (num_nonnulls(answered_at, answered_via) = CASE WHEN state IN ('open', 'expired') THEN 0 ELSE 2 END),
   CHECK (num_nonnulls(hold_until, hold_expires_at) = CASE WHEN state = 'hold_accepted' THEN 2 ELSE 0 END),
   CHECK (hold_end_reason IS NULL OR state = 'hold_accepted'),
-  CHECK ((link_token_hash IS NULL) = (link_expires_at IS NULL))
+  CHECK (num_nulls(link_token_hash, link_expires_at, link_member_id) IN (0, 3))
 );
 CREATE INDEX ON stock_requests (business_id, is_open, position);
 CREATE INDEX ON stock_requests (is_open, position);

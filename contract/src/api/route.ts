@@ -28,6 +28,15 @@ export function defineRoutes<const Routes extends Record<string, Route>>(routes:
   return routes;
 }
 
+/** Returns head office's copy of a supplier route. */
+export function createOfficeRoute<R extends {path: string; permission: string}>({
+  path,
+  permission: _supplierPermission,
+  ...route
+}: R) {
+  return {...route, path: `/office${path}`, permission: 'office.operate' as const};
+}
+
 type RequestPart = 'params' | 'query' | 'body';
 
 /** What a client passes to call a route: only the parts that the route declares. */

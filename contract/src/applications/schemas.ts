@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import {personNameSchema} from '../accounts/schemas';
-import {pageLimitSchema} from '../api/pagination';
+import {pageQuerySchema} from '../api/pagination';
 import {languageSchema} from '../i18n/texts';
 import {timestampSchema, timeZoneSchema} from '../values/dates';
 import {addIssue} from '../values/issues';
 import {createIntegerSchema} from '../values/quantities';
-import {createRequiredTextSchema, createTextSchema, idSchema} from '../values/strings';
+import {createRequiredTextSchema, idSchema} from '../values/strings';
 import {BUSINESS_TYPES, businessStatusSchema, businessTypeSchema} from '../vocabulary/codes';
 
 export const CONTACT_ROLES = [
@@ -74,10 +74,8 @@ export const applicationFormSchema = z.object({
 });
 export type ApplicationForm = z.infer<typeof applicationFormSchema>;
 
-export const applicationListQuerySchema = z.object({
+export const applicationListQuerySchema = pageQuerySchema.extend({
   status: z.enum(REVIEW_STATUSES).default('pending_review'),
-  cursor: createTextSchema(200).optional(),
-  limit: pageLimitSchema,
 });
 export type ApplicationListQuery = z.infer<typeof applicationListQuerySchema>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {createPageSchema} from '../api/pagination';
-import {defineRoutes} from '../api/route';
+import {createOfficeRoute, defineRoutes} from '../api/route';
 import {threadParamsSchema} from '../threads/rules';
 import {
   messageInputSchema,
@@ -48,14 +48,6 @@ const supplierRoutes = defineRoutes({
     body: z.object({seq: seqSchema}),
   },
 });
-
-function createOfficeRoute<R extends {path: string; permission: string}>({
-  path,
-  permission: _supplierPermission,
-  ...route
-}: R) {
-  return {...route, path: `/office${path}`, permission: 'office.operate' as const};
-}
 
 export const chatRoutes = defineRoutes({
   ...supplierRoutes,

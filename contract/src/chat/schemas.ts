@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {pageLimitSchema} from '../api/pagination';
+import {pageLimitSchema, pageQuerySchema} from '../api/pagination';
 import {storedFileSchema} from '../files/schemas';
 import {sharedTexts, type SystemMessageCode} from '../i18n/sharedTexts';
 import {textValuesSchema} from '../i18n/texts';
@@ -86,9 +86,7 @@ export const messagePageSchema = z.object({
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
-export const messageSearchSchema = z.object({
+export const messageSearchSchema = pageQuerySchema.extend({
   search: createRequiredTextSchema(100),
-  cursor: z.string().max(100).optional(),
-  limit: pageLimitSchema,
 });
 export type MessageSearch = z.output<typeof messageSearchSchema>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {defineRoutes} from '../api/route';
+import {createOfficeRoute, defineRoutes} from '../api/route';
 import {createRequiredTextSchema, idSchema} from '../values/strings';
 import {fileVariantSchema, MAX_FILE_BYTES, storedFileSchema, uploadKindSchema} from './schemas';
 
@@ -30,10 +30,6 @@ const downloadFile = {
 export const fileRoutes = defineRoutes({
   uploadFile,
   downloadFile,
-  uploadOfficeFile: {...uploadFile, path: '/office/files', permission: 'office.operate'},
-  downloadOfficeFile: {
-    ...downloadFile,
-    path: '/office/files/:fileId/:variant',
-    permission: 'office.operate',
-  },
+  uploadOfficeFile: createOfficeRoute(uploadFile),
+  downloadOfficeFile: createOfficeRoute(downloadFile),
 });

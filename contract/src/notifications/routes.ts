@@ -1,5 +1,4 @@
-import * as z from 'zod';
-import {createPageSchema, pageLimitSchema} from '../api/pagination';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {defineRoutes} from '../api/route';
 import {
   deviceSchema,
@@ -16,7 +15,7 @@ export const notificationRoutes = defineRoutes({
     path: '/notifications',
     summary: 'List notifications, newest first',
     permission: 'account.manage',
-    query: z.object({cursor: z.string().max(200).optional(), limit: pageLimitSchema}),
+    query: pageQuerySchema,
     response: createPageSchema(notificationSchema),
   },
   getUnreadNotifications: {

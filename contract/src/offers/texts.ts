@@ -31,7 +31,7 @@ export const offerTexts = defineAreaTexts({
     offer_declined: {en: 'Offer declined: {{reason}}', zh: '已拒单：{{reason}}'},
     offer_lost: {en: 'Taken by another supplier', zh: '已被其他供应商接单'},
     offer_expired: {en: 'The offer expired', zh: '回复时限已过'},
-    offer_withdrawn: {en: 'The offer was withdrawn', zh: '派单已撤回'},
+    supplier_closed: {en: 'The supplier closed its account', zh: '供应商已注销账号'},
     offer_renewed: {en: 'Head office offered this order again', zh: '总部重新派单'},
     offer_released: {
       en: 'Head office took this order back: {{reason}}',

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {createPageSchema, pageLimitSchema} from '../api/pagination';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {defineRoutes} from '../api/route';
 import {languageSchema} from '../i18n/texts';
 import {reasonRequestSchema} from '../offers/schemas';
@@ -21,18 +21,15 @@ import {
   threadSummarySchema,
 } from './threadSchemas';
 
-const pageQueryShape = {cursor: z.string().max(200).optional(), limit: pageLimitSchema};
-
 export const orderRoutes = defineRoutes({
   listThreads: {
     method: 'GET',
     path: '/threads',
     summary: "List one section of the caller's orders, most recent first",
     permission: 'orders.read',
-    query: z.object({
+    query: pageQuerySchema.extend({
       section: threadSectionSchema.default('offered'),
       search: searchTermSchema,
-      ...pageQueryShape,
     }),
     response: createPageSchema(threadSummarySchema),
   },
@@ -57,7 +54,7 @@ export const orderRoutes = defineRoutes({
     path: '/office/orders',
     summary: 'Search, filter and sort orders',
     permission: 'office.operate',
-    query: orderFiltersSchema.extend(pageQueryShape),
+    query: orderFiltersSchema.extend(pageQuerySchema.shape),
     response: createPageSchema(officeOrderSummarySchema),
   },
   exportOrders: {
@@ -145,7 +142,7 @@ export const orderRoutes = defineRoutes({
     summary: 'List who did what on an order, most recent first',
     permission: 'office.operate',
     params: orderParamsSchema,
-    query: z.object(pageQueryShape),
+    query: pageQuerySchema,
     response: createPageSchema(historyEntrySchema),
   },
 });

@@ -1,4 +1,4 @@
-import {defineRoutes} from '../api/route';
+import {createOfficeRoute, defineRoutes} from '../api/route';
 import {messageSchema} from '../chat/schemas';
 import {threadParamsSchema} from '../threads/rules';
 import {idSchema} from '../values/strings';
@@ -23,11 +23,7 @@ const getPricing = {
 
 export const quoteRoutes = defineRoutes({
   getPricing,
-  getOfficePricing: {
-    ...getPricing,
-    path: '/office/threads/:threadId/pricing',
-    permission: 'office.operate',
-  },
+  getOfficePricing: createOfficeRoute(getPricing),
   sendQuote: {
     method: 'POST',
     path: '/threads/:threadId/quotes',

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import {createPageSchema} from '../api/pagination';
-import {defineRoutes, queryBooleanSchema} from '../api/route';
-import {itemParamsSchema, stockPageQuerySchema} from '../stock/routes';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
+import {createOfficeRoute, defineRoutes, queryBooleanSchema} from '../api/route';
+import {itemParamsSchema} from '../stock/routes';
 import {idSchema} from '../values/strings';
 import {
   newChecksSchema,
@@ -13,7 +13,7 @@ import {
 
 const requestParamsSchema = z.object({requestId: idSchema});
 
-const requestListQuerySchema = stockPageQuerySchema.extend({
+const requestListQuerySchema = pageQuerySchema.extend({
   isOpen: queryBooleanSchema.optional(),
   isActiveHold: queryBooleanSchema.optional().describe('True lists only the holds in force'),
   itemId: idSchema.optional(),
@@ -49,11 +49,7 @@ export const stockRequestRoutes = defineRoutes({
     params: requestParamsSchema,
     response: warehouseLinkSchema,
   },
-  listOfficeStockRequests: {
-    ...listStockRequests,
-    path: '/office/stock/requests',
-    permission: 'office.operate',
-  },
+  listOfficeStockRequests: createOfficeRoute(listStockRequests),
   requestStockChecks: {
     method: 'POST',
     path: '/office/stock/checks',

@@ -3,7 +3,6 @@ import type {LabelKey} from '../i18n/sharedTexts';
 import {formatVariantName, getAvailableQty} from '../stock/rules';
 import {addCalendarDays} from '../values/dates';
 import type {CodedError} from '../values/issues';
-import type {OrderStatus} from '../vocabulary/codes';
 import type {RequestLine, StockAnswer, StockRequest} from './schemas';
 
 const SUGGESTED_HOLD_DAYS = 7;
@@ -32,10 +31,6 @@ export function getCheckOutcome(lines: CountedLine[]): 'same' | 'changed' | 'out
     return 'out';
   }
   return lines.every(line => line.countedQty === line.qty) ? 'same' : 'changed';
-}
-
-export function canHoldForOrder(status: OrderStatus): boolean {
-  return status === 'accepted' || status === 'in_progress';
 }
 
 export function suggestHoldUntil(today: string): string {

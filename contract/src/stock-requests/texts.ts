@@ -23,6 +23,11 @@ export const stockRequestTexts = defineAreaTexts({
       en: 'Stock can be held only for an order that is accepted and not yet shipped.',
       zh: '只能为已接单且尚未发货的订单留货。',
     },
+    hold_for_rival_order: {
+      status: 409,
+      en: 'This supplier was offered the order and does not have it. A hold would show them a competitor’s progress.',
+      zh: '该供应商收到过此订单但未承接，留货会向其透露其他供应商的进度。',
+    },
     hold_date_in_past: {
       status: 422,
       en: 'Choose today or a later date.',

@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import {createPageSchema} from '../api/pagination';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {defineRoutes} from '../api/route';
-import {stockPageQuerySchema} from '../stock/routes';
 import {createRequiredTextSchema, idSchema} from '../values/strings';
 import {SHEET_LIMITS} from './rules';
 import {
@@ -44,7 +43,7 @@ export const stockSheetRoutes = defineRoutes({
     summary: 'List the previewed quantities that have one outcome, in file order',
     permission: 'stock.edit',
     params: importParamsSchema,
-    query: stockPageQuerySchema.extend({outcome: importOutcomeSchema}),
+    query: pageQuerySchema.extend({outcome: importOutcomeSchema}),
     response: createPageSchema(importEntrySchema),
   },
   applyStockImport: {

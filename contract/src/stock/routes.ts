@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import {createPageSchema, pageLimitSchema} from '../api/pagination';
-import {defineRoutes} from '../api/route';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
+import {createOfficeRoute, defineRoutes} from '../api/route';
 import {positiveQuantitySchema} from '../values/quantities';
 import {allowBlank, idSchema, searchTermSchema} from '../values/strings';
 import {categorySchema} from '../vocabulary/codes';
@@ -17,18 +17,14 @@ import {
 } from './schemas';
 
 export const itemParamsSchema = z.object({itemId: idSchema});
-export const stockPageQuerySchema = z.object({
-  cursor: z.string().max(1000).optional(),
-  limit: pageLimitSchema,
-});
 
-const itemListQuerySchema = stockPageQuerySchema.extend({
+const itemListQuerySchema = pageQuerySchema.extend({
   search: searchTermSchema,
   filter: z.enum(STOCK_FILTERS).default('all'),
 });
 export type ItemListQuery = z.infer<typeof itemListQuerySchema>;
 
-const stockSearchQuerySchema = stockPageQuerySchema.extend({
+const stockSearchQuerySchema = pageQuerySchema.extend({
   search: searchTermSchema.describe('Every word must occur in the style number, name or colours'),
   category: allowBlank(categorySchema),
   businessId: allowBlank(idSchema),
@@ -51,7 +47,7 @@ const listStockHistory = {
   summary: "List an item's ledger, newest first",
   permission: 'stock.read',
   params: itemParamsSchema,
-  query: stockPageQuerySchema,
+  query: pageQuerySchema,
   response: createPageSchema(ledgerEntrySchema),
 } as const;
 
@@ -132,14 +128,6 @@ export const stockRoutes = defineRoutes({
     query: stockSearchQuerySchema,
     response: createPageSchema(stockListItemSchema),
   },
-  getOfficeStockItem: {
-    ...getStockItem,
-    path: '/office/stock/items/:itemId',
-    permission: 'office.operate',
-  },
-  listOfficeStockHistory: {
-    ...listStockHistory,
-    path: '/office/stock/items/:itemId/history',
-    permission: 'office.operate',
-  },
+  getOfficeStockItem: createOfficeRoute(getStockItem),
+  listOfficeStockHistory: createOfficeRoute(listStockHistory),
 });

@@ -29,8 +29,8 @@ export const stockTexts = defineAreaTexts({
     },
     variant_in_use: {
       status: 409,
-      en: '{{variant}} has a hold or an open request, so it cannot be removed. Enter 0 instead.',
-      zh: '{{variant}} 有留货或待回复的请求，不能删除，可填 0。',
+      en: '{{variant}} has a hold or an open request, so it cannot be removed or renamed yet.',
+      zh: '{{variant}} 有留货或待回复的请求，暂时不能删除或改名。',
     },
     variant_unknown: {
       status: 409,

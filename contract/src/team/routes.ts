@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import {createPageSchema, pageLimitSchema} from '../api/pagination';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {defineRoutes} from '../api/route';
 import {sessionSchema} from '../sessions/schemas';
 import {threadParamsSchema} from '../threads/rules';
-import {createTextSchema, idSchema} from '../values/strings';
+import {idSchema} from '../values/strings';
 import {
   assignableThreadSchema,
   assigneeSchema,
@@ -58,7 +58,7 @@ export const teamRoutes = defineRoutes({
     summary: 'List offered and active orders, and whether a member is assigned to each',
     permission: 'team.manage',
     params: memberParamsSchema,
-    query: z.object({cursor: createTextSchema(200).optional(), limit: pageLimitSchema}),
+    query: pageQuerySchema,
     response: createPageSchema(assignableThreadSchema),
   },
   listAssignees: {

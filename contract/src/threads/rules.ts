@@ -19,7 +19,10 @@ export function canReadTechPack(offerState: OfferState): boolean {
   return isOfferLive(offerState) || offerState === 'accepted';
 }
 
+export function hasOrderEnded(status: OrderStatus): boolean {
+  return status === 'closed' || status === 'cancelled';
+}
+
 export function isThreadWritable({offerState, orderStatus}: ThreadState): boolean {
-  const hasOrderEnded = orderStatus === 'closed' || orderStatus === 'cancelled';
-  return !hasOrderEnded && (isOfferLive(offerState) || offerState === 'accepted');
+  return !hasOrderEnded(orderStatus) && (isOfferLive(offerState) || offerState === 'accepted');
 }

@@ -3,7 +3,7 @@ import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '@seamlane/contract/accounts';
 import {addMinutes} from 'date-fns';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
-import {defineJob} from '../platform/jobs/jobs';
+import {defineJob, HIGH_PRIORITY} from '../platform/jobs/jobs';
 import {deliverMail} from '../platform/mail/service';
 import type {RateLimit} from '../platform/rateLimiter';
 import {hashPassword, verifyPassword} from '../sessions/passwords';
@@ -33,7 +33,10 @@ export async function requestCode(
   await context.rateLimiter.consume(IP_REQUEST_LIMIT, ipAddress);
   await context.rateLimiter.consume(ADDRESS_BURST_LIMIT, addressKey);
   await context.rateLimiter.consume(ADDRESS_DAILY_LIMIT, addressKey);
-  await sendCodeJob.enqueue(context, delivery, {key: `code:${delivery.purpose}:${addressKey}`});
+  await sendCodeJob.enqueue(context, delivery, {
+    key: `code:${delivery.purpose}:${addressKey}`,
+    priority: HIGH_PRIORITY,
+  });
 }
 
 function generateCode(): string {

@@ -1,5 +1,5 @@
 import type {AccountDeletion, BusinessOutcome} from '@seamlane/contract/accounts';
-import {eraseUserNotifications} from '../notifications/erasure';
+import {deleteUserNotifications} from '../notifications/queries';
 import {withdrawBusinessOffers} from '../offers/withdrawalService';
 import type {Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
@@ -16,7 +16,7 @@ import {anonymizeUser, deleteAllSessions, markBusinessClosed} from './queries';
 /** Erases a login with its contact details, devices and tokens. The anonymous row stays for order records. */
 export async function eraseUser(transaction: Context, userId: string): Promise<void> {
   const {database, realtime, clock} = transaction;
-  await eraseUserNotifications(transaction, userId);
+  await deleteUserNotifications(database, userId);
   await deleteUserCodes(database, userId);
   await anonymizeUser(database, userId, clock.now());
   realtime.disconnectSessions(await deleteAllSessions(database, userId));

@@ -1,7 +1,7 @@
 import {MAX_DRAFT_FILE_BYTES, type AiDraft, type DraftFile} from '@seamlane/contract/ai-fill';
 import {checkFileSize} from '@seamlane/contract/files';
 import {omit} from 'es-toolkit';
-import {linkFiles} from '../files/links';
+import {linkFiles} from '../files/linkService';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';

@@ -1,27 +1,24 @@
-import {buildAppPath, idSchema, type Page} from '@seamlane/contract';
+import {buildAppPath, type Page} from '@seamlane/contract';
 import type {
   ApplicationListQuery,
   ApplicationSummary,
   OfficeApplication,
 } from '@seamlane/contract/applications';
-import * as z from 'zod';
 import {notifyBusiness} from '../notifications/notifyService';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
-import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
+import {buildPage, parseCursor, timestampSortKeySchema} from '../platform/database/cursor';
 import {ApiError, requireFound} from '../platform/errors';
 import {enqueueMail} from '../platform/mail/service';
 import {emitToBusiness} from '../threads/events';
 import {buildReviewMail} from './reviewMail';
 import * as queries from './reviewQueries';
 
-const cursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
-
 export async function listApplications(
   {database}: Context,
   {status, cursor, limit}: ApplicationListQuery,
 ): Promise<Page<ApplicationSummary>> {
-  const after = parseCursor(cursorSchema, cursor);
+  const after = parseCursor(timestampSortKeySchema, cursor);
   const rows = await queries.selectApplications(database, {status, after, limit: limit + 1});
   return buildPage(rows, limit, row => [row.submittedAt, row.businessId]);
 }

@@ -10,10 +10,8 @@ export interface InsertedMessage extends ThreadReference {
   viewerIds: string[];
 }
 
-/** The contract's `isThreadWritable`, for a statement that joins `threads` and `orders`. */
-export const IS_THREAD_WRITABLE = `(
-  threads.offer_state IN ('open', 'asked', 'accepted') AND orders.status NOT IN ('closed', 'cancelled')
-)`;
+/** The contract's `isThreadWritable`. */
+export const IS_THREAD_WRITABLE = `threads.section <> 'closed'`;
 
 const TARGET_COLUMNS = `threads.id AS thread_id, threads.order_id,
   ARRAY(SELECT user_id FROM thread_viewers WHERE thread_id = threads.id) AS viewer_ids`;
@@ -51,8 +49,7 @@ const INSERT_INTO_THREADS = `
 
 const INSERT_IF_PERMITTED = `
   WITH writable AS MATERIALIZED (
-    SELECT ${TARGET_COLUMNS} FROM threads JOIN orders ON orders.id = threads.order_id
-    WHERE threads.id = $1 AND ${IS_THREAD_WRITABLE}
+    SELECT ${TARGET_COLUMNS} FROM threads WHERE threads.id = $1 AND ${IS_THREAD_WRITABLE}
   ),
   target AS (SELECT * FROM writable WHERE $3 = 'hq' OR $4 = ANY(viewer_ids)),
   ${APPEND_TO_TARGETS}`;

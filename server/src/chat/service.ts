@@ -8,7 +8,7 @@ import {
 } from '@seamlane/contract/chat';
 import {uniq} from 'es-toolkit';
 import * as z from 'zod';
-import {linkFiles} from '../files/links';
+import {linkFiles} from '../files/linkService';
 import {notifyMessage, readMessageNotifications} from '../notifications/notifyService';
 import type {Actor, OfficeActor, SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';

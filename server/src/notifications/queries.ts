@@ -50,13 +50,23 @@ export function deleteNotificationsBefore(database: Database, cutoff: Date) {
   );
 }
 
-export function deleteUserRows(database: Database, userId: string) {
+/** Deletes a user's notifications, settings, devices and digest records. */
+export function deleteUserNotifications(database: Database, userId: string) {
   return database.execute(
     `WITH deleted_devices AS (DELETE FROM devices WHERE user_id = $1),
        deleted_digests AS (DELETE FROM digests WHERE user_id = $1),
        deleted_settings AS (DELETE FROM notification_settings WHERE user_id = $1)
      DELETE FROM notifications WHERE user_id = $1`,
     [userId],
+  );
+}
+
+export function deleteSenderNotifications(database: Database, senderId: string) {
+  return database.execute(
+    `DELETE FROM notifications WHERE message_seq IS NOT NULL AND $1 = (
+       SELECT sender_id FROM messages WHERE thread_id = notifications.thread_id AND seq = message_seq
+     )`,
+    [senderId],
   );
 }
 

@@ -1,25 +1,22 @@
-import {idSchema, type Page} from '@seamlane/contract';
+import type {Page, PageQuery} from '@seamlane/contract';
 import {
   NOTIFICATION_TOGGLES,
   type AppNotification,
   type NotificationSettings,
 } from '@seamlane/contract/notifications';
 import {subDays} from 'date-fns';
-import * as z from 'zod';
 import type {Context} from '../platform/context';
-import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
+import {buildPage, parseCursor, timestampSortKeySchema} from '../platform/database/cursor';
 import * as queries from './queries';
 
 const RETENTION_DAYS = 90;
 
-const sortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
-
 export async function listNotifications(
   {database}: Context,
   userId: string,
-  {cursor, limit}: {cursor?: string; limit: number},
+  {cursor, limit}: PageQuery,
 ): Promise<Page<AppNotification>> {
-  const before = parseCursor(sortKeySchema, cursor);
+  const before = parseCursor(timestampSortKeySchema, cursor);
   const rows = await queries.selectNotifications(database, userId, {before, limit: limit + 1});
   return buildPage(rows, limit, row => [row.createdAt, row.id]);
 }

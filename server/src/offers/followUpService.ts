@@ -1,4 +1,4 @@
-import {isOfferLive} from '@seamlane/contract';
+import {hasOrderEnded, isOfferLive} from '@seamlane/contract';
 import {postMessage} from '../chat/postingService';
 import {notifyThreads} from '../notifications/notifyService';
 import {lockOrder} from '../orders/statusService';
@@ -57,7 +57,7 @@ export function sendClarification(
   text: string,
 ): Promise<void> {
   return runTransaction(context, async transaction => {
-    await lockOrder(transaction, orderId, status => status !== 'closed' && status !== 'cancelled');
+    await lockOrder(transaction, orderId, status => !hasOrderEnded(status));
     const threadIds = await selectParticipatingThreadIds(transaction.database, orderId);
     if (threadIds.length === 0) {
       throw new ApiError('no_live_threads');

@@ -1,3 +1,4 @@
+import {postSystemMessages} from '../chat/postingService';
 import type {Context} from '../platform/context';
 import {recordOrderEvents} from '../threads/events';
 import {lockBusinessOrders, markBusinessOffersWithdrawn, selectActiveThreads} from './queries';
@@ -18,6 +19,8 @@ export async function withdrawBusinessOffers(
     ...withdrawnThreads.map(thread => ({...thread, type: 'offer.withdrawn' as const})),
     ...activeThreads.map(thread => ({...thread, type: 'order.supplier_closed' as const})),
   ]);
+  const threadIds = [...withdrawnThreads, ...activeThreads].map(thread => thread.threadId);
+  await postSystemMessages(transaction, threadIds, 'supplier_closed');
   for (const orderId of orderIds) {
     realtime.emit({staff: true}, 'order.updated', {orderId});
   }

@@ -4,12 +4,12 @@ import {
   type OfficeOrder,
   type OrderFields,
 } from '@seamlane/contract/orders';
-import {linkPhotos} from '../files/links';
+import {linkPhotos} from '../files/linkService';
 import {announceOrderChange} from '../offers/events';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
-import {copyTechPack} from '../tech-packs/copying';
+import {copyTechPack} from '../tech-packs/draftService';
 import {recordOrderEvents} from '../threads/events';
 import {applyDueDate, validateDueDate} from './dueDateService';
 import {insertOrder, selectStockItemSupplier, updateOrderFields} from './queries';

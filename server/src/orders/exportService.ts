@@ -1,6 +1,7 @@
 import {Readable} from 'node:stream';
 import {getCalendarDate, type Language} from '@seamlane/contract';
 import type {OrderFilters} from '@seamlane/contract/orders';
+import {XLSX_MEDIA_TYPE} from '@seamlane/contract/stock-sheets';
 import type {OfficeActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
@@ -32,7 +33,7 @@ export async function exportOrders(
   }
   return {
     fileName: `orders-${getCalendarDate(clock.now(), settings.OFFICE_TIME_ZONE)}.xlsx`,
-    mediaType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    mediaType: XLSX_MEDIA_TYPE,
     content: Readable.from([await tasks.run(buildWorkbookTask, {orders, language})]),
   };
 }

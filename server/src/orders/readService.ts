@@ -1,4 +1,4 @@
-import {calendarDateSchema, type Page} from '@seamlane/contract';
+import {calendarDateSchema, type Page, type PageQuery} from '@seamlane/contract';
 import type {
   HistoryEntry,
   OfficeOrder,
@@ -18,11 +18,6 @@ import {
   type OrderSortKey,
 } from './officeQueries';
 import {selectThreadDetail} from './threadQueries';
-
-interface PageQuery {
-  cursor?: string;
-  limit: number;
-}
 
 export async function getThreadDetail(
   {database, clock}: Context,

@@ -1,8 +1,6 @@
-import {idSchema} from '@seamlane/contract';
 import {orderRoutes} from '@seamlane/contract/orders';
-import * as z from 'zod';
 import type {Area} from '../platform/area';
-import {cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
+import {parseCursor, timestampSortKeySchema} from '../platform/database/cursor';
 import {defineEndpoint, defineQueryEndpoint} from '../platform/http/endpoint';
 import {createOrder, editOrder, repeatOrder} from './draftService';
 import {moveDueDate} from './dueDateService';
@@ -11,12 +9,10 @@ import {getOfficeOrder, getThreadDetail, listOfficeOrders, listOrderHistory} fro
 import {cancelOrder, closeOrder, setStaffOwner} from './service';
 import {buildThreadCountsStatement, buildThreadPageStatement} from './threadQueries';
 
-const threadCursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
-
 export const orderArea: Area = {
   endpoints: [
     defineQueryEndpoint(orderRoutes.listThreads, ({query}, now) =>
-      buildThreadPageStatement(query, now, parseCursor(threadCursorSchema, query.cursor)),
+      buildThreadPageStatement(query, now, parseCursor(timestampSortKeySchema, query.cursor)),
     ),
     defineQueryEndpoint(orderRoutes.countThreads, ({query}) =>
       buildThreadCountsStatement(query.search),

@@ -1,6 +1,6 @@
 import {MAX_PROFILE_PHOTOS, type Profile, type ProfileChanges} from '@seamlane/contract/profiles';
 import {deleteDraft} from '../ai-fill/queries';
-import {linkFiles, unlinkRecords} from '../files/links';
+import {linkFiles, unlinkRecords} from '../files/linkService';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
@@ -72,7 +72,10 @@ export function addProfilePhoto(
 }
 
 /** Deletes the profile and the AI draft of a closing business, and withdraws their files. */
-export async function eraseBusinessProfile(transaction: Context, businessId: string): Promise<void> {
+export async function eraseBusinessProfile(
+  transaction: Context,
+  businessId: string,
+): Promise<void> {
   await queries.deleteProfile(transaction.database, businessId);
   await deleteDraft(transaction.database, businessId);
   await unlinkRecords(transaction, [businessId]);

@@ -2,6 +2,7 @@ import type {User} from '@seamlane/contract/sessions';
 import type {StaffInvitation, StaffUser} from '@seamlane/contract/staff';
 import {eraseUser} from '../accounts/deletionService';
 import {insertUser} from '../accounts/queries';
+import {deleteSenderNotifications} from '../notifications/queries';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, createFieldError, requireFound} from '../platform/errors';
@@ -79,6 +80,8 @@ export async function removeStaff(
       throw new ApiError('not_found');
     }
     await inheritLiveOrders(transaction, actor.userId, staffId);
+    // A message's notification holds a copy of its sender's name.
+    await deleteSenderNotifications(transaction.database, staffId);
     await eraseUser(transaction, staffId);
   });
 }

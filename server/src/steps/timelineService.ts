@@ -2,7 +2,7 @@ import type {OrderEventType, StepKind, SystemMessageCode, TextValues} from '@sea
 import {checkCompletion, type Step, type Timeline} from '@seamlane/contract/steps';
 import {uniq} from 'es-toolkit';
 import {postSystemMessages} from '../chat/postingService';
-import {linkPhotos} from '../files/links';
+import {linkPhotos} from '../files/linkService';
 import {transitionOrder} from '../orders/statusService';
 import {isOfficeActor, type Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';

@@ -1,6 +1,10 @@
 import type {RequestListQuery, StockRequest} from '@seamlane/contract/stock-requests';
 import type {Database} from '../platform/database/database';
 
+/** $1 is the current time. */
+const IS_LINK_VALID = `requests.link_expires_at > $1
+  AND (SELECT invite_status FROM members WHERE id = requests.link_member_id) = 'active'`;
+
 /** $1 is the current time, which ends a hold or a link without waiting for a job. */
 const REQUEST_COLUMNS = `
   requests.id, requests.kind, requests.state, requests.business_id, businesses.name AS business_name,
@@ -8,7 +12,7 @@ const REQUEST_COLUMNS = `
   requests.answered_via, requests.hold_until,
   coalesce(requests.hold_end_reason, CASE WHEN requests.hold_expires_at <= $1 THEN 'date_passed' END)
     AS hold_end_reason,
-  CASE WHEN requests.is_open AND requests.link_expires_at > $1 THEN requests.link_expires_at END
+  CASE WHEN requests.is_open AND ${IS_LINK_VALID} THEN requests.link_expires_at END
     AS link_expires_at,
   json_build_object(
     'id', items.id, 'styleNumber', items.style_number, 'name', items.name, 'unit', items.unit,
@@ -53,7 +57,7 @@ export function selectLiveRequests(database: Database, itemIds: string[], now: D
 export function selectLinkedRequest(database: Database, tokenHash: Buffer, now: Date) {
   return database.queryOptionalRow<StockRequest>(
     `SELECT ${REQUEST_COLUMNS} FROM ${REQUEST_TABLES}
-     WHERE requests.link_token_hash = $2 AND requests.link_expires_at > $1 AND requests.state <> 'expired'`,
+     WHERE requests.link_token_hash = $2 AND ${IS_LINK_VALID} AND requests.state <> 'expired'`,
     [now, tokenHash],
   );
 }

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {buildAppPath} from '@seamlane/contract';
+import {isOrderInProduction} from '@seamlane/contract/orders';
 import {sortVariants, type StockVariant} from '@seamlane/contract/stock';
 import {
-  canHoldForOrder,
   checkAvailability,
   MAX_REQUEST_LINES,
   type NewChecks,
@@ -11,15 +11,17 @@ import {
 } from '@seamlane/contract/stock-requests';
 import {chunk, groupBy, isSubset, uniq, uniqBy} from 'es-toolkit';
 import {notifyBusiness} from '../notifications/notifyService';
+import {lockOrder} from '../orders/statusService';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
-import {ApiError, requireFound} from '../platform/errors';
+import {ApiError} from '../platform/errors';
 import {requireVariant} from '../stock/countService';
 import {lockItems, selectVariants} from '../stock/itemQueries';
+import {hasEndedThread} from '../threads/queries';
 import {buildTextValues, emitRequestUpdated, recordHoldEvent} from './events';
 import {selectLiveRequests, selectRequests} from './readQueries';
 import {getRequest} from './readService';
-import {insertRequests, lockOrder, type NewRequest} from './writeQueries';
+import {insertRequests, type NewRequest} from './writeQueries';
 
 const INBOX_PATH = buildAppPath('StockRequests');
 
@@ -97,6 +99,17 @@ export function requestChecks(context: Context, actor: OfficeActor, {items, note
   });
 }
 
+async function assertCanRequestHold({database}: Context, hold: StockRequest, orderId: string) {
+  // The hold's end would tell a supplier that lost the order when its rival ships it.
+  if (await hasEndedThread(database, orderId, hold.businessId)) {
+    throw new ApiError('hold_for_rival_order');
+  }
+  const shortage = checkAvailability(hold);
+  if (shortage) {
+    throw new ApiError(shortage.code, shortage.values);
+  }
+}
+
 export function requestHold(
   context: Context,
   actor: OfficeActor,
@@ -105,8 +118,8 @@ export function requestHold(
 ): Promise<StockRequest> {
   return runTransaction(context, async transaction => {
     const {database, clock} = transaction;
-    const order = requireFound(await lockOrder(database, orderId));
-    if (!canHoldForOrder(order.status)) {
+    const order = await lockOrder(transaction, orderId);
+    if (!isOrderInProduction(order.status)) {
       throw new ApiError('hold_order_not_confirmed');
     }
     const variants = await lockRequestableItems(transaction, [itemId]);
@@ -119,10 +132,7 @@ export function requestHold(
     await insertRequests(database, [hold], {orderId, note, requestedBy: actor.userId}, clock.now());
 
     const request = await getRequest(transaction, hold.id);
-    const shortage = checkAvailability(request);
-    if (shortage) {
-      throw new ApiError(shortage.code, shortage.values);
-    }
+    await assertCanRequestHold(transaction, request, orderId);
     await recordHoldEvent(transaction, request, 'hold.requested', actor.userId);
     await notifyBusiness(transaction, request.businessId, {
       code: 'stock_hold_requested',

@@ -21,7 +21,7 @@ export const stockRequestArea: Area = {
       answerRequest(context, actor, params.requestId, body),
     ),
     defineEndpoint(stockRequestRoutes.createWarehouseLink, (context, {actor, params}) =>
-      createWarehouseLink(context, actor.businessId, params.requestId),
+      createWarehouseLink(context, actor, params.requestId),
     ),
     defineEndpoint(stockRequestRoutes.requestStockChecks, (context, {actor, body}) =>
       requestChecks(context, actor, body),

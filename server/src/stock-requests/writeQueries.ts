@@ -1,4 +1,3 @@
-import type {OrderStatus} from '@seamlane/contract';
 import type {VariantName} from '@seamlane/contract/stock';
 import type {HoldEndReason, StockRequest} from '@seamlane/contract/stock-requests';
 import type {Database} from '../platform/database/database';
@@ -7,13 +6,6 @@ export interface NewRequest {
   id: string;
   itemId: string;
   lines: (VariantName & {variantId: string; requestedQty?: number})[];
-}
-
-export function lockOrder(database: Database, orderId: string) {
-  return database.queryOptionalRow<{status: OrderStatus}>(
-    'SELECT status FROM orders WHERE id = $1 FOR NO KEY UPDATE',
-    [orderId],
-  );
 }
 
 /** Inserts holds when `orderId` is given, and checks otherwise. */
@@ -107,7 +99,10 @@ export async function updateHoldsUnshipped(database: Database, orderId: string) 
   return rows.map(row => row.id);
 }
 
-/** Selects what each line of a hold has on hand once its shipped quantity is added back. */
+/**
+ * Selects what each line of a hold has on hand once its shipped quantity is added back. It omits a
+ * variant that was recounted since the shipment, because that count already includes the goods.
+ */
 export function selectRestoredCounts(database: Database, requestId: string) {
   return database.queryRows<VariantName & {itemId: string; qty: number}>(
     `SELECT requests.item_id, lines.colour, lines.size, coalesce(variants.qty, 0) + lines.shipped_qty AS qty
@@ -115,7 +110,15 @@ export function selectRestoredCounts(database: Database, requestId: string) {
      JOIN stock_request_lines lines ON lines.request_id = requests.id
      LEFT JOIN stock_variants variants ON variants.item_id = requests.item_id
        AND lower(variants.colour) = lower(lines.colour) AND lower(variants.size) = lower(lines.size)
-     WHERE requests.id = $1 ORDER BY lines.position`,
+     WHERE requests.id = $1 AND NOT EXISTS (
+       SELECT FROM stock_ledger recounts, jsonb_to_recordset(recounts.changes) AS change (colour text, size text)
+       WHERE recounts.item_id = requests.item_id AND recounts.reason NOT IN ('shipment', 'shipment_undone')
+         AND recounts.id > (
+           SELECT max(id) FROM stock_ledger WHERE item_id = requests.item_id AND request_id = $1 AND reason = 'shipment'
+         )
+         AND lower(change.colour) = lower(lines.colour) AND lower(change.size) = lower(lines.size)
+     )
+     ORDER BY lines.position`,
     [requestId],
   );
 }
@@ -123,11 +126,10 @@ export function selectRestoredCounts(database: Database, requestId: string) {
 export function updateLink(
   database: Database,
   requestId: string,
-  tokenHash: Buffer,
-  expiresAt: Date,
+  link: {tokenHash: Buffer; expiresAt: Date; memberId: string},
 ) {
   return database.execute(
-    'UPDATE stock_requests SET link_token_hash = $2, link_expires_at = $3 WHERE id = $1',
-    [requestId, tokenHash, expiresAt],
+    'UPDATE stock_requests SET link_token_hash = $2, link_expires_at = $3, link_member_id = $4 WHERE id = $1',
+    [requestId, link.tokenHash, link.expiresAt, link.memberId],
   );
 }

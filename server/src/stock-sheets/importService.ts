@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import type {Page} from '@seamlane/contract';
+import type {Page, PageQuery} from '@seamlane/contract';
 import {MAX_ITEM_VARIANTS} from '@seamlane/contract/stock';
 import type {
   ImportEntry,
@@ -106,7 +106,7 @@ export async function listImportEntries(
   {database}: Context,
   actor: SupplierActor,
   importId: string,
-  {outcome, cursor, limit}: {outcome: ImportOutcome; cursor?: string; limit: number},
+  {outcome, cursor, limit}: PageQuery & {outcome: ImportOutcome},
 ): Promise<Page<ImportEntry>> {
   await requireImport(database, actor, importId);
   const [afterPosition] = parseCursor(entryCursorSchema, cursor) ?? [];

@@ -1,5 +1,5 @@
 import {isHoldActive} from '@seamlane/contract/stock-requests';
-import {unlinkRecords} from '../files/links';
+import {unlinkRecords} from '../files/linkService';
 import {runTransaction, type Context} from '../platform/context';
 import {isUniqueViolation} from '../platform/database/database';
 import {ApiError} from '../platform/errors';

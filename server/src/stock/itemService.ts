@@ -9,7 +9,7 @@ import {
   type StockVariant,
   type VariantChange,
 } from '@seamlane/contract/stock';
-import {linkPhotos} from '../files/links';
+import {linkPhotos} from '../files/linkService';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {isUniqueViolation} from '../platform/database/database';

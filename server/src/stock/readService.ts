@@ -4,6 +4,7 @@ import {
   idSchema,
   normalizeTypedText,
   type Page,
+  type PageQuery,
 } from '@seamlane/contract';
 import {
   foldCase,
@@ -104,7 +105,7 @@ export async function listItemHistory(
   context: Context,
   actor: Actor,
   itemId: string,
-  {cursor, limit}: {cursor?: string; limit: number},
+  {cursor, limit}: PageQuery,
 ): Promise<Page<LedgerEntry>> {
   await requireItem(context, actor, itemId);
   const [beforeId] = parseCursor(positionSortKeySchema, cursor) ?? [];

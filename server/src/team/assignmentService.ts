@@ -1,10 +1,9 @@
-import {idSchema, isOfferLive, type Page} from '@seamlane/contract';
+import {isOfferLive, type Page, type PageQuery} from '@seamlane/contract';
 import type {AssignableThread, Assignee} from '@seamlane/contract/team';
-import * as z from 'zod';
 import {notifyThreads} from '../notifications/notifyService';
 import type {SupplierActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
-import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
+import {buildPage, parseCursor, timestampSortKeySchema} from '../platform/database/cursor';
 import {requireThread} from '../threads/access';
 import type {Thread} from '../threads/queries';
 import * as queries from './assignmentQueries';
@@ -12,19 +11,17 @@ import {changeTeam} from './membershipService';
 import {selectMembers} from './queries';
 import {emitAccessUpdated, requireMember} from './service';
 
-const cursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
-
 export async function listAssignableThreads(
   context: Context,
   owner: SupplierActor,
   memberId: string,
-  {cursor, limit}: {cursor?: string; limit: number},
+  {cursor, limit}: PageQuery,
 ): Promise<Page<AssignableThread>> {
   await requireMember(context, owner, memberId);
   const rows = await queries.selectAssignableThreads(context.database, {
     businessId: owner.businessId,
     memberId,
-    after: parseCursor(cursorSchema, cursor),
+    after: parseCursor(timestampSortKeySchema, cursor),
     limit: limit + 1,
   });
   return buildPage(rows, limit, row => [row.sentAt, row.threadId]);

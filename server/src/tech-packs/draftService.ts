@@ -4,8 +4,9 @@ import {
   type TechPackDraft,
   type TechPackInput,
 } from '@seamlane/contract/tech-packs';
-import type {OrderStatus} from '@seamlane/contract';
-import {linkFiles} from '../files/links';
+import {hasOrderEnded} from '@seamlane/contract';
+import {linkFiles} from '../files/linkService';
+import {lockOrder} from '../orders/statusService';
 import type {Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
@@ -18,10 +19,6 @@ const INITIAL_DRAFT: TechPackDraft = {
   updatedAt: null,
 };
 
-export function isTechPackEditable(orderStatus: OrderStatus): boolean {
-  return orderStatus !== 'closed' && orderStatus !== 'cancelled';
-}
-
 export function listFileIds({logos, artwork}: TechPackInput): string[] {
   return [...logos, ...artwork].map(entry => entry.fileId);
 }
@@ -32,12 +29,12 @@ export async function getDraft({database}: Context, orderId: string): Promise<Te
 }
 
 /** Locks the order. Throws a 409 error when it has ended or its draft is not at `expectedRevision`. */
-export async function lockDraft({database}: Context, orderId: string, expectedRevision: number) {
-  const order = requireFound(await queries.lockOrder(database, orderId));
-  if (!isTechPackEditable(order.status)) {
+export async function lockDraft(transaction: Context, orderId: string, expectedRevision: number) {
+  const order = await lockOrder(transaction, orderId);
+  if (hasOrderEnded(order.status)) {
     throw new ApiError('thread_read_only');
   }
-  const draft = (await queries.selectDraft(database, orderId)) ?? INITIAL_DRAFT;
+  const draft = (await queries.selectDraft(transaction.database, orderId)) ?? INITIAL_DRAFT;
   if (draft.revision !== expectedRevision) {
     throw new ApiError('tech_pack_conflict');
   }
@@ -45,7 +42,7 @@ export async function lockDraft({database}: Context, orderId: string, expectedRe
 }
 
 /** Writes the next revision. Its files stay visible to head office only until it is published. */
-export async function writeDraft(
+async function writeDraft(
   transaction: Context,
   actor: Actor,
   orderId: string,
@@ -83,4 +80,17 @@ export function saveDraft(
     transaction.realtime.emit({staff: true}, 'order.updated', {orderId});
     return requireFound(await queries.selectDraft(transaction.database, orderId));
   });
+}
+
+/** Starts the target order's draft from the source order's, if it has one. Nothing is published. */
+export async function copyTechPack(
+  transaction: Context,
+  actor: Actor,
+  sourceOrderId: string,
+  targetOrderId: string,
+): Promise<void> {
+  const source = await queries.selectDraft(transaction.database, sourceOrderId);
+  if (source) {
+    await writeDraft(transaction, actor, targetOrderId, source.content);
+  }
 }

@@ -27,13 +27,6 @@ export function selectOrder(database: Database, orderId: string) {
   );
 }
 
-export function lockOrder(database: Database, orderId: string) {
-  return database.queryOptionalRow<{status: OrderStatus}>(
-    'SELECT status FROM orders WHERE id = $1 FOR NO KEY UPDATE',
-    [orderId],
-  );
-}
-
 export function selectOrdersWithDraft(
   database: Database,
   search: string,

@@ -1,4 +1,4 @@
-import {canReadTechPack, isThreadWritable} from '@seamlane/contract';
+import {canReadTechPack, hasOrderEnded, isThreadWritable} from '@seamlane/contract';
 import {
   EMPTY_TECH_PACK,
   type Measurement,
@@ -11,7 +11,6 @@ import type {Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
 import {requireThread} from '../threads/access';
 import type {Thread} from '../threads/queries';
-import {isTechPackEditable} from './draftService';
 import * as queries from './queries';
 
 /** Like `requireThread`, but throws a 403 error once the business has lost the tech pack. */
@@ -75,7 +74,7 @@ export async function getTechPackStatus(
   return {
     reference,
     title,
-    isEditable: isTechPackEditable(status),
+    isEditable: !hasOrderEnded(status),
     hasUnpublishedChanges: !isEqual(
       draft?.content ?? EMPTY_TECH_PACK,
       latest?.content ?? EMPTY_TECH_PACK,

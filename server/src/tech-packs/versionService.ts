@@ -1,7 +1,7 @@
 import {EMPTY_TECH_PACK} from '@seamlane/contract/tech-packs';
 import {isEqual} from 'es-toolkit';
 import {postSystemMessages} from '../chat/postingService';
-import {linkFiles} from '../files/links';
+import {linkFiles} from '../files/linkService';
 import {notifyThreads} from '../notifications/notifyService';
 import type {Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';

@@ -33,6 +33,14 @@ export function lockThreadOrder(database: Database, threadId: string) {
   );
 }
 
+export async function hasEndedThread(database: Database, orderId: string, businessId: string) {
+  const rowCount = await database.execute(
+    `SELECT FROM threads WHERE order_id = $1 AND business_id = $2 AND section = 'closed'`,
+    [orderId, businessId],
+  );
+  return rowCount > 0;
+}
+
 export async function selectThreadViewerIds(database: Database, threadId: string) {
   const rows = await database.queryRows<{userId: string}>(
     'SELECT user_id FROM thread_viewers WHERE thread_id = $1',

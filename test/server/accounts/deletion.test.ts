@@ -1,15 +1,17 @@
-import {randomUUID} from 'node:crypto';
 import {accountRoutes} from '@seamlane/contract/accounts';
 import {chatRoutes} from '@seamlane/contract/chat';
 import {fileRoutes} from '@seamlane/contract/files';
 import {notificationRoutes} from '@seamlane/contract/notifications';
+import {offerRoutes} from '@seamlane/contract/offers';
 import {orderRoutes} from '@seamlane/contract/orders';
 import {sessionRoutes} from '@seamlane/contract/sessions';
 import {teamRoutes} from '@seamlane/contract/team';
+import {range} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {createMember, createOwner, createStaff, TEST_PASSWORD} from '../../../dev/support/accounts';
+import {getMessagePage, sendMessage} from '../../support/chat';
 import {requestCode, requestConfirmationCode} from '../../support/codes';
-import {createAcceptedThread, offerOrder} from '../../support/orders';
+import {createAcceptedThread, createOrder, offerOrder} from '../../support/orders';
 import {updateProfile} from '../../support/profiles';
 import {setUpTestServer} from '../../support/serverFixture';
 import {uploadPhoto} from '../../support/uploads';
@@ -24,13 +26,6 @@ function sendDeletion(user, overrides = {}) {
 
 function closeBusiness(owner) {
   return sendDeletion(owner, {businessOutcome: {kind: 'close'}});
-}
-
-function postText(user, threadId, body) {
-  return user.call(chatRoutes.sendMessage, {
-    params: {threadId},
-    body: {clientId: randomUUID(), body},
-  });
 }
 
 async function listTablesContaining(text) {
@@ -71,7 +66,7 @@ test('deletion leaves the name, address and push token in no table', async () =>
   const member = await createMember(server, owner, {name: 'Erased Person', seesAllOrders: true});
   const {threadId} = await createAcceptedThread(await createStaff(server), owner);
   const rival = await createOwner(server);
-  await postText(member, threadId, 'Cutting starts tomorrow');
+  await sendMessage(member, threadId, 'Cutting starts tomorrow');
   await member.call(notificationRoutes.registerDevice, {body: {pushToken: 'erased-push-token'}});
   await rival.call(teamRoutes.inviteMember, {
     body: {email: member.email, seesAllOrders: false, language: 'en'},
@@ -89,7 +84,7 @@ test('a deleted member’s messages stay without a sender name', async () => {
   const owner = await createOwner(server);
   const member = await createMember(server, owner, {seesAllOrders: true});
   const {threadId} = await createAcceptedThread(await createStaff(server), owner);
-  await postText(member, threadId, 'Cutting starts tomorrow');
+  await sendMessage(member, threadId, 'Cutting starts tomorrow');
 
   await sendDeletion(member);
 
@@ -175,6 +170,43 @@ test('closing a business flags its live orders to head office', async () => {
     [orderId],
   );
   expect(events).toContainEqual({type: 'order.supplier_closed'});
+});
+
+test('closing a business says so in the chat of its live order', async () => {
+  const owner = await createOwner(server);
+  const staff = await createStaff(server);
+  const {threadId} = await createAcceptedThread(staff, owner);
+
+  await closeBusiness(owner);
+
+  const {items} = await getMessagePage(staff, threadId);
+  expect(items.at(-1).payload.code).toBe('supplier_closed');
+});
+
+test('closing a business during an Accept and a new offer leaves no live offer', async () => {
+  const owner = await createOwner(server);
+  const staff = await createStaff(server);
+  const {threadIds} = await offerOrder(staff, [owner]);
+  const drafts = await Promise.all(range(8).map(() => createOrder(staff)));
+
+  const closing = closeBusiness(owner);
+  const responses = await Promise.all([
+    owner.send(offerRoutes.acceptOffer, {params: {threadId: threadIds[0]}}),
+    ...drafts.map(({orderId}) =>
+      staff.send(offerRoutes.offerOrder, {
+        params: {orderId},
+        body: {businessIds: [owner.businessId], responseHours: 24},
+      }),
+    ),
+  ]);
+
+  expect((await closing).status).toBe(204);
+  expect(responses.map(response => response.status)).not.toContain(500);
+  const liveOfferCount = await server.context.database.execute(
+    `SELECT FROM threads WHERE business_id = $1 AND section = 'offered'`,
+    [owner.businessId],
+  );
+  expect(liveOfferCount).toBe(0);
 });
 
 test('closing a business withdraws its profile files', async () => {

@@ -3,7 +3,7 @@ import {fileRoutes, MAX_FILE_BYTES} from '@seamlane/contract/files';
 import sharp from 'sharp';
 import {beforeAll, expect, test} from 'vitest';
 import {createMember, createOwner} from '../../../dev/support/accounts';
-import {linkFiles} from '../../../server/src/files/links';
+import {linkFiles} from '../../../server/src/files/linkService';
 import {authorizeToken} from '../../../server/src/platform/auth/authorize';
 import {setUpTestServer} from '../../support/serverFixture';
 import {createImage, uploadFile, uploadPhoto} from '../../support/uploads';

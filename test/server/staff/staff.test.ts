@@ -1,11 +1,13 @@
 import {accountRoutes} from '@seamlane/contract/accounts';
+import {notificationRoutes} from '@seamlane/contract/notifications';
 import {orderRoutes} from '@seamlane/contract/orders';
 import {sessionRoutes} from '@seamlane/contract/sessions';
 import {staffRoutes} from '@seamlane/contract/staff';
 import {expect, test} from 'vitest';
 import {createOwner, createStaff, TEST_PASSWORD} from '../../../dev/support/accounts';
+import {sendMessage} from '../../support/chat';
 import {generateAddress, receiveCode, requestCode} from '../../support/codes';
-import {createOrder} from '../../support/orders';
+import {createAcceptedThread, createOrder} from '../../support/orders';
 import {setUpTestServer} from '../../support/serverFixture';
 
 const server = setUpTestServer();
@@ -86,6 +88,18 @@ test('a removed colleague’s live orders pass to the remover', async () => {
 
   const order = await staff.call(orderRoutes.getOfficeOrder, {params: {orderId}});
   expect(order.staffOwner.id).toBe(staff.userId);
+});
+
+test('a removed colleague’s name leaves suppliers’ notifications', async () => {
+  const colleague = await createStaff(server, {name: 'Sam Ortiz'});
+  const owner = await createOwner(server);
+  const {threadId} = await createAcceptedThread(colleague, owner);
+  await sendMessage(colleague, threadId, 'Any news?');
+
+  await sendRemoval(await createStaff(server), colleague);
+
+  const notifications = await owner.call(notificationRoutes.listNotifications, {query: {}});
+  expect(JSON.stringify(notifications)).not.toContain('Sam Ortiz');
 });
 
 test('staff cannot remove themselves', async () => {

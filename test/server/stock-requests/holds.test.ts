@@ -1,4 +1,5 @@
 import {notificationRoutes} from '@seamlane/contract/notifications';
+import {offerRoutes} from '@seamlane/contract/offers';
 import {orderRoutes} from '@seamlane/contract/orders';
 import {stepRoutes} from '@seamlane/contract/steps';
 import {stockRoutes} from '@seamlane/contract/stock';
@@ -38,6 +39,13 @@ function cancelOrder(hold) {
   });
 }
 
+function undoShipping({threadId}) {
+  return owner.call(stepRoutes.undoStep, {
+    params: {threadId, stepKind: 'shipping'},
+    body: {reason: 'Marked by mistake.'},
+  });
+}
+
 async function listShortfallNotifications() {
   const {items} = await owner.call(notificationRoutes.listNotifications, {query: {}});
   return items.filter(notification => notification.code === 'stock_shortfall');
@@ -53,6 +61,25 @@ describe('asking for a hold', () => {
     );
 
     expect(error.code).toBe('hold_order_not_confirmed');
+  });
+
+  test("is allowed for another supplier's order", async () => {
+    const hold = await requestHold(staff, await createOwner(server), item, 5);
+
+    expect(hold).toMatchObject({state: 'open', businessId: owner.businessId});
+  });
+
+  test('is refused for an order that the stockholder lost', async () => {
+    const winner = await createOwner(server);
+    const {orderId, threadIds} = await offerOrder(staff, [winner, owner]);
+    await winner.call(offerRoutes.acceptOffer, {params: {threadId: threadIds[0]}});
+
+    const error = await staff.callExpectingFailure(
+      stockRequestRoutes.requestStockHold,
+      buildHoldInput(item, orderId, 5),
+    );
+
+    expect(error.code).toBe('hold_for_rival_order');
   });
 
   test('is refused beyond what is available', async () => {
@@ -213,11 +240,27 @@ describe('with 5 of 100 held', () => {
     await recountFirstVariant(owner, item, 3);
     await completeStepsThrough(owner, hold.threadId);
 
-    await owner.call(stepRoutes.undoStep, {
-      params: {threadId: hold.threadId, stepKind: 'shipping'},
-      body: {reason: 'Marked by mistake.'},
-    });
+    await undoShipping(hold);
 
     expect(await getStockItem(owner, item)).toMatchObject({held: 5, onHand: 3});
+  });
+
+  test('undoing a shipment keeps a recount that was made since', async () => {
+    await completeStepsThrough(owner, hold.threadId);
+    await recountFirstVariant(owner, item, 100);
+
+    await undoShipping(hold);
+
+    expect(await getStockItem(owner, item)).toMatchObject({held: 5, onHand: 100});
+  });
+
+  test("undoing a shipment restores its goods after another order's shipment", async () => {
+    const otherHold = await createActiveHold(staff, owner, item, 10);
+    await completeStepsThrough(owner, hold.threadId);
+    await completeStepsThrough(owner, otherHold.threadId);
+
+    await undoShipping(hold);
+
+    expect(await getStockItem(owner, item)).toMatchObject({held: 5, onHand: 90});
   });
 });

@@ -1,7 +1,8 @@
 import {stockRequestRoutes} from '@seamlane/contract/stock-requests';
+import {teamRoutes} from '@seamlane/contract/team';
 import {range} from 'es-toolkit';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
-import {createOwner, createStaff} from '../../../dev/support/accounts';
+import {createMember, createOwner, createStaff} from '../../../dev/support/accounts';
 import {createLogger} from '../../../server/src/platform/logger';
 import {hashToken} from '../../../server/src/platform/tokens';
 import {setUpTestServer} from '../../support/serverFixture';
@@ -125,6 +126,15 @@ describe('a link', () => {
     await createWarehouseUrl(owner, check);
 
     expect((await fetchPage(url)).html).toContain('Link expired');
+  });
+
+  test('is revoked by removing the member who shared it', async () => {
+    const member = await createMember(server, owner);
+    const memberUrl = await createWarehouseUrl(member, check);
+
+    await owner.call(teamRoutes.removeMember, {params: {memberId: member.memberId}});
+
+    expect((await postForm(memberUrl, {answer: 'out'})).html).toContain('Link expired');
   });
 
   test('expires when head office withdraws the request', async () => {

@@ -52,6 +52,12 @@ test('羊毛 and İşğ can be extracted from the PDF', async () => {
   expect(text).toContain('羊毛 İşğ Łódź 羊毛 İşğ');
 });
 
+test('text beside characters that no font has is still printed', async () => {
+  const [text] = await renderPageTexts({fit: 'Boxy 루즈핏 ทรงหลวม 👕 dropped shoulder'});
+
+  expect(text).toMatch(/Boxy .*dropped shoulder/s);
+});
+
 test('a letter can be extracted after an earlier PDF used only its accented form', async () => {
   await renderPageTexts({fit: 'ŽŴÝ'});
   order = await createAcceptedThread(staff, owner);

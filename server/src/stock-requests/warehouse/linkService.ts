@@ -7,6 +7,7 @@ import {
 } from '@seamlane/contract/stock-requests';
 import {addHours} from 'date-fns';
 import {notifyBusiness} from '../../notifications/notifyService';
+import type {SupplierActor} from '../../platform/auth/actor';
 import {runTransaction, type Context} from '../../platform/context';
 import {requireFound} from '../../platform/errors';
 import {generateToken, hashToken} from '../../platform/tokens';
@@ -21,14 +22,18 @@ export const WAREHOUSE_PATH = '/confirm';
 /** Stores the hash of a new token in place of the request's earlier one. */
 export function createWarehouseLink(
   context: Context,
-  businessId: string,
+  {businessId, memberId}: SupplierActor,
   requestId: string,
 ): Promise<WarehouseLink> {
   return runTransaction(context, async transaction => {
     const request = await lockOpenRequest(transaction, businessId, requestId);
     const token = generateToken();
     const expiresAt = addHours(transaction.clock.now(), LINK_VALIDITY_HOURS);
-    await updateLink(transaction.database, requestId, hashToken(token), expiresAt);
+    await updateLink(transaction.database, requestId, {
+      tokenHash: hashToken(token),
+      expiresAt,
+      memberId,
+    });
     await emitRequestUpdated(transaction, request);
     return {
       url: `${context.settings.PUBLIC_URL}${WAREHOUSE_PATH}/${token}`,
