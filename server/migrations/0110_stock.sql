@@ -87,6 +87,8 @@ CREATE INDEX ON stock_requests (item_id) WHERE state = 'hold_accepted' AND hold_
 CREATE INDEX ON stock_requests (business_id) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
 CREATE INDEX ON stock_requests (position) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
 CREATE INDEX ON stock_requests (hold_expires_at) WHERE state = 'hold_accepted' AND hold_end_reason IS NULL;
+-- The planner would otherwise treat these columns as independent and expect almost no active holds.
+CREATE STATISTICS stock_requests_holds (mcv) ON state, hold_end_reason, hold_expires_at FROM stock_requests;
 
 -- The variants that a request asks about. colour and size outlive a removed variant.
 CREATE TABLE stock_request_lines (
