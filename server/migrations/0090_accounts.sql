@@ -45,6 +45,8 @@ CREATE TABLE agreements (
 CREATE TABLE applications (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   business_id uuid NOT NULL REFERENCES businesses,
+  -- The business's name when it signed. Its owner can change the current one.
+  legal_name text NOT NULL,
   contact_role text NOT NULL,
   agreement_version integer NOT NULL REFERENCES agreements,
   agreement_language language_code NOT NULL,

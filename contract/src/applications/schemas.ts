@@ -90,6 +90,7 @@ export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 
 const submissionSchema = z.object({
   id: z.number(),
+  legalName: z.string().describe('As signed'),
   contactRole: contactRoleSchema,
   agreementVersion: z.number(),
   agreementLanguage: languageSchema,

@@ -58,12 +58,14 @@ export function anonymizeUser(database: Database, userId: string, now: Date) {
 }
 
 /** Deletes sign-in tokens and API keys alike, and returns their session ids. */
-export async function deleteAllSessions(database: Database, userId: string) {
-  const rows = await database.queryRows<{id: string}>(
-    'DELETE FROM sessions WHERE user_id = $1 RETURNING id',
-    [userId],
-  );
-  return rows.map(row => row.id);
+export function deleteAllSessions(database: Database, userId: string) {
+  return database.queryColumn<string>('DELETE FROM sessions WHERE user_id = $1 RETURNING id', [
+    userId,
+  ]);
+}
+
+export async function isDatabaseTimeZone(database: Database, timeZone: string) {
+  return (await database.execute('SELECT FROM pg_timezone_names WHERE name = $1', [timeZone])) > 0;
 }
 
 export function updateBusinessTimeZone(database: Database, businessId: string, timeZone: string) {

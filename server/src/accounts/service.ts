@@ -1,7 +1,7 @@
 import type {AccountChanges, PasswordChange} from '@seamlane/contract/accounts';
 import type {Actor, SupplierActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
-import {requireFound} from '../platform/errors';
+import {createFieldError, requireFound} from '../platform/errors';
 import {hashPassword} from '../sessions/passwords';
 import {revokeUserSessions} from '../sessions/service';
 import {emitToBusiness} from '../threads/events';
@@ -46,6 +46,15 @@ export function changePassword(
   );
 }
 
+/** Returns the name to store. Node accepts zones that PostgreSQL lacks, which would fail shared queries. */
+export async function resolveTimeZone({database}: Context, input: string): Promise<string> {
+  const timeZone = canonicalizeTimeZone(input);
+  if (!(await queries.isDatabaseTimeZone(database, timeZone))) {
+    throw createFieldError('timeZone', 'invalid_time_zone');
+  }
+  return timeZone;
+}
+
 export async function updateTimeZone(
   context: Context,
   {businessId}: SupplierActor,
@@ -54,7 +63,7 @@ export async function updateTimeZone(
   await queries.updateBusinessTimeZone(
     context.database,
     businessId,
-    canonicalizeTimeZone(timeZone),
+    await resolveTimeZone(context, timeZone),
   );
   await emitToBusiness(context, businessId, 'business.updated', {businessId});
 }

@@ -48,8 +48,9 @@ export function insertApplication(
 ) {
   return database.execute(
     `INSERT INTO applications
-       (business_id, contact_role, agreement_version, agreement_language, signer_id, signer_name, signed_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+       (business_id, contact_role, agreement_version, agreement_language, signer_id, signer_name, legal_name,
+        signed_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
     [
       application.businessId,
       application.contactRole,
@@ -57,6 +58,7 @@ export function insertApplication(
       application.agreementLanguage,
       application.signerId,
       application.signerName,
+      application.name,
       now,
     ],
   );

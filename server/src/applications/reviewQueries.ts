@@ -33,7 +33,7 @@ export function selectApplication(database: Database, businessId: string) {
 
 export function selectSubmissions(database: Database, businessId: string) {
   return database.queryRows<Submission>(
-    `SELECT applications.id, contact_role, agreement_version, agreement_language, signer_name, signed_at,
+    `SELECT applications.id, legal_name, contact_role, agreement_version, agreement_language, signer_name, signed_at,
        CASE WHEN decision IS NOT NULL THEN json_build_object(
          'decision', decision, 'rejectReason', reject_reason,
          'reviewerName', reviewer.name, 'reviewedAt', reviewed_at

@@ -4,7 +4,8 @@ import {
   type ApplicationInput,
 } from '@seamlane/contract/applications';
 import type {Session} from '@seamlane/contract/sessions';
-import {canonicalizeTimeZone, isCountryCode} from '../accounts/regions';
+import {isCountryCode} from '../accounts/regions';
+import {resolveTimeZone} from '../accounts/service';
 import type {Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, createFieldError} from '../platform/errors';
@@ -44,7 +45,7 @@ async function lockOrCreateBusiness(
   }
   const {id: businessId} = await queries.insertBusiness(
     database,
-    canonicalizeTimeZone(timeZone),
+    await resolveTimeZone(transaction, timeZone),
     clock.now(),
   );
   await insertOwner(database, {businessId, userId, email}, clock.now());

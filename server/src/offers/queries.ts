@@ -4,15 +4,9 @@ import type {Database} from '../platform/database/database';
 
 export const EXPIRES_AT = `deadline + paused_total_s * interval '1 second'`;
 
-async function queryIds(database: Database, sql: string, values: unknown[]) {
-  const rows = await database.queryRows<{id: string}>(sql, values);
-  return rows.map(row => row.id);
-}
-
 /** Selects the order's threads whose offer is live or accepted. */
 export function selectParticipatingThreadIds(database: Database, orderId: string) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `SELECT id FROM threads WHERE order_id = $1 AND offer_state IN ('open', 'asked', 'accepted')`,
     [orderId],
   );
@@ -35,8 +29,7 @@ export function selectOfferClock(database: Database, threadId: string) {
 
 /** Selects those of `businessIds` that are approved, and keeps them from closing until the transaction ends. */
 export function lockApprovedBusinesses(database: Database, businessIds: string[]) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `SELECT id FROM businesses WHERE id = ANY($1) AND status = 'approved' ORDER BY id FOR SHARE`,
     [businessIds],
   );
@@ -109,8 +102,7 @@ export function endLiveOffers(
   {orderId, state}: {orderId: string; state: 'lost' | 'withdrawn'},
   now: Date,
 ) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `UPDATE threads SET offer_state = $2, ended_at = $3, paused_at = NULL
      WHERE order_id = $1 AND section = 'offered' RETURNING id`,
     [orderId, state, now],
@@ -118,8 +110,7 @@ export function endLiveOffers(
 }
 
 export function endAcceptedThread(database: Database, orderId: string, now: Date) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `UPDATE threads SET ended_at = $2 WHERE order_id = $1 AND offer_state = 'accepted' RETURNING id`,
     [orderId, now],
   );
@@ -131,8 +122,7 @@ export function releaseAcceptedThread(
   reason: string,
   now: Date,
 ) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `UPDATE threads SET offer_state = 'released', release_reason = $2, ended_at = $3
      WHERE order_id = $1 AND offer_state = 'accepted' RETURNING id`,
     [orderId, reason, now],
@@ -141,8 +131,7 @@ export function releaseAcceptedThread(
 
 /** Selects the orders with an open offer that has run out by `now`, or will by `warnUntil` without a warning. */
 export function selectExpiringOrderIds(database: Database, now: Date, warnUntil: Date) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `SELECT DISTINCT order_id AS id FROM threads
      WHERE offer_state = 'open' AND deadline <= $2
        AND ${EXPIRES_AT} <= CASE WHEN expiry_warned_at IS NULL THEN $2 ELSE $1 END`,
@@ -151,8 +140,7 @@ export function selectExpiringOrderIds(database: Database, now: Date, warnUntil:
 }
 
 export function markOffersExpired(database: Database, orderId: string, now: Date) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `UPDATE threads SET offer_state = 'expired', ended_at = $2
      WHERE order_id = $1 AND offer_state = 'open' AND ${EXPIRES_AT} <= $2 RETURNING id`,
     [orderId, now],
@@ -160,8 +148,7 @@ export function markOffersExpired(database: Database, orderId: string, now: Date
 }
 
 export function markOffersWarned(database: Database, orderId: string, now: Date, warnUntil: Date) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `UPDATE threads SET expiry_warned_at = $2
      WHERE order_id = $1 AND offer_state = 'open' AND expiry_warned_at IS NULL AND ${EXPIRES_AT} <= $3
      RETURNING id`,
@@ -171,8 +158,7 @@ export function markOffersWarned(database: Database, orderId: string, now: Date,
 
 /** Locks, in id order, the orders in the business's Offered and Active lists. */
 export function lockBusinessOrders(database: Database, businessId: string) {
-  return queryIds(
-    database,
+  return database.queryColumn<string>(
     `SELECT id FROM orders
      WHERE id IN (SELECT order_id FROM threads WHERE business_id = $1 AND section IN ('offered', 'active'))
      ORDER BY id FOR NO KEY UPDATE`,

@@ -18,22 +18,21 @@ export function selectStaffUser(database: Database, staffId: string) {
 }
 
 /** Locks in id order, and returns those of `staffIds` that are current staff. */
-export async function lockStaff(database: Database, staffIds: string[]) {
-  const rows = await database.queryRows<{id: string}>(
+export function lockStaff(database: Database, staffIds: string[]) {
+  return database.queryColumn<string>(
     `SELECT id FROM users WHERE id = ANY($1) AND realm = 'staff' AND deleted_at IS NULL
      ORDER BY id FOR NO KEY UPDATE`,
     [staffIds],
   );
-  return rows.map(row => row.id);
 }
 
 /** Returns the ids of the reassigned orders. */
-export async function reassignLiveOrders(
+export function reassignLiveOrders(
   database: Database,
   previousOwnerId: string,
   nextOwnerId: string,
 ) {
-  const rows = await database.queryRows<{id: string}>(
+  return database.queryColumn<string>(
     `UPDATE orders SET staff_owner_id = $2
      WHERE id IN (
        SELECT id FROM orders WHERE staff_owner_id = $1 AND status NOT IN ('closed', 'cancelled')
@@ -42,5 +41,4 @@ export async function reassignLiveOrders(
      RETURNING id`,
     [previousOwnerId, nextOwnerId],
   );
-  return rows.map(row => row.id);
 }

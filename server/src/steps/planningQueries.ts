@@ -17,8 +17,8 @@ export function resetSteps(database: Database, threadIds: string[], actorId: str
 }
 
 /** Selects the order's live and accepted threads with no step done, delayed or replanned since the offer. */
-export async function selectUnstartedThreadIds(database: Database, orderId: string) {
-  const rows = await database.queryRows<{id: string}>(
+export function selectUnstartedThreadIds(database: Database, orderId: string) {
+  return database.queryColumn<string>(
     `SELECT id FROM threads
      WHERE order_id = $1 AND section <> 'closed' AND NOT EXISTS (
        SELECT FROM step_entries
@@ -26,7 +26,6 @@ export async function selectUnstartedThreadIds(database: Database, orderId: stri
      )`,
     [orderId],
   );
-  return rows.map(row => row.id);
 }
 
 /** Plans each step at its percentage of the days from the business's today to the order's due date. */

@@ -24,13 +24,7 @@ export interface TimelineChange {
 }
 
 /** Only the winner's steps move the order, and planning by head office does not start it. */
-async function updateOrderStatus({
-  transaction,
-  actor,
-  threadId,
-  orderId,
-  timeline,
-}: TimelineChange) {
+async function syncOrderStatus({transaction, actor, threadId, orderId, timeline}: TimelineChange) {
   const isPlanning = isOfficeActor(actor) && timeline.orderStatus === 'accepted';
   if (timeline.offerState !== 'accepted' || isPlanning) {
     return;
@@ -54,7 +48,7 @@ export function changeTimeline(
 
     await applyChange(change);
     await upsertProgress(database, [threadId]);
-    await updateOrderStatus(change);
+    await syncOrderStatus(change);
     await emitToThread(transaction, threadId, 'step.updated', {threadId, orderId});
     return readTimeline();
   });

@@ -84,8 +84,8 @@ export function updateRequestEnded(database: Database, requestId: string, reason
  * Puts an order's shipped holds back in force and returns their ids. A hold whose item was archived
  * or lost one of its variants since shipping becomes released instead.
  */
-export async function updateHoldsUnshipped(database: Database, orderId: string) {
-  const rows = await database.queryRows<{id: string}>(
+export function updateHoldsUnshipped(database: Database, orderId: string) {
+  return database.queryColumn<string>(
     `UPDATE stock_requests SET hold_end_reason = CASE
        WHEN items.archived_at IS NOT NULL OR EXISTS (
          SELECT FROM stock_request_lines WHERE request_id = stock_requests.id AND variant_id IS NULL
@@ -96,7 +96,6 @@ export async function updateHoldsUnshipped(database: Database, orderId: string) 
      RETURNING stock_requests.id`,
     [orderId],
   );
-  return rows.map(row => row.id);
 }
 
 /**

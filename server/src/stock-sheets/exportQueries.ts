@@ -1,8 +1,8 @@
 import type {Database} from '../platform/database/database';
 
 /** Returns each `ExportedItem` as JSON text, which only the child process parses. */
-export async function selectItemJsons(database: Database, businessId: string): Promise<string[]> {
-  const rows = await database.queryRows<{json: string}>(
+export function selectItemJsons(database: Database, businessId: string): Promise<string[]> {
+  return database.queryColumn<string>(
     `SELECT json_build_object(
        'style', style_number, 'name', name, 'category', category, 'unit', unit,
        'variants', ARRAY(
@@ -13,5 +13,4 @@ export async function selectItemJsons(database: Database, businessId: string): P
      FROM stock_items items WHERE business_id = $1 AND archived_at IS NULL ORDER BY style_key`,
     [businessId],
   );
-  return rows.map(row => row.json);
 }

@@ -181,8 +181,8 @@ export function insertNewItems(database: Database, stockImport: ImportRow, now: 
  * Selects the counts to record, as one array for each item. An unchanged quantity renews its item's
  * confirmation date, unless it only repeats an export.
  */
-export async function selectCountsByItem(database: Database, stockImport: ImportRow) {
-  const rows = await database.queryRows<{counts: StockCount[]}>(
+export function selectCountsByItem(database: Database, stockImport: ImportRow) {
+  return database.queryColumn<StockCount[]>(
     `SELECT json_agg(json_build_object(
        'itemId', (SELECT get_stock_item_ids_by_style($2)) ->> lower(style),
        'colour', colour, 'size', size, 'qty', qty
@@ -192,5 +192,4 @@ export async function selectCountsByItem(database: Database, stockImport: Import
      GROUP BY lower(style)`,
     [stockImport.id, stockImport.businessId],
   );
-  return rows.map(row => row.counts);
 }

@@ -21,7 +21,7 @@ import type {Upload} from '../platform/http/upload';
 import type {Task} from '../platform/tasks/taskRunner';
 import {runInTemporaryDirectory} from '../platform/temporaryDirectory';
 import {lockBusinessItems} from '../stock/itemQueries';
-import {recordCounts} from '../stock/ledgerService';
+import {buildLedgerOrigin, recordCounts} from '../stock/ledgerService';
 import * as queries from './importQueries';
 import type {ReadRequest, ReadResult} from './readImportFile';
 
@@ -124,7 +124,7 @@ async function writeCounts(
   stockImport: queries.ImportRow,
   reportProgress: (fraction: number) => void,
 ) {
-  const origin = {businessId: actor.businessId, actorId: actor.userId, reason: 'import'} as const;
+  const origin = buildLedgerOrigin(actor, 'import');
   const countsByItem = await queries.selectCountsByItem(transaction.database, stockImport);
   const batches = chunk(countsByItem, ITEMS_PER_BATCH);
   for (const [index, batch] of batches.entries()) {

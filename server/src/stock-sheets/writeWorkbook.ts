@@ -1,5 +1,5 @@
-import {compareSizes, type Category, type Language, type Unit} from '@seamlane/contract';
-import type {VariantName} from '@seamlane/contract/stock';
+import type {Category, Language, Unit} from '@seamlane/contract';
+import {sortVariants, type VariantName} from '@seamlane/contract/stock';
 import type {ColumnRole} from '@seamlane/contract/stock-sheets';
 import ExcelJS from 'exceljs';
 import {translateLabel} from '../platform/translator';
@@ -33,16 +33,6 @@ const COLUMNS: (Partial<ExcelJS.Column> & {key: ColumnRole})[] = [
   // An import compares this time with later recounts. Each row has it, so it survives sorting.
   {key: 'exportedAt', width: 26, hidden: true, style: TEXT_STYLE},
 ];
-
-/** Keeps colours in their entered order, and sorts each colour's sizes from small to large. */
-function sortVariants(variants: ExportedItem['variants']) {
-  const colours = variants.map(variant => variant.colour);
-  return variants.toSorted(
-    (left, right) =>
-      colours.indexOf(left.colour) - colours.indexOf(right.colour) ||
-      compareSizes(left.size, right.size),
-  );
-}
 
 export async function writeWorkbook({
   outputPath,

@@ -1,21 +1,11 @@
-import {
-  getStaleCutoff,
-  type LedgerReason,
-  type StockItem,
-  type VariantCount,
-} from '@seamlane/contract/stock';
+import {getStaleCutoff, type StockItem, type VariantCount} from '@seamlane/contract/stock';
 import type {SupplierActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError} from '../platform/errors';
 import {lockEditableItem} from './access';
 import {lockBusinessItems, selectVariants} from './itemQueries';
-import type {LedgerOrigin} from './ledgerQueries';
-import {recordCounts, recordUnchanged} from './ledgerService';
+import {buildLedgerOrigin, recordCounts, recordUnchanged} from './ledgerService';
 import {getItem} from './readService';
-
-export function buildLedgerOrigin(actor: SupplierActor, reason: LedgerReason): LedgerOrigin {
-  return {businessId: actor.businessId, actorId: actor.userId, reason};
-}
 
 /** Returns the variant with `variantId`, or throws a 409 error when `variants` has none. */
 export function requireVariant<Variant extends {id: string}>(

@@ -21,19 +21,18 @@ export function lockItems(database: Database, itemIds: string[]) {
 }
 
 /** Locks the unarchived items of a business that match `filter`, and returns their ids. */
-export async function lockBusinessItems(
+export function lockBusinessItems(
   database: Database,
   businessId: string,
   filter: {itemIds?: string[]; confirmedBefore?: Date} = {},
 ) {
-  const rows = await database.queryRows<{id: string}>(
+  return database.queryColumn<string>(
     `SELECT id FROM stock_items
      WHERE business_id = $1 AND archived_at IS NULL AND ($2::uuid[] IS NULL OR id = ANY($2))
        AND ($3::timestamptz IS NULL OR last_confirmed_at IS NULL OR last_confirmed_at < $3)
      ORDER BY id FOR NO KEY UPDATE`,
     [businessId, filter.itemIds, filter.confirmedBefore],
   );
-  return rows.map(row => row.id);
 }
 
 function listDetailValues(details: ItemDetails) {
@@ -80,13 +79,12 @@ export function updateArchivedAt(database: Database, itemIds: string[], archived
 }
 
 /** Removes the photos of every item of a business, and returns the ids of the items that had any. */
-export async function clearBusinessPhotos(database: Database, businessId: string) {
-  const rows = await database.queryRows<{id: string}>(
+export function clearBusinessPhotos(database: Database, businessId: string) {
+  return database.queryColumn<string>(
     `UPDATE stock_items SET photo_file_ids = '{}'
      WHERE business_id = $1 AND photo_file_ids <> '{}' RETURNING id`,
     [businessId],
   );
-  return rows.map(row => row.id);
 }
 
 export function selectVariants(database: Database, itemIds: string[], now: Date) {

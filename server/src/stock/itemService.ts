@@ -15,10 +15,9 @@ import {runTransaction, type Context} from '../platform/context';
 import {isUniqueViolation} from '../platform/database/database';
 import {ApiError, createFieldError} from '../platform/errors';
 import {lockEditableItem} from './access';
-import {buildLedgerOrigin} from './countService';
 import * as queries from './itemQueries';
 import {updateItemSummaries} from './ledgerQueries';
-import {emitStockUpdated, recordCounts} from './ledgerService';
+import {buildLedgerOrigin, emitStockUpdated, recordCounts} from './ledgerService';
 import {getItem} from './readService';
 
 /** A change with the stored variant that it applies to, if there is one. */

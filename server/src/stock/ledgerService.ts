@@ -2,6 +2,7 @@ import {buildAppPath} from '@seamlane/contract';
 import type {LedgerReason} from '@seamlane/contract/stock';
 import {sumBy, uniq} from 'es-toolkit';
 import {notifyBusiness} from '../notifications/notifyService';
+import type {SupplierActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
 import {emitToBusiness, recordOrderEvents} from '../threads/events';
 import {
@@ -16,6 +17,10 @@ import {
 
 /** The reasons for which a person stated the quantities, which renews an item's confirmation date. */
 const CONFIRMING_REASONS: LedgerReason[] = ['edit', 'recount', 'confirmation', 'import', 'check'];
+
+export function buildLedgerOrigin(actor: SupplierActor, reason: LedgerReason): LedgerOrigin {
+  return {businessId: actor.businessId, actorId: actor.userId, reason};
+}
 
 export function emitStockUpdated(context: Context, businessId: string, itemIds: string[]) {
   const [firstItemId = null] = itemIds;

@@ -22,12 +22,11 @@ export function selectAssignableThreads(
   );
 }
 
-export async function selectAssignedMemberIds(database: Database, threadId: string) {
-  const rows = await database.queryRows<{memberId: string}>(
+export function selectAssignedMemberIds(database: Database, threadId: string) {
+  return database.queryColumn<string>(
     'SELECT member_id FROM thread_assignees WHERE thread_id = $1',
     [threadId],
   );
-  return rows.map(row => row.memberId);
 }
 
 export function insertAssignment(database: Database, {threadId, memberId}: Assignment) {

@@ -28,12 +28,11 @@ export function selectInvitations(database: Database, userId: string, limit: num
   );
 }
 
-export async function selectInvitationIds(database: Database, email: string) {
-  const rows = await database.queryRows<{id: string}>(
+export function selectInvitationIds(database: Database, email: string) {
+  return database.queryColumn<string>(
     `SELECT id FROM members WHERE email = $1 AND invite_status = 'invited'`,
     [email],
   );
-  return rows.map(row => row.id);
 }
 
 export interface InvitationDelivery extends Invitation {

@@ -74,11 +74,11 @@ export function promoteMember(database: Database, businessId: string, memberId: 
 
 /** Also deletes their addresses and assignments. Returns the user ids of those who had joined. */
 export async function markMembersRemoved(database: Database, memberIds: string[]) {
-  const rows = await database.queryRows<{userId: string | null}>(
+  const userIds = await database.queryColumn<string | null>(
     `WITH unassigned AS (DELETE FROM thread_assignees WHERE member_id = ANY($1))
      UPDATE members SET invite_status = 'removed', email = NULL, sees_all_orders = false
      WHERE id = ANY($1) AND invite_status <> 'removed' RETURNING user_id`,
     [memberIds],
   );
-  return rows.map(row => row.userId).filter(userId => userId !== null);
+  return userIds.filter(userId => userId !== null);
 }

@@ -41,20 +41,17 @@ export async function hasEndedThread(database: Database, orderId: string, busine
   return rowCount > 0;
 }
 
-export async function selectThreadViewerIds(database: Database, threadId: string) {
-  const rows = await database.queryRows<{userId: string}>(
-    'SELECT user_id FROM thread_viewers WHERE thread_id = $1',
-    [threadId],
-  );
-  return rows.map(row => row.userId);
+export function selectThreadViewerIds(database: Database, threadId: string) {
+  return database.queryColumn<string>('SELECT user_id FROM thread_viewers WHERE thread_id = $1', [
+    threadId,
+  ]);
 }
 
-export async function selectBusinessUserIds(database: Database, businessId: string) {
-  const rows = await database.queryRows<{userId: string}>(
+export function selectBusinessUserIds(database: Database, businessId: string) {
+  return database.queryColumn<string>(
     `SELECT user_id FROM members WHERE business_id = $1 AND invite_status = 'active'`,
     [businessId],
   );
-  return rows.map(row => row.userId);
 }
 
 export interface OrderEvent {

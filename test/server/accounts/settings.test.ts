@@ -64,6 +64,16 @@ test('a time zone alias is saved under its listed name', async () => {
   expect((await owner.call(sessionRoutes.getSession)).business.timeZone).toBe('Asia/Kolkata');
 });
 
+test('a time zone that only Node knows is refused, because it would fail the jobs of every business', async () => {
+  const owner = await createOwner(server);
+
+  const failure = await owner.callExpectingFailure(accountRoutes.updateTimeZone, {
+    body: {timeZone: 'Canada/East-Saskatchewan'},
+  });
+
+  expect(failure.fields).toMatchObject([{path: 'timeZone', code: 'invalid_time_zone'}]);
+});
+
 test('countries are named in the requested language', async () => {
   const owner = await createOwner(server);
 

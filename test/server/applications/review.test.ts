@@ -3,6 +3,7 @@ import {sessionRoutes} from '@seamlane/contract/sessions';
 import {expect, test} from 'vitest';
 import {createApplicant, createStaff} from '../../../dev/support/accounts';
 import {buildApplicationInput} from '../../../dev/support/applications';
+import {updateProfile} from '../../support/profiles';
 import {setUpTestServer} from '../../support/serverFixture';
 import {connectSocket} from '../../support/socketClient';
 
@@ -37,6 +38,15 @@ test.each([
   const {body} = await sendApplication(await createApplicant(server), {[path]: value});
 
   expect(body.error.fields).toMatchObject([{path}]);
+});
+
+test('a signature keeps the legal name that it was given for', async () => {
+  const {applicant, staff, params} = await createPendingApplication();
+
+  await updateProfile(applicant, {legalName: 'Harbour Knits'});
+
+  const {submissions} = await staff.call(applicationRoutes.getOfficeApplication, {params});
+  expect(submissions).toMatchObject([{legalName: 'Tidewater Knits'}]);
 });
 
 test('a double submission creates one business', async () => {

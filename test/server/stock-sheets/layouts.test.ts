@@ -172,6 +172,13 @@ describe('cells that mean "as above"', () => {
     ]);
   });
 
+  test('styles that differ only in the case of İ are one style', async () => {
+    expect(await readCsvLines(HEADER, 'İP1,Red,M,5', 'ip1,Red,M,6')).toEqual([
+      'row 2: sheet_variant_repeated',
+      'row 3: sheet_variant_repeated',
+    ]);
+  });
+
   test('a blank colour beside a repeated style is reported', async () => {
     expect(await readCsvLines(HEADER, 'K1,Red,M,5', 'K1,,L,6')).toEqual([
       'K1/Red/M=5',

@@ -1,4 +1,4 @@
-import {getVariantKey} from '@seamlane/contract/stock';
+import {foldCase, getVariantKey} from '@seamlane/contract/stock';
 import {formatColumnLetters} from '@seamlane/contract/stock-sheets';
 import {CellError} from './cellValues';
 import type {SheetEntry} from './entries';
@@ -17,7 +17,7 @@ function groupEntries(entries: SheetEntry[], getKey: (entry: SheetEntry) => unkn
   return [...groups.values()].filter(group => group.length > 1);
 }
 
-const getEntryKey = (entry: SheetEntry) => entry.style.toLowerCase() + getVariantKey(entry);
+const getEntryKey = (entry: SheetEntry) => foldCase(entry.style) + getVariantKey(entry);
 
 function markFaulty(entry: SheetEntry, {fault}: CellError) {
   entry.qty = undefined;
@@ -56,7 +56,7 @@ function markRepeatedVariants(entries: SheetEntry[]) {
 
 /** In a style that has colours or sizes, a row without one is a subtotal or an omission. */
 function markIncompleteVariants(entries: SheetEntry[]) {
-  for (const group of groupEntries(entries, entry => entry.style.toLowerCase())) {
+  for (const group of groupEntries(entries, entry => foldCase(entry.style))) {
     for (const axis of ['size', 'colour'] as const) {
       if (group.some(entry => entry[axis] !== '')) {
         group
