@@ -1,10 +1,16 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useState, type ComponentType, type PropsWithChildren} from 'react';
 import type {Services} from './models/services';
 import {AppProviders} from './src/context/AppProviders';
 import {RootNavigator} from './src/navigations/rootNavigator';
 import {loadStore, type AppStore} from './store';
 
-export function App({services}: {services: Services}) {
+interface AppProps {
+  services: Services;
+  /** The platform's own wrapper around the screens. */
+  Frame: ComponentType<PropsWithChildren>;
+}
+
+export function App({services, Frame}: AppProps) {
   const [store, setStore] = useState<AppStore>();
 
   useEffect(() => {
@@ -14,7 +20,9 @@ export function App({services}: {services: Services}) {
   return (
     store && (
       <AppProviders services={services} store={store}>
-        <RootNavigator />
+        <Frame>
+          <RootNavigator />
+        </Frame>
       </AppProviders>
     )
   );

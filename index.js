@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import {SENTRY_DSN, SERVER_URL} from '@env';
 import {AppRegistry} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {App} from './App';
 import {createPhoneServices} from './src/services/phone';
 
@@ -11,4 +12,6 @@ if (!SERVER_URL) {
 
 const services = createPhoneServices(SERVER_URL.replace(/\/$/, ''), SENTRY_DSN);
 
-AppRegistry.registerComponent('Seamlane', () => () => <App services={services} />);
+AppRegistry.registerComponent('Seamlane', () => () => (
+  <App services={services} Frame={GestureHandlerRootView} />
+));

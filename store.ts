@@ -5,7 +5,7 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {persistReducer, persistStore, type PersistConfig, type Storage} from 'redux-persist';
+import {persistReducer, persistStore, type PersistConfig} from 'redux-persist';
 import type {Services} from './models/services';
 import {authSlice, tokenRestored} from './src/features/authSlice';
 import {connectionSlice} from './src/features/connectionSlice';
@@ -13,21 +13,21 @@ import {draftsSlice} from './src/features/draftsSlice';
 import {outboxSlice} from './src/features/outboxSlice';
 import {settingsSlice} from './src/features/settingsSlice';
 import {createAuthMiddleware} from './src/middleware/auth.middleware';
-import {
-  offlineCacheMiddleware,
-  offlineCacheTransform,
-} from './src/middleware/offlineCache.middleware';
+import {offlineCacheMiddleware} from './src/middleware/offlineCache.middleware';
 import {createOutboxMiddleware} from './src/middleware/outbox.middleware';
+import {createRevocationMiddleware} from './src/middleware/revocation.middleware';
 import {api, CACHE_STORAGE_KEY} from './src/services/api';
+import {createOfflineCacheStorage} from './src/services/offlineCache';
 
 /** A change to the shape of saved state needs a higher version and a `migrate` step for its slice. */
 const SAVED_STATE_VERSION = 1;
 
-function createRootReducer(storage: Storage) {
+function createRootReducer({storage, cacheStore}: Services) {
   function persistSlice<State>(
     key: string,
     reducer: Reducer<State>,
-    options: Partial<PersistConfig<State>> = {},
+    // redux-persist's typings omit its `deserialize` option.
+    options: Partial<PersistConfig<State>> & {deserialize?: boolean} = {},
   ) {
     // With a timeout, a slow read would start from empty state and overwrite what was saved.
     const config = {key, storage, version: SAVED_STATE_VERSION, timeout: 0, ...options};
@@ -42,7 +42,9 @@ function createRootReducer(storage: Storage) {
     outbox: persistSlice('outbox', outboxSlice.reducer),
     api: persistSlice(CACHE_STORAGE_KEY, api.reducer, {
       whitelist: ['queries'],
-      transforms: [offlineCacheTransform],
+      storage: createOfflineCacheStorage(cacheStore),
+      serialize: false,
+      deserialize: false,
       stateReconciler: false,
       throttle: 500,
     }),
@@ -52,7 +54,7 @@ function createRootReducer(storage: Storage) {
 /** Resolves to a store that holds the saved state and the saved token. */
 export async function loadStore(services: Services) {
   const store = configureStore({
-    reducer: createRootReducer(services.storage),
+    reducer: createRootReducer(services),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: services},
@@ -60,7 +62,8 @@ export async function loadStore(services: Services) {
         immutableCheck: false,
       })
         .prepend(
-          createAuthMiddleware(services.tokenStore),
+          createAuthMiddleware(services),
+          createRevocationMiddleware(services),
           createOutboxMiddleware(services.fileStore),
           offlineCacheMiddleware,
         )

@@ -17,6 +17,14 @@ export interface TokenStore {
   clear(): Promise<void>;
 }
 
+/** Holds the offline copy of server data as `[key, JSON]` entries. */
+export interface CacheStore {
+  readEntries(): Promise<[string, string][]>;
+  writeEntries(entries: [string, string][]): Promise<void>;
+  removeEntries(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
+}
+
 /** `files` is empty when the user cancels. */
 export type PickResult = {status: 'picked'; files: LocalFile[]} | {status: 'denied'};
 
@@ -70,7 +78,12 @@ export interface Services {
   apiClient: ApiClient<LocalFile>;
   socket: RealtimeSocket;
   storage: Storage;
+  cacheStore: CacheStore;
   tokenStore: TokenStore;
+  /** Holds the tokens of signed-out users, separated by spaces, until the server has revoked them. */
+  signedOutTokenStore: TokenStore;
+  /** Deletes what a user leaves outside the store: cached images, downloads and notifications. */
+  clearUserData: () => Promise<unknown>;
   /** Calls `listener` with the current state and each change. Returns a function that removes it. */
   subscribeToNetwork: (listener: (hasNetwork: boolean) => void) => () => void;
   pickers: Pickers;

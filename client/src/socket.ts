@@ -16,6 +16,7 @@ export interface SocketListeners extends ServerEventListeners {
 
 /** A client's one connection to the server. While open, it reconnects with backoff. */
 export interface RealtimeSocket {
+  /** Calling it again while disconnected skips the rest of the backoff delay. */
   open(token: string): void;
   close(): void;
   /** Returns a function that removes `listener`. */
@@ -54,7 +55,9 @@ export function createSocket(serverUrl: string): RealtimeSocket {
   return {
     open(token) {
       socket.auth = {token};
-      socket.connect();
+      if (!socket.connected) {
+        socket.disconnect().connect();
+      }
     },
     close() {
       socket.disconnect();

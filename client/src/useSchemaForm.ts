@@ -3,7 +3,7 @@ import {describeIssue} from '@seamlane/contract';
 import {useRef} from 'react';
 import {useForm, type DefaultValues, type FieldPath, type FieldValues} from 'react-hook-form';
 import type * as z from 'zod';
-import {isApiFailure} from './failures';
+import {isAbortError, isApiFailure} from './failures';
 import {useErrorText} from './useErrorText';
 
 /** A react-hook-form form that a contract schema validates, with errors in the user's language. */
@@ -38,7 +38,9 @@ export function useSchemaForm<Input extends FieldValues, Output>(
       try {
         await form.handleSubmit(save)();
       } catch (error) {
-        showServerErrors(error);
+        if (!isAbortError(error)) {
+          showServerErrors(error);
+        }
       } finally {
         isSubmitting.current = false;
       }

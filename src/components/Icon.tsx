@@ -1,10 +1,17 @@
-import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import type {ComponentProps} from 'react';
+import {createIconSet} from '@react-native-vector-icons/common';
 import {StyleSheet, View} from 'react-native';
+import glyphs from '../assets/icons/glyphs.json';
 import {useTheme} from '../context/themeContext';
 import {applyOpacity, type Tone} from '../utils/theme';
 
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+/** To use another Material Design icon, write its name in the code and run `npm run generate:glyphs`. */
+export type IconName = keyof typeof glyphs;
+
+// A phone links this font from @react-native-vector-icons/material-design-icons.
+const MaterialDesignIcons = createIconSet(glyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 interface IconProps {
   name: IconName;

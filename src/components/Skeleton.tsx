@@ -1,13 +1,7 @@
 import {range} from 'es-toolkit';
-import {useEffect, type PropsWithChildren} from 'react';
+import {useEffect, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type DimensionValue} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import {Animated, Platform, StyleSheet, View, type DimensionValue} from 'react-native';
 import {useTheme} from '../context/themeContext';
 import {CARD_GAP, GUTTER} from '../utils/theme';
 import {Card} from './Card';
@@ -16,19 +10,23 @@ import {Column, Row} from './Layout';
 /** Pulses its children, which are `SkeletonBlock`s laid out like the content that is loading. */
 export function Skeleton({children}: PropsWithChildren) {
   const {t} = useTranslation();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}), [opacity]);
+  const [phase] = useState(() => new Animated.Value(0));
+  const opacity = phase.interpolate({inputRange: [0, 0.5, 1], outputRange: [1, 0.45, 1]});
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, {duration: 800}), -1, true));
-  }, [opacity]);
+    const pulse = Animated.loop(
+      Animated.timing(phase, {toValue: 1, duration: 1600, useNativeDriver: Platform.OS !== 'web'}),
+    );
+    pulse.start();
+    return () => pulse.stop();
+  }, [phase]);
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.skeleton, pulseStyle]}>
+      style={[styles.skeleton, {opacity}]}>
       {children}
     </Animated.View>
   );

@@ -2,7 +2,6 @@ import {createI18n, resolveLanguage} from '@seamlane/contract';
 import {useEffect, useMemo, useState, type PropsWithChildren} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {useColorScheme} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {MenuProvider} from 'react-native-popup-menu';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
@@ -56,12 +55,10 @@ export function AppProviders({
         <PreferencesProvider>
           <ConnectivityProvider>
             <SessionProvider>
-              <GestureHandlerRootView>
-                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                  <MenuProvider backHandler>{children}</MenuProvider>
-                  <ToastHost />
-                </SafeAreaProvider>
-              </GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <MenuProvider>{children}</MenuProvider>
+                <ToastHost />
+              </SafeAreaProvider>
             </SessionProvider>
           </ConnectivityProvider>
         </PreferencesProvider>

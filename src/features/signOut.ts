@@ -1,14 +1,12 @@
-import {sessionRoutes} from '@seamlane/contract/sessions';
 import type {AppThunk} from '../../store';
 import {signedOut} from './authSlice';
 
-/** Signs out on the device at once, and asks the server to revoke the token. */
+/** Signs out on the device at once, with or without a network. */
 export function signOut(): AppThunk {
-  return (dispatch, getState, {apiClient}) => {
-    const {token, session} = getState().auth;
+  return (dispatch, getState) => {
+    const {session} = getState().auth;
     if (session) {
       dispatch(signedOut({userId: session.user.id}));
-      void apiClient.request(sessionRoutes.signOut, {}, {token});
     }
   };
 }

@@ -1,11 +1,11 @@
 import {createListenerMiddleware, isAnyOf, type Middleware} from '@reduxjs/toolkit';
-import type {TokenStore} from '../../models/services';
+import type {Services} from '../../models/services';
 import {sessionExpired, sessionRefreshed, signedIn, signedOut} from '../features/authSlice';
 import {api} from '../services/api';
 import {sessionApi} from '../services/sessionApi';
 
 /** Keeps the token store in step with the session, and empties the cache whenever the user changes. */
-export function createAuthMiddleware(tokenStore: TokenStore): Middleware {
+export function createAuthMiddleware({tokenStore, clearUserData}: Services): Middleware {
   const {middleware, startListening} = createListenerMiddleware();
   startListening({
     actionCreator: signedIn,
@@ -18,7 +18,7 @@ export function createAuthMiddleware(tokenStore: TokenStore): Middleware {
     matcher: isAnyOf(signedOut, sessionExpired),
     async effect(_action, {dispatch}) {
       dispatch(api.util.resetApiState());
-      await tokenStore.clear();
+      await Promise.all([tokenStore.clear(), clearUserData()]);
     },
   });
   startListening({

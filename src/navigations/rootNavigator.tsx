@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useContext, useMemo, useState} from 'react';
+import {useContext, useEffect, useMemo, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {CrashBoundary} from '../components/CrashBoundary';
 import {useServices} from '../context/servicesContext';
@@ -7,6 +7,7 @@ import {SessionContext} from '../context/sessionContext';
 import {useTheme} from '../context/themeContext';
 import {SessionSync} from '../sync/SessionSync';
 import {AuthStack} from './auth/stack';
+import {preloadScreens} from './deferScreen';
 import {getScreenState, SIGNED_IN_LINKS, SIGNED_OUT_LINKS, URL_SCHEME} from './linking';
 import {RootDrawer} from './rootDrawer';
 import {usePendingLink} from './usePendingLink';
@@ -41,6 +42,15 @@ export function RootNavigator() {
   const linkedState = session?.role === 'applicant' ? getScreenState('Application') : pendingState;
   // After a crash, the link that opened the app could lead straight back to the failing screen.
   const signedInState = hasCrashed ? getScreenState('Orders') : linkedState;
+  const [launchToken] = useState(session?.token);
+  const linking = {
+    prefixes,
+    config: session ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS,
+    // A phone reports the launch link until the app is closed, so a later session would open it again.
+    getInitialURL: session?.token === launchToken ? undefined : () => null,
+  };
+
+  useEffect(preloadScreens, []);
 
   return (
     <CrashBoundary onReset={() => setHasCrashed(true)}>
@@ -50,7 +60,7 @@ export function RootNavigator() {
         theme={theme}
         documentTitle={DOCUMENT_TITLE}
         initialState={session ? signedInState : undefined}
-        linking={{prefixes, config: session ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS}}>
+        linking={linking}>
         <StatusBar barStyle={session || theme.dark ? 'light-content' : 'dark-content'} />
         {session ? <RootDrawer /> : <AuthStack />}
         {session && <SessionSync />}

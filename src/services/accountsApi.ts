@@ -1,41 +1,27 @@
 import {accountRoutes} from '@seamlane/contract/accounts';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const accountsApi = api.injectEndpoints({
   endpoints: build => ({
-    requestCode: build.mutation({queryFn: createQueryFn(accountRoutes.requestCode)}),
-    signUp: build.mutation({queryFn: createQueryFn(accountRoutes.signUp)}),
-    signInWithCode: build.mutation({queryFn: createQueryFn(accountRoutes.signInWithCode)}),
-    resetPassword: build.mutation({queryFn: createQueryFn(accountRoutes.resetPassword)}),
-    getAccount: build.query({
-      queryFn: createQueryFn(accountRoutes.getAccount),
-      providesTags: ['Account'],
-    }),
-    updateAccount: build.mutation({
-      queryFn: createQueryFn(accountRoutes.updateAccount),
+    requestCode: defineMutation(build, accountRoutes.requestCode),
+    signUp: defineMutation(build, accountRoutes.signUp),
+    signInWithCode: defineMutation(build, accountRoutes.signInWithCode),
+    resetPassword: defineMutation(build, accountRoutes.resetPassword),
+    getAccount: defineQuery(build, accountRoutes.getAccount, {providesTags: ['Account']}),
+    updateAccount: defineMutation(build, accountRoutes.updateAccount, {
       invalidatesTags: ['Session'],
     }),
-    requestConfirmationCode: build.mutation({
-      queryFn: createQueryFn(accountRoutes.requestConfirmationCode),
-    }),
-    changePassword: build.mutation({
-      queryFn: createQueryFn(accountRoutes.changePassword),
+    requestConfirmationCode: defineMutation(build, accountRoutes.requestConfirmationCode),
+    changePassword: defineMutation(build, accountRoutes.changePassword, {
       invalidatesTags: ['Account'],
     }),
-    deleteAccount: build.mutation({queryFn: createQueryFn(accountRoutes.deleteAccount)}),
-    updateTimeZone: build.mutation({
-      queryFn: createQueryFn(accountRoutes.updateTimeZone),
+    deleteAccount: defineMutation(build, accountRoutes.deleteAccount),
+    updateTimeZone: defineMutation(build, accountRoutes.updateTimeZone, {
       invalidatesTags: ['Session'],
     }),
-    listCountries: build.query({
-      queryFn: createQueryFn(accountRoutes.listCountries),
-      providesTags: ['Account'],
-    }),
-    listTimeZones: build.query({
-      queryFn: createQueryFn(accountRoutes.listTimeZones),
-      providesTags: ['Account'],
-    }),
+    listCountries: defineQuery(build, accountRoutes.listCountries, {providesTags: ['Account']}),
+    listTimeZones: defineQuery(build, accountRoutes.listTimeZones, {providesTags: ['Account']}),
   }),
 });
 

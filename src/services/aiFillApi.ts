@@ -1,19 +1,12 @@
 import {aiFillRoutes} from '@seamlane/contract/ai-fill';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const aiFillApi = api.injectEndpoints({
   endpoints: build => ({
-    getAiDraft: build.query({
-      queryFn: createQueryFn(aiFillRoutes.getAiDraft),
-      providesTags: ['AiDraft'],
-    }),
-    startAiDraft: build.mutation({
-      queryFn: createQueryFn(aiFillRoutes.startAiDraft),
-      invalidatesTags: ['AiDraft'],
-    }),
-    discardAiDraft: build.mutation({
-      queryFn: createQueryFn(aiFillRoutes.discardAiDraft),
+    getAiDraft: defineQuery(build, aiFillRoutes.getAiDraft, {providesTags: ['AiDraft']}),
+    startAiDraft: defineMutation(build, aiFillRoutes.startAiDraft, {invalidatesTags: ['AiDraft']}),
+    discardAiDraft: defineMutation(build, aiFillRoutes.discardAiDraft, {
       invalidatesTags: ['AiDraft'],
     }),
   }),

@@ -1,15 +1,13 @@
 import {applicationRoutes} from '@seamlane/contract/applications';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const applicationsApi = api.injectEndpoints({
   endpoints: build => ({
-    getApplicationForm: build.query({
-      queryFn: createQueryFn(applicationRoutes.getApplicationForm),
+    getApplicationForm: defineQuery(build, applicationRoutes.getApplicationForm, {
       providesTags: ['Application'],
     }),
-    submitApplication: build.mutation({
-      queryFn: createQueryFn(applicationRoutes.submitApplication),
+    submitApplication: defineMutation(build, applicationRoutes.submitApplication, {
       invalidatesTags: ['Application', 'Session'],
     }),
   }),

@@ -1,12 +1,14 @@
 import type {Dispatch} from '@reduxjs/toolkit';
 import type {ApiResult, RequestOptions} from '@seamlane/client';
-import type {ApiFailure, Route, RouteInput, RouteOutput} from '@seamlane/contract';
+import type {Route, RouteInput, RouteOutput} from '@seamlane/contract';
+import {sessionRoutes} from '@seamlane/contract/sessions';
 import type {LocalFile, Services} from '../../models/services';
 import {sessionExpired, type AuthState} from '../features/authSlice';
 import {requestSettled} from '../features/connectionSlice';
+import {api} from './api';
 
 /** The part of a thunk's or a query's API that a request needs. `extra` holds the services. */
-interface StoreApi {
+export interface StoreApi {
   dispatch: Dispatch;
   getState: () => unknown;
   extra: unknown;
@@ -36,8 +38,16 @@ export async function callRoute<R extends Route>(
       }),
     );
   }
+  // The response of a previous user must not reach the cache of the current one.
+  if (token !== null && getToken() !== null && token !== getToken()) {
+    return {error: {status: 401, code: 'unauthenticated'}};
+  }
   if (result.error?.code === 'unauthenticated' && token !== null && token === getToken()) {
     dispatch(sessionExpired());
+  }
+  // A 403 means that the role has changed. The refetched session hides the control.
+  if (result.error?.status === 403 && route.path !== sessionRoutes.getSession.path) {
+    dispatch(api.util.invalidateTags(['Session']));
   }
   if (result.error && result.error.status >= 500) {
     crashReporter.reportError(
@@ -45,15 +55,4 @@ export async function callRoute<R extends Route>(
     );
   }
   return result;
-}
-
-type EndpointArgument<R extends Route> = keyof RouteInput<R> extends never ? void : RouteInput<R>;
-
-/** Returns the `queryFn` of an endpoint whose argument is the route's `{params, query, body}`. */
-export function createQueryFn<R extends Route>(route: R) {
-  return (
-    input: EndpointArgument<R>,
-    storeApi: StoreApi,
-  ): Promise<{data: RouteOutput<R>} | {error: ApiFailure}> =>
-    callRoute(storeApi, route, (input ?? {}) as RouteInput<R>);
 }

@@ -5,7 +5,8 @@ import {chatRoutes, type Message, type MessagePage} from '@seamlane/contract/cha
 import type {AppThunk} from '../../store';
 import {messageDequeued} from '../features/outboxSlice';
 import {api} from './api';
-import {callRoute, createQueryFn} from './callRoute';
+import {callRoute} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const chatApi = api.injectEndpoints({
   endpoints: build => ({
@@ -15,7 +16,7 @@ const chatApi = api.injectEndpoints({
       merge: (page, fetchedPage) => mergeRecentPage(current(page), fetchedPage),
       providesTags: (_page, _error, threadId) => [{type: 'Messages', id: threadId}],
     }),
-    listMessages: build.query({queryFn: createQueryFn(chatRoutes.listMessages)}),
+    listMessages: defineQuery(build, chatRoutes.listMessages),
     searchMessages: build.infiniteQuery<
       Page<Message>,
       {threadId: string; search: string},
@@ -28,7 +29,7 @@ const chatApi = api.injectEndpoints({
           query: {search, cursor: pageParam ?? undefined},
         }),
     }),
-    markThreadRead: build.mutation({queryFn: createQueryFn(chatRoutes.markThreadRead)}),
+    markThreadRead: defineMutation(build, chatRoutes.markThreadRead),
   }),
 });
 

@@ -1,17 +1,11 @@
 import {attentionRoutes} from '@seamlane/contract/attention';
 import {scorecardRoutes} from '@seamlane/contract/scorecards';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
+import {defineQuery} from './routeEndpoints';
 
 export const {useListTodosQuery, useGetScorecardQuery} = api.injectEndpoints({
   endpoints: build => ({
-    listTodos: build.query({
-      queryFn: createQueryFn(attentionRoutes.listTodos),
-      providesTags: ['Todo', 'Profile'],
-    }),
-    getScorecard: build.query({
-      queryFn: createQueryFn(scorecardRoutes.getScorecard),
-      providesTags: ['Scorecard'],
-    }),
+    listTodos: defineQuery(build, attentionRoutes.listTodos, {providesTags: ['Todo', 'Profile']}),
+    getScorecard: defineQuery(build, scorecardRoutes.getScorecard, {providesTags: ['Scorecard']}),
   }),
 });

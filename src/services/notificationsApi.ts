@@ -1,12 +1,9 @@
 import type {Page} from '@seamlane/contract';
-import {
-  notificationRoutes,
-  type AppNotification,
-  type ToggleChange,
-} from '@seamlane/contract/notifications';
+import {notificationRoutes, type AppNotification} from '@seamlane/contract/notifications';
 import type {Services} from '../../models/services';
 import {api} from './api';
-import {callRoute, createQueryFn} from './callRoute';
+import {callRoute} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const notificationsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -18,21 +15,17 @@ const notificationsApi = api.injectEndpoints({
         }),
       providesTags: ['Notifications'],
     }),
-    getUnreadNotifications: build.query({
-      queryFn: createQueryFn(notificationRoutes.getUnreadNotifications),
+    getUnreadNotifications: defineQuery(build, notificationRoutes.getUnreadNotifications, {
       providesTags: ['Notifications'],
     }),
-    readNotifications: build.mutation({
-      queryFn: createQueryFn(notificationRoutes.readNotifications),
+    readNotifications: defineMutation(build, notificationRoutes.readNotifications, {
       // A refetch after a failure would make `useReadOnVisit` retry in a loop.
       invalidatesTags: (_result, error) => (error ? [] : ['Notifications']),
     }),
-    getNotificationSettings: build.query({
-      queryFn: createQueryFn(notificationRoutes.getNotificationSettings),
+    getNotificationSettings: defineQuery(build, notificationRoutes.getNotificationSettings, {
       providesTags: ['NotificationSettings'],
     }),
-    setNotificationToggle: build.mutation<void, {body: ToggleChange}>({
-      queryFn: createQueryFn(notificationRoutes.setNotificationToggle),
+    setNotificationToggle: defineMutation(build, notificationRoutes.setNotificationToggle, {
       async onQueryStarted({body}, {dispatch, queryFulfilled}): Promise<void> {
         const patch = dispatch(
           notificationsApi.util.updateQueryData('getNotificationSettings', undefined, settings => {

@@ -1,4 +1,4 @@
-import type {Page, RouteInput} from '@seamlane/contract';
+import type {Page} from '@seamlane/contract';
 import {offerRoutes} from '@seamlane/contract/offers';
 import {
   orderRoutes,
@@ -9,7 +9,8 @@ import {
 import type {Dispatch} from '@reduxjs/toolkit';
 import {noop} from 'es-toolkit';
 import {api} from './api';
-import {callRoute, createQueryFn} from './callRoute';
+import {callRoute} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const threadsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -25,12 +26,8 @@ const threadsApi = api.injectEndpoints({
         }),
       providesTags: ['Orders'],
     }),
-    countThreads: build.query({
-      queryFn: createQueryFn(orderRoutes.countThreads),
-      providesTags: ['Orders'],
-    }),
-    getThread: build.query<ThreadDetail, RouteInput<typeof orderRoutes.getThread>>({
-      queryFn: createQueryFn(orderRoutes.getThread),
+    countThreads: defineQuery(build, orderRoutes.countThreads, {providesTags: ['Orders']}),
+    getThread: defineQuery(build, orderRoutes.getThread, {
       providesTags: (_thread, _error, {params}) => [{type: 'Order', id: params.threadId}],
     }),
   }),
@@ -52,20 +49,17 @@ const RESPONSE_TAGS = ['Orders', 'Order', 'Todo'] as const;
 
 const offersApi = api.injectEndpoints({
   endpoints: build => ({
-    acceptOffer: build.mutation<ThreadDetail, RouteInput<typeof offerRoutes.acceptOffer>>({
-      queryFn: createQueryFn(offerRoutes.acceptOffer),
+    acceptOffer: defineMutation(build, offerRoutes.acceptOffer, {
       onQueryStarted: (_input, {dispatch, queryFulfilled}) =>
         cacheResponseThread(dispatch, queryFulfilled),
       invalidatesTags: RESPONSE_TAGS,
     }),
-    declineOffer: build.mutation<ThreadDetail, RouteInput<typeof offerRoutes.declineOffer>>({
-      queryFn: createQueryFn(offerRoutes.declineOffer),
+    declineOffer: defineMutation(build, offerRoutes.declineOffer, {
       onQueryStarted: (_input, {dispatch, queryFulfilled}) =>
         cacheResponseThread(dispatch, queryFulfilled),
       invalidatesTags: RESPONSE_TAGS,
     }),
-    askQuestion: build.mutation<ThreadDetail, RouteInput<typeof offerRoutes.askQuestion>>({
-      queryFn: createQueryFn(offerRoutes.askQuestion),
+    askQuestion: defineMutation(build, offerRoutes.askQuestion, {
       onQueryStarted: (_input, {dispatch, queryFulfilled}) =>
         cacheResponseThread(dispatch, queryFulfilled),
       invalidatesTags: RESPONSE_TAGS,

@@ -1,19 +1,14 @@
 import {profileRoutes} from '@seamlane/contract/profiles';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const profileApi = api.injectEndpoints({
   endpoints: build => ({
-    getProfile: build.query({
-      queryFn: createQueryFn(profileRoutes.getProfile),
-      providesTags: ['Profile'],
-    }),
-    updateProfile: build.mutation({
-      queryFn: createQueryFn(profileRoutes.updateProfile),
+    getProfile: defineQuery(build, profileRoutes.getProfile, {providesTags: ['Profile']}),
+    updateProfile: defineMutation(build, profileRoutes.updateProfile, {
       invalidatesTags: ['Profile', 'Session'],
     }),
-    addProfilePhoto: build.mutation({
-      queryFn: createQueryFn(profileRoutes.addProfilePhoto),
+    addProfilePhoto: defineMutation(build, profileRoutes.addProfilePhoto, {
       invalidatesTags: ['Profile'],
     }),
   }),

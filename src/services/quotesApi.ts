@@ -1,7 +1,6 @@
-import type {RouteInput} from '@seamlane/contract';
-import {quoteRoutes, type Pricing} from '@seamlane/contract/quotes';
+import {quoteRoutes} from '@seamlane/contract/quotes';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 function getChangedTags(_result: unknown, _error: unknown, {params}: {params: {threadId: string}}) {
   return (['Quotes', 'Messages'] as const).map(type => ({type, id: params.threadId}));
@@ -9,16 +8,11 @@ function getChangedTags(_result: unknown, _error: unknown, {params}: {params: {t
 
 const quotesApi = api.injectEndpoints({
   endpoints: build => ({
-    getPricing: build.query<Pricing, RouteInput<typeof quoteRoutes.getPricing>>({
-      queryFn: createQueryFn(quoteRoutes.getPricing),
+    getPricing: defineQuery(build, quoteRoutes.getPricing, {
       providesTags: (_pricing, _error, {params}) => [{type: 'Quotes', id: params.threadId}],
     }),
-    sendQuote: build.mutation({
-      queryFn: createQueryFn(quoteRoutes.sendQuote),
-      invalidatesTags: getChangedTags,
-    }),
-    replyToPriceRequest: build.mutation({
-      queryFn: createQueryFn(quoteRoutes.replyToPriceRequest),
+    sendQuote: defineMutation(build, quoteRoutes.sendQuote, {invalidatesTags: getChangedTags}),
+    replyToPriceRequest: defineMutation(build, quoteRoutes.replyToPriceRequest, {
       invalidatesTags: getChangedTags,
     }),
   }),

@@ -1,14 +1,11 @@
 import {sessionRoutes} from '@seamlane/contract/sessions';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 export const sessionApi = api.injectEndpoints({
   endpoints: build => ({
-    signIn: build.mutation({queryFn: createQueryFn(sessionRoutes.signIn)}),
-    getSession: build.query({
-      queryFn: createQueryFn(sessionRoutes.getSession),
-      providesTags: ['Session'],
-    }),
+    signIn: defineMutation(build, sessionRoutes.signIn),
+    getSession: defineQuery(build, sessionRoutes.getSession, {providesTags: ['Session']}),
   }),
 });
 

@@ -7,7 +7,8 @@ import {
 } from '@seamlane/contract/stock';
 import {stockRequestRoutes, type StockRequest} from '@seamlane/contract/stock-requests';
 import {api} from './api';
-import {callRoute, createQueryFn} from './callRoute';
+import {callRoute} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const HISTORY_PAGE_SIZE = 10;
 
@@ -20,10 +21,7 @@ const infiniteQueryOptions = {
 
 const stockApi = api.injectEndpoints({
   endpoints: build => ({
-    getStockSummary: build.query({
-      queryFn: createQueryFn(stockRoutes.getStockSummary),
-      providesTags: ['Stock'],
-    }),
+    getStockSummary: defineQuery(build, stockRoutes.getStockSummary, {providesTags: ['Stock']}),
     listStockItems: build.infiniteQuery<
       Page<StockListItem>,
       {search: string; filter: StockFilter},
@@ -36,10 +34,7 @@ const stockApi = api.injectEndpoints({
         }),
       providesTags: ['Stock'],
     }),
-    getStockItem: build.query({
-      queryFn: createQueryFn(stockRoutes.getStockItem),
-      providesTags: ['Stock'],
-    }),
+    getStockItem: defineQuery(build, stockRoutes.getStockItem, {providesTags: ['Stock']}),
     listStockHistory: build.infiniteQuery<Page<LedgerEntry>, {itemId: string}, string | null>({
       infiniteQueryOptions,
       queryFn: ({queryArg, pageParam}, storeApi) =>
@@ -49,28 +44,22 @@ const stockApi = api.injectEndpoints({
         }),
       providesTags: ['Stock'],
     }),
-    createStockItem: build.mutation({
-      queryFn: createQueryFn(stockRoutes.createStockItem),
+    createStockItem: defineMutation(build, stockRoutes.createStockItem, {
       invalidatesTags: ['Stock'],
     }),
-    updateStockItem: build.mutation({
-      queryFn: createQueryFn(stockRoutes.updateStockItem),
+    updateStockItem: defineMutation(build, stockRoutes.updateStockItem, {
       invalidatesTags: ['Stock'],
     }),
-    archiveStockItem: build.mutation({
-      queryFn: createQueryFn(stockRoutes.archiveStockItem),
+    archiveStockItem: defineMutation(build, stockRoutes.archiveStockItem, {
       invalidatesTags: ['Stock'],
     }),
-    restoreStockItem: build.mutation({
-      queryFn: createQueryFn(stockRoutes.restoreStockItem),
+    restoreStockItem: defineMutation(build, stockRoutes.restoreStockItem, {
       invalidatesTags: ['Stock'],
     }),
-    recountStockItem: build.mutation({
-      queryFn: createQueryFn(stockRoutes.recountStockItem),
+    recountStockItem: defineMutation(build, stockRoutes.recountStockItem, {
       invalidatesTags: ['Stock'],
     }),
-    confirmStockItems: build.mutation({
-      queryFn: createQueryFn(stockRoutes.confirmStockItems),
+    confirmStockItems: defineMutation(build, stockRoutes.confirmStockItems, {
       invalidatesTags: ['Stock'],
     }),
     listStockRequests: build.infiniteQuery<Page<StockRequest>, RequestFilter, string | null>({
@@ -82,12 +71,10 @@ const stockApi = api.injectEndpoints({
       // A request shows its variants' current quantities.
       providesTags: ['StockRequests', 'Stock'],
     }),
-    answerStockRequest: build.mutation({
-      queryFn: createQueryFn(stockRequestRoutes.answerStockRequest),
+    answerStockRequest: defineMutation(build, stockRequestRoutes.answerStockRequest, {
       invalidatesTags: ['Stock', 'Todo'],
     }),
-    createWarehouseLink: build.mutation({
-      queryFn: createQueryFn(stockRequestRoutes.createWarehouseLink),
+    createWarehouseLink: defineMutation(build, stockRequestRoutes.createWarehouseLink, {
       invalidatesTags: ['StockRequests'],
     }),
   }),

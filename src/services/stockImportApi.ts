@@ -9,7 +9,8 @@ import type {ApiResult} from '@seamlane/client';
 import type {LocalFile} from '../../models/services';
 import type {AppThunk} from '../../store';
 import {api} from './api';
-import {callRoute, createQueryFn} from './callRoute';
+import {callRoute} from './callRoute';
+import {defineMutation} from './routeEndpoints';
 
 interface EntryListArgument {
   importId: string;
@@ -20,9 +21,7 @@ interface EntryListArgument {
 
 const stockImportApi = api.injectEndpoints({
   endpoints: build => ({
-    previewStockImport: build.mutation({
-      queryFn: createQueryFn(stockSheetRoutes.previewStockImport),
-    }),
+    previewStockImport: defineMutation(build, stockSheetRoutes.previewStockImport),
     listStockImportEntries: build.infiniteQuery<
       Page<ImportEntry>,
       EntryListArgument,
@@ -35,8 +34,7 @@ const stockImportApi = api.injectEndpoints({
           query: {outcome, cursor: pageParam ?? undefined},
         }),
     }),
-    applyStockImport: build.mutation({
-      queryFn: createQueryFn(stockSheetRoutes.applyStockImport),
+    applyStockImport: defineMutation(build, stockSheetRoutes.applyStockImport, {
       invalidatesTags: ['Stock', 'Todo'],
     }),
   }),

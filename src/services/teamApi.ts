@@ -1,22 +1,14 @@
-import type {Page, RouteInput} from '@seamlane/contract';
+import type {Page} from '@seamlane/contract';
 import {teamRoutes, type AssignableThread} from '@seamlane/contract/team';
 import {api} from './api';
-import {callRoute, createQueryFn} from './callRoute';
+import {callRoute} from './callRoute';
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 const teamQueries = api.injectEndpoints({
   endpoints: build => ({
-    listMembers: build.query({
-      queryFn: createQueryFn(teamRoutes.listMembers),
-      providesTags: ['Team'],
-    }),
-    listAssignees: build.query({
-      queryFn: createQueryFn(teamRoutes.listAssignees),
-      providesTags: ['Team'],
-    }),
-    listInvitations: build.query({
-      queryFn: createQueryFn(teamRoutes.listInvitations),
-      providesTags: ['Team'],
-    }),
+    listMembers: defineQuery(build, teamRoutes.listMembers, {providesTags: ['Team']}),
+    listAssignees: defineQuery(build, teamRoutes.listAssignees, {providesTags: ['Team']}),
+    listInvitations: defineQuery(build, teamRoutes.listInvitations, {providesTags: ['Team']}),
     listAssignableThreads: build.infiniteQuery<
       Page<AssignableThread>,
       {memberId: string},
@@ -63,33 +55,23 @@ function patchAssignableThread(threadId: string, memberId: string, isAssigned: b
 /** The two toggles update the cache optimistically, and revert it when the call fails. */
 const teamMutations = api.injectEndpoints({
   endpoints: build => ({
-    inviteMember: build.mutation({
-      queryFn: createQueryFn(teamRoutes.inviteMember),
-      invalidatesTags: ['Team'],
-    }),
-    resendInvitation: build.mutation({queryFn: createQueryFn(teamRoutes.resendInvitation)}),
-    removeMember: build.mutation({
-      queryFn: createQueryFn(teamRoutes.removeMember),
-      invalidatesTags: ['Team'],
-    }),
-    acceptInvitation: build.mutation({
-      queryFn: createQueryFn(teamRoutes.acceptInvitation),
+    inviteMember: defineMutation(build, teamRoutes.inviteMember, {invalidatesTags: ['Team']}),
+    resendInvitation: defineMutation(build, teamRoutes.resendInvitation),
+    removeMember: defineMutation(build, teamRoutes.removeMember, {invalidatesTags: ['Team']}),
+    acceptInvitation: defineMutation(build, teamRoutes.acceptInvitation, {
       invalidatesTags: ['Team', 'Session'],
     }),
-    declineInvitation: build.mutation({
-      queryFn: createQueryFn(teamRoutes.declineInvitation),
+    declineInvitation: defineMutation(build, teamRoutes.declineInvitation, {
       invalidatesTags: ['Team'],
     }),
-    updateMember: build.mutation<void, RouteInput<typeof teamRoutes.updateMember>>({
-      queryFn: createQueryFn(teamRoutes.updateMember),
+    updateMember: defineMutation(build, teamRoutes.updateMember, {
       invalidatesTags: ['Team'],
       onQueryStarted({params, body}, {dispatch, queryFulfilled}) {
         const patch = dispatch(patchSeesAllOrders(params.memberId, body.seesAllOrders));
         queryFulfilled.catch(patch.undo);
       },
     }),
-    setAssignment: build.mutation<void, RouteInput<typeof teamRoutes.setAssignment>>({
-      queryFn: createQueryFn(teamRoutes.setAssignment),
+    setAssignment: defineMutation(build, teamRoutes.setAssignment, {
       invalidatesTags: ['Team'],
       onQueryStarted({params: {threadId, memberId}, body}, {dispatch, queryFulfilled}) {
         const patches = [

@@ -1,25 +1,18 @@
-import type {RouteInput, RouteOutput} from '@seamlane/contract';
 import {techPackRoutes} from '@seamlane/contract/tech-packs';
 import {api} from './api';
-import {createQueryFn} from './callRoute';
-
-type GetRoute = typeof techPackRoutes.getTechPack;
-type AcknowledgeRoute = typeof techPackRoutes.acknowledgeTechPack;
+import {defineMutation, defineQuery} from './routeEndpoints';
 
 export const ACTIVE_TECH_PACKS_TAG = {type: 'TechPack', id: 'active'} as const;
 
 export const techPackApi = api.injectEndpoints({
   endpoints: build => ({
-    listActiveTechPacks: build.query({
-      queryFn: createQueryFn(techPackRoutes.listActiveTechPacks),
+    listActiveTechPacks: defineQuery(build, techPackRoutes.listActiveTechPacks, {
       providesTags: [ACTIVE_TECH_PACKS_TAG],
     }),
-    getTechPack: build.query<RouteOutput<GetRoute>, RouteInput<GetRoute>>({
-      queryFn: createQueryFn(techPackRoutes.getTechPack),
+    getTechPack: defineQuery(build, techPackRoutes.getTechPack, {
       providesTags: (_result, _error, {params}) => [{type: 'TechPack', id: params.threadId}],
     }),
-    acknowledgeTechPack: build.mutation<void, RouteInput<AcknowledgeRoute>>({
-      queryFn: createQueryFn(techPackRoutes.acknowledgeTechPack),
+    acknowledgeTechPack: defineMutation(build, techPackRoutes.acknowledgeTechPack, {
       invalidatesTags: (_result, _error, {params}) => [
         'Todo',
         {type: 'Order', id: params.threadId},

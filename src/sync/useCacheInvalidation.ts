@@ -25,10 +25,10 @@ export function useCacheInvalidation(): void {
     ),
   );
   useSocketEvent('step.updated', ({threadId: id}) =>
-    invalidateTags('Orders', 'Todo', {type: 'Order', id}, {type: 'Steps', id}),
+    invalidateTags('Orders', 'Todo', 'Scorecard', {type: 'Order', id}, {type: 'Steps', id}),
   );
   useSocketEvent('quote.updated', ({threadId: id}) =>
-    invalidateTags('Orders', 'Todo', {type: 'Order', id}, {type: 'Quotes', id}),
+    invalidateTags('Orders', 'Todo', 'Scorecard', {type: 'Order', id}, {type: 'Quotes', id}),
   );
   useSocketEvent('techPack.updated', ({threadId: id}) =>
     invalidateTags('Todo', {type: 'Order', id}, {type: 'TechPack', id}),
@@ -37,6 +37,6 @@ export function useCacheInvalidation(): void {
     invalidateTags('Orders', {type: 'Order', id}),
   );
   useSocketEvent('thread.read', ({threadId: id}) => invalidateTags('Orders', {type: 'Order', id}));
-  useSocketEvent('stock.updated', () => invalidateTags('Stock'));
+  useSocketEvent('stock.updated', () => invalidateTags('Stock', 'Scorecard'));
   useSocketEvent('stockRequest.updated', () => invalidateTags('StockRequests', 'Stock', 'Todo'));
 }

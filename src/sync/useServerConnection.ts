@@ -29,10 +29,11 @@ export function useServerConnection(): void {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
+      if (appState === 'active' && hasNetwork) {
+        socket.open(token);
         void refetch();
       }
     });
     return () => subscription.remove();
-  }, [refetch]);
+  }, [refetch, socket, token, hasNetwork]);
 }

@@ -1,20 +1,11 @@
 import {TextInput} from 'react-native';
 import {createLocalPushService} from '../../dev/support/localPushService';
 import {createInMemoryApi} from './inMemoryApi';
+import {createMemoryCacheStore, createMemoryStorage, createMemoryTokenStore} from './memoryStores';
 import {createScriptedSocket} from './scriptedSocket';
-
-function createMemoryStorage() {
-  const items = new Map();
-  return {
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async key => void items.delete(key),
-  };
-}
 
 /** Returns in-memory `Services`. Loading a second store from the same services simulates a restart. */
 export function createFakeServices(overrides = {}) {
-  const keychain = createMemoryStorage();
   const files = createMemoryStorage();
   const createPicker = () => jest.fn(async () => ({status: 'picked', files: []}));
   const networkListeners = new Set();
@@ -25,11 +16,10 @@ export function createFakeServices(overrides = {}) {
     apiClient: createInMemoryApi(),
     socket: createScriptedSocket(),
     storage: createMemoryStorage(),
-    tokenStore: {
-      read: () => keychain.getItem('token'),
-      write: token => keychain.setItem('token', token),
-      clear: () => keychain.removeItem('token'),
-    },
+    cacheStore: createMemoryCacheStore(),
+    tokenStore: createMemoryTokenStore(),
+    signedOutTokenStore: createMemoryTokenStore(),
+    clearUserData: jest.fn(async () => undefined),
     subscribeToNetwork(listener) {
       networkListeners.add(listener);
       listener(hasNetwork);

@@ -5,6 +5,7 @@ import {signedIn} from '../../src/features/authSlice';
 import {attachmentStaged, messageQueued} from '../../src/features/outboxSlice';
 import {startOutboxSender} from '../../src/sync/outboxSender';
 import {loadStore} from '../../store';
+import {createMemoryCacheStore, createMemoryTokenStore} from './memoryStores';
 import {createScriptedSocket} from './scriptedSocket';
 import {waitUntil} from './waitUntil';
 
@@ -58,6 +59,9 @@ export function createOutboxDevice(server) {
         write: guardEffect(token => savedItems.set('token', token)),
         clear: guardEffect(() => savedItems.delete('token')),
       },
+      signedOutTokenStore: createMemoryTokenStore(),
+      cacheStore: createMemoryCacheStore(),
+      clearUserData: async () => undefined,
       fileStore: {
         getUri: async key => savedFiles.get(key) ?? null,
         remove: guardEffect(key => savedFiles.delete(key)),

@@ -1,5 +1,5 @@
-import {tz} from '@date-fns/tz';
 import {addDays, differenceInCalendarDays, format, parseISO} from 'date-fns';
+import {memoize} from 'es-toolkit';
 import * as z from 'zod';
 import type {Language} from '../i18n/texts';
 import {addIssue} from './issues';
@@ -43,9 +43,29 @@ export const timeZoneSchema = z
     }
   });
 
+const getWallClockFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+);
+
+/** Reads numeric fields only. Time zone libraries parse `longOffset` names, which need polyfills on Hermes. */
+function getWallClock(instant: Date | number | string, timeZone: string) {
+  const fields = getWallClockFormat(timeZone).format(new Date(instant)).split(/\D+/);
+  const [month, day, year, hour, minute] = fields.map(field => field.padStart(2, '0'));
+  return {date: `${year}-${month}-${day}`, time: `${hour}:${minute}`};
+}
+
 /** Returns the calendar date of `instant` in `timeZone`, which defaults to the device's zone. */
 export function getCalendarDate(instant: Date | number | string, timeZone?: string): string {
-  return format(instant, CALENDAR_DATE_PATTERN, {in: timeZone ? tz(timeZone) : undefined});
+  return timeZone ? getWallClock(instant, timeZone).date : format(instant, CALENDAR_DATE_PATTERN);
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
@@ -63,7 +83,7 @@ export function formatCalendarDate(date: string, language: Language): string {
 
 /** Formats `instant` as a 24-hour time in `timeZone`, which defaults to the device's zone. */
 export function formatTime(instant: Date | number | string, timeZone?: string): string {
-  return format(instant, 'HH:mm', {in: timeZone ? tz(timeZone) : undefined});
+  return timeZone ? getWallClock(instant, timeZone).time : format(instant, 'HH:mm');
 }
 
 export function formatTimestamp(

@@ -1,7 +1,7 @@
 import type {StoredFile} from '@seamlane/contract/files';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {fitContainer, ResumableZoom} from 'react-native-zoom-toolkit';
@@ -10,8 +10,8 @@ import {useDownload} from '../../hooks/useDownload';
 import {MIN_TOUCH_SIZE, THEMES} from '../../utils/theme';
 import {IconButton} from '../Button';
 import {Row} from '../Layout';
+import {ModalLayer} from '../ModalLayer';
 import {Text} from '../Text';
-import {ToastHost} from '../Toast';
 import {StoredImage} from './StoredImage';
 
 interface ImageViewerProps {
@@ -46,12 +46,7 @@ export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={file.name}
-      onRequestClose={onClose}>
+    <ModalLayer label={file.name} onRequestClose={onClose}>
       <GestureHandlerRootView
         style={[
           styles.fill,
@@ -99,9 +94,8 @@ export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
             </>
           )}
         </Row>
-        <ToastHost />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -2,18 +2,20 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {hasPermission} from '@seamlane/contract';
 import type {ScreenParams} from '../../../models/navigation';
 import {useSession} from '../../context/sessionContext';
-import {AiFillScreen} from '../../screens/aiFill/aiFill.screen';
-import {ApplicationScreen} from '../../screens/application/application.screen';
-import {NotificationsScreen} from '../../screens/notifications/notifications.screen';
-import {OfferDetailScreen} from '../../screens/orders/offerDetail.screen';
-import {OrderDetailScreen} from '../../screens/orders/orderDetail.screen';
-import {PerformanceScreen} from '../../screens/performance/performance.screen';
-import {EditProfileScreen} from '../../screens/profile/editProfile.screen';
-import {ProfileScreen} from '../../screens/profile/profile.screen';
-import {EditStockItemScreen} from '../../screens/stock/editStockItem.screen';
-import {NewStockItemScreen} from '../../screens/stock/newStockItem.screen';
-import {StockImportScreen} from '../../screens/stockImport/stockImport.screen';
+import {deferScreen} from '../deferScreen';
 import {HomeTabs} from './tabs';
+
+const AiFillScreen = deferScreen('AiFillScreen');
+const ApplicationScreen = deferScreen('ApplicationScreen');
+const NotificationsScreen = deferScreen('NotificationsScreen');
+const OfferDetailScreen = deferScreen('OfferDetailScreen');
+const OrderDetailScreen = deferScreen('OrderDetailScreen');
+const PerformanceScreen = deferScreen('PerformanceScreen');
+const EditProfileScreen = deferScreen('EditProfileScreen');
+const ProfileScreen = deferScreen('ProfileScreen');
+const EditStockItemScreen = deferScreen('EditStockItemScreen');
+const NewStockItemScreen = deferScreen('NewStockItemScreen');
+const StockImportScreen = deferScreen('StockImportScreen');
 
 const Stack = createNativeStackNavigator<ScreenParams & {Tabs: undefined}>();
 

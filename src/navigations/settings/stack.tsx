@@ -1,7 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ScreenParams} from '../../../models/navigation';
-import {DeleteAccountScreen} from '../../screens/settings/deleteAccount.screen';
-import {SettingsScreen} from '../../screens/settings/settings.screen';
+import {deferScreen} from '../deferScreen';
+
+const DeleteAccountScreen = deferScreen('DeleteAccountScreen');
+const SettingsScreen = deferScreen('SettingsScreen');
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 

@@ -1,8 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ScreenParams} from '../../../models/navigation';
-import {StockScreen} from '../../screens/stock/stock.screen';
-import {StockItemScreen} from '../../screens/stock/stockItem.screen';
-import {StockRequestsScreen} from '../../screens/stockRequests/stockRequests.screen';
+import {deferScreen} from '../deferScreen';
+
+const StockScreen = deferScreen('StockScreen');
+const StockItemScreen = deferScreen('StockItemScreen');
+const StockRequestsScreen = deferScreen('StockRequestsScreen');
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 

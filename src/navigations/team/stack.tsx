@@ -1,7 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ScreenParams} from '../../../models/navigation';
-import {TeamScreen} from '../../screens/team/team.screen';
-import {TeamMemberScreen} from '../../screens/team/teamMember.screen';
+import {deferScreen} from '../deferScreen';
+
+const TeamScreen = deferScreen('TeamScreen');
+const TeamMemberScreen = deferScreen('TeamMemberScreen');
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 

@@ -1,15 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createApiClient, createSocket} from '@seamlane/client';
 import type {Services} from '../../../models/services';
 import {createCrashReporter} from '../crashReporter.service';
 import {subscribeToNetwork} from '../network.service';
 import {createSocketPushService} from '../push.service';
+import {cacheStore} from './cache.service';
 import {DatePicker} from './DatePicker';
 import {createUploadBody, fileStore, prefetchImages} from './files.service';
 import {createSystemNotifications} from './notifications.service';
 import {pickers} from './pickers.service';
 import {share} from './share.service';
-import {tokenStore} from './tokenStore.service';
+import {createTokenStore, storage} from './storage.service';
 
 /** The server names the DSN in the page. The SDK is downloaded only when there is one. */
 async function loadSentry() {
@@ -25,8 +25,12 @@ export function createBrowserServices(): Services {
     apiClient: createApiClient(serverUrl, createUploadBody),
     socket,
     push: createSocketPushService(socket, createSystemNotifications()),
-    storage: AsyncStorage,
-    tokenStore,
+    storage,
+    cacheStore,
+    tokenStore: createTokenStore('seamlane.token'),
+    signedOutTokenStore: createTokenStore('seamlane.signedOutTokens'),
+    // Images are served with `Vary: Authorization`, so the HTTP cache gives them to no other user.
+    clearUserData: () => Promise.resolve(),
     subscribeToNetwork,
     pickers,
     fileStore,

@@ -2,17 +2,28 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createApiClient, createSocket} from '@seamlane/client';
 import {Image} from 'expo-image';
 import {getLocales, getTimeZone} from 'react-native-localize';
+import notifyKit from 'react-native-notify-kit';
 import type {Services} from '../../../models/services';
 import {createCrashReporter} from '../crashReporter.service';
 import {subscribeToNetwork} from '../network.service';
 import {createSocketPushService} from '../push.service';
+import {cacheStore} from './cache.service';
 import {DatePicker} from './DatePicker';
 import {createUploadBody, fileStore} from './files.service';
 import {createSystemNotifications} from './notifications.service';
 import {pickers} from './pickers.service';
 import {startSentry} from './sentry';
-import {share} from './share.service';
-import {tokenStore} from './tokenStore.service';
+import {deleteDownloads, share} from './share.service';
+import {createTokenStore} from './tokenStore.service';
+
+function clearUserData() {
+  return Promise.allSettled([
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+    deleteDownloads(),
+    notifyKit.cancelDisplayedNotifications(),
+  ]);
+}
 
 export function createPhoneServices(serverUrl: string, sentryDsn?: string): Services {
   const socket = createSocket(serverUrl);
@@ -22,7 +33,10 @@ export function createPhoneServices(serverUrl: string, sentryDsn?: string): Serv
     socket,
     push: createSocketPushService(socket, createSystemNotifications()),
     storage: AsyncStorage,
-    tokenStore,
+    cacheStore,
+    tokenStore: createTokenStore('seamlane.session'),
+    signedOutTokenStore: createTokenStore('seamlane.signedOutTokens'),
+    clearUserData,
     subscribeToNetwork,
     pickers,
     fileStore,

@@ -7,13 +7,22 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import {delay} from 'es-toolkit';
 import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import type {LocalFile, Pickers, PickResult} from '../../../models/services';
+
+const IOS_DISMISSAL_DURATION_MS = 500;
+
+/** On iOS the image picker never checks this permission, and shows a black preview without it. */
+async function requestCameraAccess(): Promise<boolean> {
+  return Platform.OS !== 'ios' || (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.GRANTED;
+}
 
 function convertImageResponse({
   errorCode,
@@ -55,10 +64,22 @@ async function copyDocument({uri, name, type, size}: DocumentPickerResponse): Pr
 }
 
 export const pickers: Pickers = {
-  takePhoto: async () =>
-    convertImageResponse(await launchCamera({mediaType: 'photo', quality: 0.8})),
-  pickPhotos: async maxCount =>
-    convertImageResponse(await launchImageLibrary({mediaType: 'photo', selectionLimit: maxCount})),
+  async takePhoto() {
+    if (!(await requestCameraAccess())) {
+      return {status: 'denied'};
+    }
+    return convertImageResponse(
+      await launchCamera({mediaType: 'photo', quality: 0.8, presentationStyle: 'fullScreen'}),
+    );
+  },
+  async pickPhotos(maxCount) {
+    const response = await launchImageLibrary({mediaType: 'photo', selectionLimit: maxCount});
+    if (Platform.OS === 'ios') {
+      // The picker answers while it is still closing, when UIKit would not dismiss the sheet beneath it.
+      await delay(IOS_DISMISSAL_DURATION_MS);
+    }
+    return convertImageResponse(response);
+  },
   async pickDocuments(maxCount, extensions) {
     try {
       const documents = await pick({
