@@ -20,7 +20,7 @@ import {
 export const MAX_PROFILE_PHOTOS = 6;
 export const MAX_SITES = 20;
 export const MAX_CERTIFICATES = 30;
-export const MAX_DISPATCH_DAYS = 365;
+const MAX_DISPATCH_DAYS = 365;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 
 /** The file types of a certificate, and of a document for AI fill. */

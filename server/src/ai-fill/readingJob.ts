@@ -38,7 +38,7 @@ export function enqueueReading(transaction: Context, key: queries.DraftFileKey):
 }
 
 function getVisionModel({settings}: Context): ReadRequest['visionModel'] {
-  if (settings.VISION_MODEL_URL === undefined) {
+  if (!settings.VISION_MODEL_URL || !settings.VISION_MODEL_NAME) {
     return undefined;
   }
   return {

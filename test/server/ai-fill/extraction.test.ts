@@ -33,6 +33,8 @@ describe('legal name', () => {
       'Founded in 2005, Saigon Needle Company Limited makes shirts.',
       'Saigon Needle Company Limited',
     ],
+    ['Malhas do Ave, Lda.', 'Malhas do Ave, Lda.'],
+    ['Halden Textile Institute\nReed Garments Ltd.', 'Reed Garments Ltd.'],
     ['Shantou Mingfa Garment Factory', 'Shantou Mingfa Garment Factory'],
     ['Price List - Fuzhou Reed Garments Co., Ltd.', 'Fuzhou Reed Garments Co., Ltd.'],
     ['我们是一家专业的服装加工厂。', null],

@@ -121,7 +121,10 @@ test('an HTTP error fails the file', async () => {
 });
 
 test('a model that does not answer times out', async () => {
-  const reading = readDocument({bytes: brochure, visionModel: {baseUrl, timeoutMs: 50}});
+  const reading = readDocument({
+    bytes: brochure,
+    visionModel: {baseUrl, name: 'test-model', timeoutMs: 50},
+  });
 
   await expect(reading).rejects.toThrow('vision_model_failed');
 });

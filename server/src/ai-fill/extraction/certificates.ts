@@ -36,7 +36,8 @@ const STANDARDS = Object.entries({
 
 const EXPIRY_LABEL = compileKeywords(
   '有 效 (期|日期|至)|到期|(截止|失效|终止)日期|[于在至](?=.{8,16}(前有效|到期|失效))',
-  'valid (until|unti[1i]|till|through|thru|to|up to|from)|validity|valid(?=:)|expir(y|es|ation|e)|(force|effect) until|gültig bis',
+  'valid (until|unti[1i]|till|through|thru|to|up to|from)|validity|valid(?=:)',
+  'expir(y|es|ation|e)|(force|effect) until|gültig bis',
 );
 /** Labels of dates that can follow the expiry date on its line. */
 const OTHER_DATE_LABEL = compileKeywords(

@@ -10,12 +10,17 @@ const MONTH_NAME = `(?<month>${MONTHS.join('|')})[a-z]{0,6}`;
 const GAP = '[\\s.,/-]{0,3}';
 
 const UNAMBIGUOUS_DATES = [
+  // 2027-08-31, 2027年8月31日
   `${YEAR} ?[年./-] ?(?<month>\\d{1,2}) ?[月./-] ?${DAY}`,
+  // 31st August 2027
   `${DAY}(?: day)?(?: of)?${GAP}${MONTH_NAME}${GAP}${YEAR}`,
+  // Aug. 31, 2027
   `${MONTH_NAME}${GAP}${DAY}${GAP}${YEAR}`,
+  // 2027-Aug-31, 31-Aug-27
   `${YEAR}-${MONTH_NAME}-${DAY}`,
   `${DAY}-${MONTH_NAME}-(?<year>\\d\\d)`,
 ].map(source => new RegExp(`(?<!\\d|\\d[./])${source}(?!\\d|[./]\\d)`, 'i'));
+/** 31.08.2027 or 08/31/27. */
 const YEAR_LAST_DATE =
   /(?<!\d|\d[./]|(?<![./-])20\d\d-)(?<first>\d{1,2}) ?(?<separator>[./-]) ?(?<second>\d{1,2}) ?\k<separator> ?(?<year>20\d\d|\d\d)(?!\d)/;
 
@@ -49,6 +54,7 @@ export function inferFieldOrder(documentText: string): FieldOrder | undefined {
 
 /** Returns the dates in `text`, in order. */
 export function findDates(text: string, fieldOrder: FieldOrder | undefined): DateMention[] {
+  // OCR reads "Oct" as "0ct".
   const repairedText = text.replace(/0(?=ct)/gi, 'O');
   const unambiguousDates = UNAMBIGUOUS_DATES.flatMap(pattern =>
     findOccurrences(repairedText, pattern),

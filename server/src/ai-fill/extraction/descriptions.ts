@@ -13,7 +13,8 @@ const ABOUT_HEADING = new RegExp(
 );
 const INTRODUCTION = compileKeywords(
   '(成立|创立|创建|始建|创办)于|是一家|专业从事',
-  '(founded|established) in|since \\d{4}|we are an?|is an? [^.]{0,60}(manufacturer|factory|supplier|mill|maker|wholesaler)',
+  '(founded|established) in|since \\d{4}|we are an?',
+  'is an? [^.]{0,60}(manufacturer|factory|supplier|mill|maker|wholesaler)',
 );
 const PUNCTUATION = /[，。,]|[a-z]{2}\./;
 

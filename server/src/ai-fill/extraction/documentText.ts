@@ -28,15 +28,25 @@ const HEADING_SOURCE = buildKeywordSource(
   ...ABOUT_HEADINGS,
   '(主营|主要|核心|优势)(产品|业务|品类)|产品(范围|系列|中心|展示|目录|类别)?|经营范围',
   '(我们的|配套|增值)?服务(项目|内容|范围)?|(生产|加工|工艺)能力|工艺|(我们的|核心)优势',
-  '(合作|接单|供货|订购|下单)(方式|模式|条件|须知)|(企业)?(资质|认证|证书|荣誉){1,2}|联系(我们|方式)',
-  '((our|main|key) )?(products?( range| lines?)?|services|capabilities)|what we (do not |don.t )?(make|do|offer)',
-  'how we work|ways to work( with us)?|((order|trade|business) )?terms|certifications?|certificates|compliance|contact( us)?',
+  '(合作|接单|供货|订购|下单)(方式|模式|条件|须知)|(企业)?(资质|认证|证书|荣誉){1,2}',
+  '联系(我们|方式)',
+  '((our|main|key) )?(products?( range| lines?)?|services|capabilities)',
+  'what we (do not |don.t )?(make|do|offer)',
+  'how we work|ways to work( with us)?|((order|trade|business) )?terms',
+  'certifications?|certificates|compliance|contact( us)?',
 );
 /** A heading can be numbered, and repeated in the other language. */
 const HEADING = new RegExp(`^(?:\\P{L}{0,6}${HEADING_SOURCE}){1,2}\\P{L}{0,3}$`, 'iu');
 const ITEM_START = /^(?:[•·●■◆▪✓*-]|\d{1,2}[.、)](?!\d)|[^，。,.:：]{1,24}[:：])/u;
 const SENTENCE_END = /[。！？；.!?;:：]$/;
+const SENTENCE_BOUNDARY =
+  /(?<=[。！？；;])|(?<=[a-z\d)]{2}[.!?])(?<!\b(?:Min|Approx)\.) ?(?=[A-Z])/;
+/** The gap in a justified label such as "名 称". */
+const LETTER_SPACING = /(?<=(?:^|\s)\p{Script=Han})\s(?=\p{Script=Han})/gu;
+/** OCR reads "100" as "1oo". */
+const MISREAD_ZEROS = /(?<=\d)[oO]+(?=\d|[^a-zA-Z]|$)/g;
 const CONTINUED_ENGLISH = /(?:[,&]|\b(?:and|or|of|in|to|for|with|the|an?|from|is|are|by|until))$/;
+/** The end of a company name that wrapped onto its own line. */
 const WRAPPED_LEGAL_FORM = /^(?:有?限?(?:责任)?公?司$|(?:\S+ )?Co\b\.?,? ?Ltd\.?$)/i;
 
 export function isHeading(line: string): boolean {
@@ -56,8 +66,8 @@ function normalizeLine(line: string): string {
     .replace(/[^，；：！？（）]+/g, text => text.normalize('NFKC'))
     .replace(/[‐-―−]/g, '-')
     .replace(/ {2,}/g, ' ')
-    .replace(/(?<=(?:^|\s)\p{Script=Han})\s(?=\p{Script=Han})/gu, '')
-    .replace(/(?<=\d)[oO]+(?=\d|[^a-zA-Z]|$)/g, letters => '0'.repeat(letters.length))
+    .replace(LETTER_SPACING, '')
+    .replace(MISREAD_ZEROS, letters => '0'.repeat(letters.length))
     .trim();
 }
 
@@ -110,7 +120,5 @@ export function createDocumentText(pages: PageText[]): DocumentText {
 }
 
 export function splitSentences(paragraph: string): string[] {
-  return paragraph
-    .split(/(?<=[。！？；;])|(?<=[a-z\d)]{2}[.!?])(?<!\b(?:Min|Approx)\.) ?(?=[A-Z])/)
-    .map(sentence => sentence.trim());
+  return paragraph.split(SENTENCE_BOUNDARY).map(sentence => sentence.trim());
 }

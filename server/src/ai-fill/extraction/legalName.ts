@@ -23,23 +23,37 @@ const CHINESE_WORKSHOP = new RegExp(
 
 const LATIN_LEGAL_FORM = compileKeywords(
   '(c[o0]|company|pvt|private|pte|pty)[.,，\\s]{0,3}([l1I]td|limited)\\.?',
-  '(ltd|inc|corp|lda|llc|llp|plc|jsc)\\.?( [şs]ti\\.?)?|limited(?! (to|liability|company|edition|stock|offer|time))|corporation|gmbh|joint stock company|sdn\\.? bhd\\.?',
+  '(ltd|inc|corp|lda|llc|llp|plc|jsc)\\.?( [şs]ti\\.?)?',
+  'limited(?! (to|liability|company|edition|stock|offer|time))|corporation|gmbh',
+  'joint stock company|sdn\\.? bhd\\.?',
   'a\\. [sş]\\.?|s\\.a\\.|s\\.r\\.l\\.?|s\\.p\\.a\\.?',
   '(?<=(garments?|clothing|apparel|knitting|knitwear|textile|embroidery|printing) )factory$',
 );
 /** Capitalized words at the end of a text, with the connectors that a name can contain. */
 const LATIN_NAME_BODY =
-  /(?<![\p{L}\d])\p{Lu}[\p{L}\d'’.&-]*(?: ?(?:\(\p{Lu}[\p{L} ]+\)|&)| (?:\p{Lu}[\p{L}\d'’.&-]*|and|ve|e|de)|(?<=[&)])\p{Lu}\p{L}*){0,9},? ?$/u;
+  /(?<![\p{L}\d])\p{Lu}[\p{L}\d'’.&-]*(?: ?(?:\(\p{Lu}[\p{L} ]+\)|&)| (?:\p{Lu}[\p{L}\d'’.&-]*|and|ve|e|y|d[aeio])|(?<=[&)])\p{Lu}\p{L}*){0,9},? ?$/u;
 
 const HOLDER_LABELS = [
-  '(企业|公司|单位|字号|工厂|供应商|组织)?名 称|^称|兹 证 明|获证(组织|企业|单位)|持证(人|单位|企业)|证书持有[人者]|受审核(方|单位|企业)|申请(人|单位)|授予|颁发给|供应商|供方|报价(单位|方)',
-  'the company|(certif(y|ies)|declares?|confirms?|attests?) that|(awarded|issued|granted|presented) to|system of|(certificate )?holder|certified (company|organi[sz]ation)',
-  '(site|company|business|facility|factory|producer|supplier|organi[sz]ation|enterprise) name|name of (the )?(company|business|enterprise)|auditee|monitored party|^(name|producer|facility|company|site|supplier|seller)(?=\\s*([:：\\t]|$))',
+  '(企业|公司|单位|字号|工厂|供应商|组织)?名 称|^称|兹 证 明|获证(组织|企业|单位)',
+  '持证(人|单位|企业)|证书持有[人者]|受审核(方|单位|企业)|申请(人|单位)|授予|颁发给',
+  '供应商|供方|报价(单位|方)',
+  'the company|(certif(y|ies)|declares?|confirms?|attests?) that',
+  '(awarded|issued|granted|presented) to|system of|(certificate )?holder',
+  'certified (company|organi[sz]ation)',
+  '(site|company|business|facility|factory|producer|supplier|organi[sz]ation|enterprise) name',
+  'name of (the )?(company|business|enterprise)|auditee|monitored party',
+  '^(name|producer|facility|company|site|supplier|seller)(?=\\s*([:：\\t]|$))',
 ];
 const OTHER_PARTY_LABELS = [
-  '(发证|认证|审核|检测|颁发|签发)(机构|单位|公司)|(客户|买方|需方|采购[方商]|委托方|收货单位|合作品牌|合作伙伴)(名称|包括|有)?|^致(?=[:：])|开户行',
-  '(issued|certified|audited|accredited|conducted|monitored|requested|printed|designed) by|(certification|issuing|accreditation) body|audit(ing)? (company|firm|body)( name)?|auditor|monitoring partner|on behalf of|institute',
-  '(client|buyer|customer)s?( name| include)?|(prepared|quotation) for|(bill|ship|sold) to|^to|attn',
+  '(发证|认证|审核|检测|颁发|签发)(机构|单位|公司)',
+  '(客户|买方|需方|采购[方商]|委托方|收货单位|合作品牌|合作伙伴)(名称|包括|有)?',
+  '^致(?=[:：])|开户行',
+  '(issued|certified|audited|accredited|conducted|monitored|requested|printed|designed) by',
+  '(certification|issuing|accreditation) body',
+  'audit(ing)? (company|firm|body)( name)?|auditor|monitoring partner|on behalf of',
+  '^institute',
+  '(client|buyer|customer)s?( name| include)?|(prepared|quotation) for',
+  '(bill|ship|sold) to|^to|attn',
 ];
 const compileTrailingLabel = (labels: string[]) =>
   new RegExp(`${buildKeywordSource(...labels)}[\\s:：]*$`, 'iu');
@@ -53,8 +67,11 @@ const LEAD_IN = new RegExp(
 
 const CERTIFICATION_BODY = compileKeywords(
   '认证|检测|检验|测试|标准技术|技术服务|研究[院所]|银行|审核|会计|咨询',
-  'certifications?|certifiers?|testing|inspections?|assurance|audit(s|ing|ors)?|assessments?|verification|institute?|laborator(y|ies)|standards?|registrars?|compliance|bank',
-  'sgs|intertek|t[üu]v|bureau veritas|control union|ecocert|hohenstein|testex|idfl|dnv|bsi|qima|sedex|amfori|oeko tex',
+  'certifications?|certifiers?|testing|inspections?|assurance|audit(s|ing|ors)?',
+  'assessments?|verification|institute?|laborator(y|ies)|standards?|registrars?',
+  'compliance|bank',
+  'sgs|intertek|t[üu]v|bureau veritas|control union|ecocert|hohenstein|testex|idfl',
+  'dnv|bsi|qima|sedex|amfori|oeko tex',
 );
 /** The "type" field of a licence ends in the same words as a name. */
 const COMPANY_TYPE = /^[类型]|类型|^(?:其他|私营|一人|[台港澳外商法自然人独资]+)?(?:股份)?有限/;

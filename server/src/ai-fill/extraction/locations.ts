@@ -10,8 +10,10 @@ const HOLDER_ADDRESS_LINE_COUNT = 3;
 
 const ADDRESS_LABEL = compileKeywords(
   '住 所|(?<=^|\\t)所|[经营] [营业] 场 所|[地厂] 址|位于|坐落[于在]|地处|所在(地|城市)',
-  'address|addr?(?=[.:])|location|domicile|city(?=:)|(located|based|situated|headquartered) (in|at)',
-  '(founded|established)( in \\d{4})? in|(factory|manufacturer|mill|supplier|workshop|wholesaler|maker) (in|from)',
+  'address|addr?(?=[.:])|location|domicile|city(?=:)',
+  '(located|based|situated|headquartered) (in|at)',
+  '(founded|established)( in \\d{4})? in',
+  '(factory|manufacturer|mill|supplier|workshop|wholesaler|maker) (in|from)',
 );
 const POSTAL_ADDRESS = compileKeywords(
   '[省市].{0,20}[区镇路街道村]|省.{2,4}市',
@@ -20,11 +22,14 @@ const POSTAL_ADDRESS = compileKeywords(
 /** Lines that name the place of an issuer, a customer or a port. */
 const OTHER_PARTY = compileKeywords(
   '(机构|发证|签发|客户|收货|交货)地[址点]|认证机构|销往|远销',
-  'issued (by|in|at)|place( and date)? of issue|certification body|institute|fob|(delivery|buyer|customer) address',
+  'issued (by|in|at)|place( and date)? of issue|certification body|institute|fob',
+  '(delivery|buyer|customer) address',
 );
 
 const SITE_NOUN = buildKeywordSource(
-  '总部|总厂|第?[一二三四五1-5]分?工?厂|(成衣|针织|印花|绣花|染整|水洗|缝制|织造|面料)(分厂|工厂|厂|基地)|分厂|工厂|厂区|生产基地|仓库|仓储中心|展厅|档口|门市|办事处|分公司',
+  '总部|总厂|第?[一二三四五1-5]分?工?厂',
+  '(成衣|针织|印花|绣花|染整|水洗|缝制|织造|面料)(分厂|工厂|厂|基地)|分厂|工厂|厂区',
+  '生产基地|仓库|仓储中心|展厅|档口|门市|办事处|分公司',
   '((main|second|third|new|branch|sewing|knitting|dyeing|washing|printing|weaving|garment|sales) )?(factor(y|ies)|plants?|mills?|warehouses?|showrooms?|offices?)( (no\\.? )?[1-9A-C](?![\\d,]))?',
   'head office|headquarters|(unit|site) [1-9](?=\\s?:)|production (bases?|sites?)',
 );

@@ -2,7 +2,9 @@ import {compileKeywords, maskMatches, type Occurrence} from './keywords';
 
 /** Phrases that contain a negative word but negate nothing that follows. */
 const IDIOM = compileKeywords(
-  'not (only|just|limited to)|no (moq|minimums?|matter|extra|additional|set up|hidden)|no\\.|no \\d+|no show|no iron',
+  'not (only|just|limited to)',
+  'no (moq|minimums?|matter|extra|additional|set up|hidden)|no\\.|no \\d+|no show',
+  'no iron',
   '不(做|设|限|含)(起订量?|税|运费)|没有(最低)?起订量',
 );
 
@@ -14,7 +16,8 @@ const LEADING_NEGATION = compileKeywords(
 );
 
 const TRAILING_NEGATION = compileKeywords(
-  '(暂不|均不|恕不|不|暂未)(做|接|承接|提供|生产|支持|供应|接单)[。，；,;)）]?$|除外|已(停产|过期|失效)|^[:：\\s]+(无|否|暂无)。?$',
+  '(暂不|均不|恕不|不|暂未)(做|接|承接|提供|生产|支持|供应|接单)[。，；,;)）]?$|除外',
+  '已(停产|过期|失效)|^[:：\\s]+(无|否|暂无)。?$',
   '(申请|办理|审核|筹备)中|正在(申请|办理|审核)',
   "(is|are)( currently)?( not|n['’]t| no longer)|not (available|offered|provided|accepted|supported|yet)|unavailable",
   '^[:\\s-]+(no|none|n/a)\\.?$|in progress|pending|planned|under way|expired|discontinued',

@@ -19,7 +19,8 @@ const MATERIAL_SUFFIX = compileKeywords(
 );
 const INTENDED_USE = compileKeywords(
   '适?用于|适合',
-  '(suitable|ideal|perfect|used) (for|in)|(fabrics?|trims|labels|zippers|buttons|packaging) for|end uses?|applications?',
+  '(suitable|ideal|perfect|used) (for|in)',
+  '(fabrics?|trims|labels|zippers|buttons|packaging) for|end uses?|applications?',
 );
 /** In "made of organic fabric" and "fabric sourcing", the material is not a product. */
 const COMPONENT_PREFIX = compileKeywords(

@@ -26,30 +26,48 @@ const ENGLISH_NUMBERS = [
   'twelve',
 ];
 
-const NUMBER = `(?:(?<![\\d.$¥€£]|\\d,(?=\\d{3}))(?:\\d{1,3}(?:[,，.] ?\\d{3})+|\\d+(?:\\.\\d+)?[万千]|\\d+k\\b|\\d+)(?!\\d|\\.\\d| ?%)|[一二两三四五六七八九十][零一二两三四五六七八九十百千万]{0,6}|${buildKeywordSource(...ENGLISH_NUMBERS)})`;
+/** `1,200`, `1.5万`, `2k` or `300`. */
+const DIGITS = '\\d{1,3}(?:[,，.] ?\\d{3})+|\\d+(?:\\.\\d+)?[万千]|\\d+k\\b|\\d+';
+/** Excludes prices, percentages and parts of longer numbers. */
+const WHOLE_NUMBER = `(?<![\\d.$¥€£]|\\d,(?=\\d{3}))(?:${DIGITS})(?!\\d|\\.\\d| ?%)`;
+const CHINESE_NUMBER = '[一二两三四五六七八九十][零一二两三四五六七八九十百千万]{0,6}';
+const NUMBER = `(?:${WHOLE_NUMBER}|${CHINESE_NUMBER}|${buildKeywordSource(...ENGLISH_NUMBERS)})`;
 const RANGE = `(?<low>${NUMBER})(?: ?(?:-|~|至|到|to) ?(?<high>${NUMBER}))?`;
 const MATERIAL_UNIT = buildKeywordSource(
   '米|码|公斤|千克|吨|卷|匹',
   'm|met(er|re)s?|yards?|yds?|kgs?|kilos?|tons?|rolls?',
 );
-const QUANTITY_UNIT = `(?:(?<materialUnit>${MATERIAL_UNIT})|${buildKeywordSource('[件套条双顶只张粒枚片]|个(?!工作|月|星期)', 'pcs?|pieces?|units?|sets?|pairs?|garments')})`;
-const TIME_UNIT = `个?(?<unit>${buildKeywordSource('工作[日天]|天|日(?=内|发|出|交)|周(?!年)|星期|(?<=个)月|小时', '((working|business|calendar|work) )?days?|weeks?|wks?|months?|hours?|hrs?|h')})`;
+const COUNT_UNIT = buildKeywordSource(
+  '[件套条双顶只张粒枚片]|个(?!工作|月|星期)',
+  'pcs?|pieces?|units?|sets?|pairs?|garments',
+);
+const QUANTITY_UNIT = `(?:(?<materialUnit>${MATERIAL_UNIT})|${COUNT_UNIT})`;
+const TIME_UNIT_NAME = buildKeywordSource(
+  '工作[日天]|天|日(?=内|发|出|交)|周(?!年)|星期|(?<=个)月|小时',
+  '((working|business|calendar|work) )?days?|weeks?|wks?|months?|hours?|hrs?|h',
+);
+const TIME_UNIT = `个?(?<unit>${TIME_UNIT_NAME})`;
 
 export const MOQ_LABEL = buildKeywordSource(
   '(最[低小少])?起[订定批做](数?量)?|最[低小少](订[单购货]?|下单|采购)数?量?',
   'm\\.?[o0]\\.?[q0]s?\\.?|min(imums?|\\.)?( orders?)?( (quantity|quantities|qty|size))?',
 );
-export const DISPATCH_LABEL = buildKeywordSource(
+const DISPATCH_LABEL = compileKeywords(
   '交期|货期|交货|交付|[发出]货|发出|可发|周期|工期|大货|生产时间|完成',
-  'lead( times?)?|deliver(y|ed|s)?|d[ie]spatch(ed|es)?|ship(s|ped|ping|ment)?|turnaround|production|bulk|ready (in|within)|takes?',
+  'lead( times?)?|deliver(y|ed|s)?|d[ie]spatch(ed|es)?|ship(s|ped|ping|ment)?',
+  'turnaround|production|bulk|ready (in|within)|takes?',
 );
 
 const compilePattern = (source: string) => new RegExp(source, 'iu');
 
 const LABELLED_QUANTITIES = [
+  // 50件起批
   `${RANGE} ?${QUANTITY_UNIT}?(?:/[款色]|/款/色)? ?(?:即?可)?起(?![订定批]数?量)`,
+  // 起订量为300件, MOQ: 300
   `${MOQ_LABEL}[^\\d，,;；。$¥€£]{0,36}?${RANGE}(?! ?(?:[-~]|${TIME_UNIT}|[元色款]|colou?rs?|styles?|usd|rmb)) ?${QUANTITY_UNIT}?`,
+  // from 50 pcs
   `${buildKeywordSource('from|start(s|ing)? at|as (low|few|little) as|at least')} ?${RANGE} ?${QUANTITY_UNIT}`,
+  // 100 pcs per style minimum
   `${RANGE} ?${QUANTITY_UNIT}(?: per \\w+)? ?${buildKeywordSource('minimum|min|moq|or more|and up|以上')}`,
 ].map(compilePattern);
 const BARE_QUANTITY = compilePattern(`${RANGE} ?${QUANTITY_UNIT}`);
@@ -78,12 +96,16 @@ const DAYS_PER_UNIT = [
 
 /** Subjects whose quantities and times are not the terms of an order. */
 const OTHER_SUBJECT = compileKeywords(
-  '打样|打[版板]|出样|样[品衣板]|[翻返补]单|产能|[月日年]产|全年|库存量?(?=[:：\\s]*$)|账期|月结|付款|结算|退换|退货|有效|回复|响应|在线|海运|空运|运输',
-  'sampl(es?|ing)|protos?|lab dips?|strike offs?|re orders?|repeats?|capacity|output|(per|a) (month|day|year)|monthly|payment|net|credit|returns?|valid(ity)?|repl(y|ies)|respon(d|se)|quot(es?|ations?)|by (sea|air)|transit',
+  '打样|打[版板]|出样|样[品衣板]|[翻返补]单|产能|[月日年]产|全年|账期|月结|付款|结算',
+  '退换|退货|有效|回复|响应|在线|海运|空运|运输',
+  'sampl(es?|ing)|protos?|lab dips?|strike offs?|re orders?|repeats?|capacity|output',
+  '(per|a) (month|day|year)|monthly|payment|net|credit|returns?|valid(ity)?',
+  'repl(y|ies)|respon(d|se)|quot(es?|ations?)|by (sea|air)|transit',
 );
 /** In "25 days after sample approval", the sample is only the starting point. */
 const STARTING_POINT =
   /(?:after|from|upon|of|following) (?:\w+ ){0,3}(?:samples?|payment)|(?:确认样[品衣板]?|样[品衣板]?确认|付款)后/gi;
+const STOCK_LEVEL_LABEL = /库存量?[:：\s]*$/;
 const CLAUSE_END = /[，;；。\t|()（）]|,(?!\d{3})| and | \/ /;
 
 function parseNumber(text: string): number {
@@ -108,7 +130,7 @@ function getOwnClause({before, text, after}: Occurrence): string {
 function isOrderTerm(occurrence: Occurrence): boolean {
   return (
     !OTHER_SUBJECT.test(getOwnClause(occurrence).replace(STARTING_POINT, '')) &&
-    !/库存量?[:：\s]*$/.test(occurrence.before)
+    !STOCK_LEVEL_LABEL.test(occurrence.before)
   );
 }
 
@@ -149,8 +171,7 @@ export function findTerms(sentence: string, modeCount: number): Term[] {
     return [];
   }
   const quantities = findQuantities(sentence);
-  const hasContext =
-    namesWorkMode || quantities.length > 0 || compilePattern(DISPATCH_LABEL).test(sentence);
+  const hasContext = namesWorkMode || quantities.length > 0 || DISPATCH_LABEL.test(sentence);
   if (!hasContext) {
     return [];
   }

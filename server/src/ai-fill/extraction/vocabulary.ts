@@ -23,7 +23,8 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
   ),
   trousers: compileKeywords(
     '(?<!牛仔|瑜伽|[内泳睡袜]|运动|打底|平角|三角|紧身|骑行|健身|沙滩|鲨鱼|牛仔短|运动短)裤(?!袜)',
-    '(?<!(yoga|swim|board|boxer|denim|cycling|running|gym|pyjama|pajama) )(trousers|pants|shorts)|chinos?|joggers|sweatpants',
+    '(?<!(yoga|swim|board|boxer|denim|cycling|running|gym|pyjama|pajama) )(trousers|pants|shorts)',
+    'chinos?|joggers|sweatpants',
   ),
   denim: compileKeywords('牛仔', 'denim|jeans'),
   dresses: compileKeywords(
@@ -31,8 +32,10 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
     'dress(es)?(?! (shirt|pant|sock))|skirts?|gowns?',
   ),
   activewear: compileKeywords(
-    '运动(服|装|套装|短?裤|内衣|文胸|背心)|瑜伽(服|裤|套装)|健身[服裤]|骑行[服裤]|球[服衣]|速干衣|鲨鱼裤',
-    '(active|sports|gym|yoga|fitness) wear|yoga (pants|sets?)|leggings|sports bras?|track suits?|cycling jerseys?',
+    '运动(服|装|套装|短?裤|内衣|文胸|背心)|瑜伽(服|裤|套装)|健身[服裤]|骑行[服裤]',
+    '球[服衣]|速干衣|鲨鱼裤',
+    '(active|sports|gym|yoga|fitness) wear|yoga (pants|sets?)|leggings|sports bras?',
+    'track suits?|cycling jerseys?',
   ),
   swimwear: compileKeywords(
     '泳[装衣裤]|比基尼|沙滩裤',
@@ -61,7 +64,8 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
   ),
   bags: compileKeywords(
     '箱包|包袋|背包|双肩包|帆布[包袋]|托特包|手提包',
-    '(?<!(poly|opp|pe|paper|plastic|zip|zipper|ziplock|mailer|mailing|packaging|garment|gift) )bags|totes?|backpacks?|handbags?',
+    '(?<!(poly|opp|pe|paper|plastic|zip|zipper|ziplock|mailer|mailing|packaging|garment|gift) )bags',
+    'totes?|backpacks?|handbags?',
   ),
   accessories: compileKeywords(
     '配饰|围巾|丝巾|手套|腰带|皮带|领带|披肩',
@@ -70,11 +74,13 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
   fabric: compileKeywords('面料|布料|坯布|汗布|(卫衣|牛仔|针织|梭织|罗纹|珠地|毛圈)布', 'fabrics?'),
   trims: compileKeywords(
     '辅料|拉链|[纽钮]扣|织唛|印唛|洗水唛|吊牌|织带|花边|松紧带',
-    'trims|trimmings|zippers?|buttons|(woven|care|printed) labels?|hang tags?|webbing|drawcords?',
+    'trims|trimmings|zippers?|buttons|(woven|care|printed) labels?|hang tags?|webbing',
+    'drawcords?',
   ),
   packaging: compileKeywords(
     '包装(袋|盒|材料|制品)|纸[箱盒袋]|胶袋|快递袋|礼盒',
-    'packaging|(poly|paper|mailer|mailing) bags?|mailers|(gift|paper|shipping) box(es)?|cartons',
+    'packaging|(poly|paper|mailer|mailing) bags?|mailers',
+    '(gift|paper|shipping) box(es)?|cartons',
   ),
 };
 
@@ -96,7 +102,7 @@ export const SERVICE_KEYWORDS: Record<Service, RegExp> = {
     '面辅?料(采购|代采|寻源)|代[购采]面料|找布',
     '(fabric|material|trim)s? sourcing',
   ),
-  cut_and_sew: compileKeywords('裁剪|缝制|车缝|来料加工', 'cut(ting)? (and|&) sew(ing)?|cmt'),
+  cut_and_sew: compileKeywords('裁剪|缝制|车缝|来料加工', 'cut(ting)? (and|&|,) sew(ing)?|cmt'),
   dyeing: compileKeywords('染色|染整|印染|扎染', 'dyeing|dye house'),
   washing: compileKeywords(
     '(?<![可耐])(水洗|洗水)(?![唛标棉])|砂洗',
@@ -106,7 +112,7 @@ export const SERVICE_KEYWORDS: Record<Service, RegExp> = {
     '印花|丝印|丝网印|烫画|热转印|数码直喷|热升华',
     'printing|(screen|digital) prints?|sublimation|heat transfers?|dtg|dtf',
   ),
-  embroidery: compileKeywords('绣花|刺绣|电绣', 'embroidery'),
+  embroidery: compileKeywords('绣花|刺绣|电绣|加绣', 'embroidery'),
   private_label: compileKeywords(
     '贴牌|[换改]标|换唛',
     '(private|white) label(s|l?ing)?|relabell?ing',
@@ -121,7 +127,8 @@ export const SERVICE_KEYWORDS: Record<Service, RegExp> = {
   ),
   export: compileKeywords(
     '(代理|自营)进?出口|出口(代理|物流|报关|服务)|报关|国际物流',
-    'export (documents|documentation|handling|services?|logistics|and logistics)|customs clearance|freight forwarding',
+    'export (documents|documentation|handling|services?|logistics|and logistics)',
+    'customs clearance|freight forwarding',
   ),
   dropshipping: compileKeywords('代发', 'drop ship(ping|ment)?'),
 };

@@ -6,14 +6,15 @@ import {compileKeywords, findOccurrences, maskMatches, type Occurrence} from './
 import {maskNames} from './legalName';
 import {isNegated} from './negation';
 import {findTerms, type Term} from './terms';
-import {joinStackedLabels, labelModeColumns, labelTableRows} from './termTables';
+import {isTableHeader, joinStackedLabels, labelModeColumns, labelTableRows} from './termTables';
 
 /** In matching order: a phrase that one mode matches is hidden from the modes after it. */
 const MODE_KEYWORDS: [WorkModeKind, RegExp][] = [
   [
     'branded_ready_stock',
     compileKeywords(
-      '(现货|库存款?|空白款)[^\\d，。；,;:：\\t、]{0,4}?(贴牌|[换改贴]标|印[标字花]|绣[标字花]|加印|logo|定制)(定制)?|(贴牌|品牌|换标)现货|轻定制|logo 定制|(加印?|印) logo',
+      '(现货|库存款?|空白款)[^\\d，。；,;:：\\t、]{0,4}?(贴牌|[换改贴]标|印[标字花]|绣[标字花]|加印|logo|定制)(定制)?',
+      '(贴牌|品牌|换标)现货|轻定制|logo 定制|(加印?|印) logo',
       '^\\P{L}*(贴牌|private label)(?=[:：\\t])',
       '(branded|customi[sz]ed|private label|relabell?ed|printed) (ready )?(stock|blanks)',
       '((ready|in) )?(stock|blanks?)( \\w+){0,2} (with|\\+) (\\w+ ){0,3}(logos?|labels?|brand(ing)?|prints?)',
@@ -23,22 +24,27 @@ const MODE_KEYWORDS: [WorkModeKind, RegExp][] = [
   [
     'materials',
     compileKeywords(
-      '(面辅?料|辅料|包装材料|包材|布料)(供应|销售|批发|订单|现货|定[制织做染])|(现货|定[制织])(面料|辅料)|^\\P{L}*(面辅?料|辅料|包装材料)(?=[^\\d]{0,8}(起订|\\d+[^\\d\\s]{1,2}起))',
-      '(fabrics?|materials?|trims|packaging) (supply|sales|orders?|only)|^\\P{L}*(fabrics?|materials|trims)(?=[^\\d]{0,24}(moq|minimum))',
+      '(面辅?料|辅料|包装材料|包材|布料)(供应|销售|批发|订单|现货|定[制织做染])',
+      '(现货|定[制织])(面料|辅料)',
+      '^\\P{L}*(面辅?料|辅料|包装材料)(?=[^\\d]{0,8}(起订|\\d+[^\\d\\s]{1,2}起))',
+      '(fabrics?|materials?|trims|packaging) (supply|sales|orders?|only)',
+      '^\\P{L}*(fabrics?|materials|trims)(?=[^\\d]{0,24}(moq|minimum))',
     ),
   ],
   [
     'ready_stock',
     compileKeywords(
       '现货|库存款|批发(?!价(?![目格]?[表单])|市场|商|部)',
-      '(ready|in) stock|stock|ready (to ship|made)|off the shelf|wholesale(?! price(?! list))|blanks',
+      '(ready|in) stock|stock|ready (to ship|made)|off the shelf',
+      'wholesale(?! price(?! list))|blanks',
     ),
   ],
   [
     'custom',
     compileKeywords(
       '[定订][制做](?!包装)|来[样图料]|大货|代工|贴牌(加工|生产)|包工包料|订单生产',
-      '[o0][ed]m|custom(i[sz]ed|i[sz]ation)?(?! (packaging|labels?))|made? to order|make to order|bespoke|bulk|cut (and|&) sew|full package',
+      '[o0][ed]m|custom(i[sz]ed|i[sz]ation)?(?! (packaging|labels?))|made? to order',
+      'make to order|bespoke|bulk|cut (and|&) sew|full package',
     ),
   ],
 ];
@@ -156,5 +162,7 @@ export function extractWorkModes(
   );
   const countValues = ({value}: Finding<'workModes'>) =>
     Object.values(value).filter(part => part !== null).length;
-  return maxBy(readings, findings => sumBy(findings, countValues)) ?? [];
+  // The first reading wins a tie.
+  const rankedReadings = text.byRow.some(isTableHeader) ? readings.toReversed() : readings;
+  return maxBy(rankedReadings, findings => sumBy(findings, countValues)) ?? [];
 }

@@ -17,7 +17,7 @@ const PRODUCT_PHOTO: Reading = {
   findings: [{field: 'photos', value: null, quote: ''}],
 };
 
-export interface PageTranscript extends PageText {
+interface PageTranscript extends PageText {
   /** The lines of text on the page, including illegible ones. */
   lineCount: number;
 }
@@ -42,7 +42,7 @@ async function transcribePage({textLayer, image}: SourcePage): Promise<PageTrans
   return {...pageText, lineCount: pageText.byRow.length};
 }
 
-export async function transcribeDocument({pages}: SourceDocument): Promise<PageTranscript[]> {
+async function transcribeDocument({pages}: SourceDocument): Promise<PageTranscript[]> {
   const transcripts = [];
   for (const page of pages) {
     transcripts.push(await transcribePage(page));

@@ -8,12 +8,13 @@ import {
   RecognitionService,
   type OrtInferenceSession,
   type OrtModule,
+  type OrtTensor,
 } from 'paddleocr';
 
 const DETECTION_EDGE_PIXELS = 1440;
 /** The preset's 0.6 misses lone digits in tables. */
 const MIN_BOX_SCORE = 0.45;
-const SPACE_PROBABILITY_WEIGHT = 20;
+const MIN_SPACE_PROBABILITY = 0.05;
 
 const runtime = onnxRuntime as OrtModule;
 
@@ -22,25 +23,31 @@ async function createSession(modelPath: string): Promise<OrtInferenceSession> {
 }
 
 /**
- * The recognition model was trained mostly on Chinese and omits the spaces between English words.
- * Weighting the space class, which is the last one, restores them.
+ * The recognition model was trained mostly on Chinese, and emits the CTC blank between English words.
+ * This replaces the blank (the first class) with a space (the last) wherever a space is plausible.
  */
-function weightSpaceClass(session: OrtInferenceSession): OrtInferenceSession {
+function restoreSpaces({data, dims}: OrtTensor): void {
+  const probabilities = data as Float32Array;
+  const classCount = dims.at(-1) ?? probabilities.length;
+  for (let blankIndex = 0; blankIndex < probabilities.length; blankIndex += classCount) {
+    const spaceIndex = blankIndex + classCount - 1;
+    const blank = probabilities[blankIndex] ?? 0;
+    const space = probabilities[spaceIndex] ?? 0;
+    if (space >= MIN_SPACE_PROBABILITY) {
+      probabilities[spaceIndex] = Math.max(space, blank);
+      probabilities[blankIndex] = 0;
+    }
+  }
+}
+
+async function createRecognitionSession(): Promise<OrtInferenceSession> {
+  const session = await createSession(modelPaths.recognitionPath);
   return {
     inputNames: session.inputNames,
     outputNames: session.outputNames,
     async run(feeds) {
       const outputs = await session.run(feeds);
-      for (const {data, dims} of Object.values(outputs)) {
-        const probabilities = data as Float32Array;
-        const classCount = dims.at(-1) ?? probabilities.length;
-        for (let index = classCount - 1; index < probabilities.length; index += classCount) {
-          probabilities[index] = Math.min(
-            (probabilities[index] ?? 0) * SPACE_PROBABILITY_WEIGHT,
-            1,
-          );
-        }
-      }
+      Object.values(outputs).forEach(restoreSpaces);
       return outputs;
     },
   };
@@ -57,13 +64,9 @@ export const loadOcrEngine = once(async () => {
       maxSideLength: DETECTION_EDGE_PIXELS,
       boxScoreThreshold: MIN_BOX_SCORE,
     }),
-    recognizer: new RecognitionService(
-      runtime,
-      weightSpaceClass(await createSession(modelPaths.recognitionPath)),
-      {
-        ...preset.recognition,
-        charactersDictionary: [...dictionary.trimEnd().split(/\r?\n/), ' '],
-      },
-    ),
+    recognizer: new RecognitionService(runtime, await createRecognitionSession(), {
+      ...preset.recognition,
+      charactersDictionary: [...dictionary.trimEnd().split(/\r?\n/), ' '],
+    }),
   };
 });

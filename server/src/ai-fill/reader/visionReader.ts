@@ -7,7 +7,7 @@ import type {DocumentReader, SourceDocument, SourcePage} from './documentReader'
 export interface VisionModel {
   /** The URL that `/chat/completions` is appended to. It usually ends in `/v1`. */
   baseUrl: string;
-  name?: string;
+  name: string;
   apiKey?: string;
   timeoutMs: number;
 }
