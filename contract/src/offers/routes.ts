@@ -1,6 +1,6 @@
 import {defineRoutes} from '../api/route';
 import {officeOrderSchema} from '../orders/schemas';
-import {threadDetailSchema} from '../orders/threadSchemas';
+import {acceptanceSchema, threadDetailSchema} from '../orders/threadSchemas';
 import {orderParamsSchema, threadParamsSchema} from '../threads/rules';
 import {offerMessageSchema, offerRequestSchema, reasonRequestSchema} from './schemas';
 
@@ -11,6 +11,7 @@ export const offerRoutes = defineRoutes({
     summary: 'Accept an offer. The first supplier wins, and the others get a 409',
     permission: 'offers.respond',
     params: threadParamsSchema,
+    body: acceptanceSchema,
     response: threadDetailSchema,
   },
   declineOffer: {

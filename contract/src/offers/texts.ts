@@ -5,6 +5,11 @@ export const offerTexts = defineAreaTexts({
     offer_taken: {status: 409, en: 'Taken by another supplier', zh: '已被其他供应商接单'},
     offer_expired: {status: 409, en: 'The time to respond has run out.', zh: '回复时限已过。'},
     offer_ended: {status: 409, en: 'This offer is no longer open.', zh: '该订单已不在待接单状态。'},
+    offer_changed: {
+      status: 409,
+      en: 'Head office has just changed this order. Check it, then accept again.',
+      zh: '总部刚刚修改了该订单，请核对后再接单。',
+    },
     question_not_pending: {
       status: 409,
       en: 'This offer has no question waiting for an answer.',

@@ -31,3 +31,21 @@ export const threadDetailSchema = z.object({
   ...offerDetailSchema.shape,
 });
 export type ThreadDetail = z.infer<typeof threadDetailSchema>;
+
+/** What a supplier commits to by accepting. */
+export const bindingTermsSchema = orderTermsSchema.pick({
+  kind: true,
+  quantity: true,
+  unit: true,
+  dueDate: true,
+  targetPrice: true,
+  currency: true,
+  priceBasis: true,
+});
+export type BindingTerms = z.infer<typeof bindingTermsSchema>;
+
+export const acceptanceSchema = z.object({
+  expectedTerms: bindingTermsSchema
+    .optional()
+    .describe('The terms that the caller saw. Accept answers 409 when they have been edited since'),
+});

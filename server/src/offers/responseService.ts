@@ -1,6 +1,7 @@
 import {isOfferLive} from '@seamlane/contract';
 import {getRemainingSeconds} from '@seamlane/contract/offers';
-import type {ThreadDetail} from '@seamlane/contract/orders';
+import {type BindingTerms, bindingTermsSchema, type ThreadDetail} from '@seamlane/contract/orders';
+import {isEqual} from 'es-toolkit';
 import {postMessage, postSystemMessages} from '../chat/postingService';
 import {getThreadDetail} from '../orders/readService';
 import {transitionOrder} from '../orders/statusService';
@@ -27,6 +28,19 @@ async function requireLiveOffer({database, clock}: Context, {threadId, offerStat
   }
 }
 
+/** A phone that missed an edit still shows the earlier price, quantity or due date. */
+async function requireUnchangedTerms(
+  transaction: Context,
+  actor: SupplierActor,
+  threadId: string,
+  expectedTerms: BindingTerms,
+) {
+  const terms = bindingTermsSchema.parse(await getThreadDetail(transaction, actor, threadId));
+  if (!isEqual(terms, expectedTerms)) {
+    throw new ApiError('offer_changed');
+  }
+}
+
 async function awardOrder(transaction: Context, actor: SupplierActor, thread: Thread) {
   const {database, clock} = transaction;
   const {threadId, orderId} = thread;
@@ -50,6 +64,7 @@ export async function acceptOffer(
   context: Context,
   actor: SupplierActor,
   threadId: string,
+  expectedTerms?: BindingTerms,
 ): Promise<ThreadDetail> {
   // A supplier that has already lost is answered without queueing for the lock.
   if ((await requireThread(context, actor, threadId)).offerState === 'lost') {
@@ -60,6 +75,9 @@ export async function acceptOffer(
     // The winner's repeated call succeeds, since its first response may have been lost.
     if (thread.offerState !== 'accepted') {
       await requireLiveOffer(transaction, thread);
+      if (expectedTerms) {
+        await requireUnchangedTerms(transaction, actor, threadId, expectedTerms);
+      }
       await awardOrder(transaction, actor, thread);
     }
     return getThreadDetail(transaction, actor, threadId);

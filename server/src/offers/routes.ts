@@ -9,8 +9,8 @@ import {acceptOffer, askQuestion, declineOffer} from './responseService';
 
 export const offerArea: Area = {
   endpoints: [
-    defineEndpoint(offerRoutes.acceptOffer, (context, {actor, params}) =>
-      acceptOffer(context, actor, params.threadId),
+    defineEndpoint(offerRoutes.acceptOffer, (context, {actor, params, body}) =>
+      acceptOffer(context, actor, params.threadId, body.expectedTerms),
     ),
     defineEndpoint(offerRoutes.declineOffer, (context, {actor, params, body}) =>
       declineOffer(context, actor, params.threadId, body.reason),

@@ -48,7 +48,7 @@ export function OfferDetailScreen({route}: ScreenProps<'OfferDetail'>) {
               {thread.breakdown.length > 0 && <BreakdownTable breakdown={thread.breakdown} />}
               <ThreadLinks thread={thread} />
             </ScrollBody>
-            {isOfferLive(thread.offerState) && <OfferActions threadId={threadId} />}
+            {isOfferLive(thread.offerState) && <OfferActions thread={thread} />}
             {isAccepted && (
               <ActionBar>
                 <Button label={t('openOrder')} onPress={() => openTab('chat')} />

@@ -1,4 +1,5 @@
 import {isApiFailure, useErrorText} from '@seamlane/client';
+import {bindingTermsSchema, type ThreadDetail} from '@seamlane/contract/orders';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
@@ -11,7 +12,8 @@ import {useAcceptOfferMutation} from '../../../services/ordersApi';
 import {AskSheet} from './AskSheet';
 import {DeclineSheet} from './DeclineSheet';
 
-export function OfferActions({threadId}: {threadId: string}) {
+export function OfferActions({thread}: {thread: ThreadDetail}) {
+  const {threadId} = thread;
   const {t} = useTranslation('orders');
   const {describeFailure} = useErrorText();
   const isOnline = useIsOnline();
@@ -52,7 +54,12 @@ export function OfferActions({threadId}: {threadId: string}) {
           label={t('accept')}
           disabled={isDisabled}
           isLoading={isAccepting}
-          onPress={() => acceptOffer({params: {threadId}})}
+          onPress={() =>
+            acceptOffer({
+              params: {threadId},
+              body: {expectedTerms: bindingTermsSchema.parse(thread)},
+            })
+          }
         />
       </ButtonRow>
       {openSheet === 'decline' && <DeclineSheet threadId={threadId} onClose={closeSheet} />}
