@@ -11,6 +11,9 @@ import {createStockItem, createWarehouseUrl, requestCheck} from '../support/stoc
 import {waitUntil} from '../support/waitUntil';
 
 const MESSAGE_BODY = 'Our floor price is confidential';
+const THROW_ON_SIGNAL_OPTION = `--import=data:text/javascript,${encodeURIComponent(
+  'process.on("SIGUSR2", () => {throw new RangeError("Uncaught")})',
+)}`;
 
 /** Accepts Sentry envelopes on loopback. An envelope has one JSON document on each line. */
 async function startReceiver() {
@@ -44,7 +47,12 @@ const test = base.extend({
   },
   async server({receiver}, use) {
     const deployment = await createDeployment();
-    await use(await deployment.startServer({SENTRY_DSN: receiver.dsn}));
+    await use(
+      await deployment.startServer({
+        SENTRY_DSN: receiver.dsn,
+        NODE_OPTIONS: THROW_ON_SIGNAL_OPTION,
+      }),
+    );
     await deployment.destroy();
   },
 });
@@ -93,6 +101,13 @@ test('the server reports a failed warehouse page without its link', async ({serv
 
   await receiver.waitForOperation('/:token');
   expect(receiver.getReceivedText() + server.getOutput()).not.toContain(url.split('/').at(-1));
+});
+
+test('the server reports an uncaught exception before it exits', async ({server, receiver}) => {
+  expect(await server.stop('SIGUSR2')).toBe(1);
+
+  const {exception} = await receiver.waitForEvent('node');
+  expect(exception.values[0].type).toBe('RangeError');
 });
 
 test('the app reports a failed call with the user id, and without the typed text or token', async ({

@@ -50,6 +50,8 @@ const BAD_CURSORS = BAD_SCALARS.flatMap(value => [
   [value, UNKNOWN_ID],
   [value, 1],
   [1, value],
+  [value, 1, UNKNOWN_ID],
+  [1, value, UNKNOWN_ID],
 ]).map(sortKey => Buffer.from(JSON.stringify(sortKey)).toString('base64url'));
 
 export function buildNestedJson(depth: number): string {

@@ -56,6 +56,7 @@ export const accountInputs: InputFactories = {
     return {body: {baseVersion: version, text: {en: `Terms ${version}`, zh: `条款 ${version}`}}};
   },
 
+  createApiKey: () => ({body: {name: 'ERP'}}),
   inviteStaff: () => ({body: {name: 'Noor Haddad', email: generateAddress(), language}}),
   inviteMember: () => ({body: {email: generateAddress(), seesAllOrders: false, language}}),
   resendInvitation: inviteApplicant,

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {applicationRoutes} from '@seamlane/contract/applications';
+import {integrationRoutes} from '@seamlane/contract/integrations';
 import {offerRoutes} from '@seamlane/contract/offers';
 import {sampleRoutes} from '@seamlane/contract/samples';
 import {staffRoutes} from '@seamlane/contract/staff';
@@ -13,7 +14,6 @@ import {
 } from '../../../dev/support/accounts';
 import {createApiClient} from '../../../dev/support/apiClient';
 import {buildApplicationInput} from '../../../dev/support/applications';
-import {generateToken, hashToken} from '../../../server/src/platform/tokens';
 import {sendMessage, sendQuote} from '../chat';
 import {generateAddress} from '../codes';
 import {createOrder, sendOffers} from '../orders';
@@ -39,12 +39,7 @@ export const CALLER_ROLES = {
 export type CallerName = keyof typeof CALLER_ROLES;
 
 async function createApiKey(server, staff) {
-  const token = generateToken();
-  const {id} = await server.context.database.queryRow(
-    `INSERT INTO sessions (user_id, token_hash, api_key_name, created_at, expires_at)
-     VALUES ($1, $2, 'ERP', now(), now() + interval '1 day') RETURNING id`,
-    [staff.userId, hashToken(token)],
-  );
+  const {id, token} = await staff.call(integrationRoutes.createApiKey, {body: {name: 'ERP'}});
   return {...createApiClient(server.url, token), id, token};
 }
 
@@ -118,6 +113,7 @@ export const PARAMETER_FACTORIES: Record<string, (records: RouteRecords) => unkn
   itemId: async records => (await records.getStockItem()).id,
   importId: async records => (await records.getStockImport()).id,
   memberId: async records => (await records.getCaller('assignedMember')).memberId,
+  keyId: async records => (await records.getCaller('apiKey')).id,
   quoteId: async ({owner, getThreadId}) => sendQuote(owner, await getThreadId()),
   requestId: async ({staff, getStockItem}) => (await requestCheck(staff, await getStockItem())).id,
 
