@@ -15,6 +15,8 @@ import {createTaskRunner} from './platform/tasks/taskRunner';
 import {attachServer, jobHandlers} from './server';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+/** Node's default of 511 drops connections when thousands of sockets reconnect at once. */
+const LISTEN_BACKLOG = 4096;
 
 /** The Sentry and S3 libraries are large, so they load only when their settings are present. */
 async function createDependencies(settings: Settings): Promise<Dependencies> {
@@ -57,7 +59,7 @@ async function runServer(settings: Settings) {
     server.reconnectClients,
   );
   if (settings.PROCESS_ROLE !== 'worker') {
-    await once(httpServer.listen(settings.PORT, settings.LISTEN_HOST), 'listening');
+    await once(httpServer.listen(settings.PORT, settings.LISTEN_HOST, LISTEN_BACKLOG), 'listening');
   }
   const stopSignal = waitForStopSignal();
   logger.info({role: settings.PROCESS_ROLE, address: httpServer.address()}, 'Started');

@@ -116,10 +116,12 @@ test('the app reports a failed call with the user id, and without the typed text
   openApp,
 }) => {
   const {owner, threadId} = await createChat(server);
-  const page = await openApp(owner, `/orders/${threadId}`);
+  const page = await openApp(owner, `/orders/${threadId}/chat`);
   await page.getByRole('textbox', {name: 'Message', exact: true}).fill(MESSAGE_BODY);
   await page.getByRole('button', {name: 'Send', exact: true}).click();
-  await page.route('**/api/threads/*/steps', route => route.fulfill({status: 500}));
+  await page.route('**/api/threads/*/steps', async route =>
+    route.fulfill({response: await route.fetch(), status: 500}),
+  );
 
   await page.getByRole('tab', {name: 'Steps'}).click();
 
@@ -161,7 +163,9 @@ test('a screen that crashes is reported, and offers a way back to Orders', async
 }) => {
   const {owner, threadId} = await createChat(server);
   const page = await openApp(owner);
-  await page.route('**/api/threads/*/steps', route => route.fulfill({json: {steps: null}}));
+  await page.route('**/api/threads/*/steps', async route =>
+    route.fulfill({response: await route.fetch(), json: {steps: null}}),
+  );
 
   await page.goto(`/orders/${threadId}/steps`);
   await expect(page.getByText('This screen ran into a problem')).toBeVisible();

@@ -42,8 +42,8 @@ export async function insertFile(
 }
 
 /** Selects those of `fileIds` that `actor` can fetch: through a record, or as their own unlinked upload. */
-export async function selectReadableFiles(database: Database, actor: Actor, fileIds: string[]) {
-  const rows = await database.queryRows<{file: StoredFile}>(
+export function selectReadableFiles(database: Database, actor: Actor, fileIds: string[]) {
+  return database.queryColumn<StoredFile>(
     `SELECT get_file_json(id) AS file FROM files
      WHERE id = ANY($1) AND (uploader_id = $2 AND unlinked_at IS NOT NULL OR EXISTS (
        SELECT FROM file_links WHERE file_id = files.id AND CASE
@@ -68,18 +68,16 @@ export async function selectReadableFiles(database: Database, actor: Actor, file
       OFFER_STATES.filter(canReadTechPack),
     ],
   );
-  return rows.map(row => row.file);
 }
 
 /** Locks the holder's current files and `fileIds` against cleanup, and returns all their ids. */
-export async function lockHolderFiles(database: Database, holder: FileHolder, fileIds: string[]) {
-  const rows = await database.queryRows<{id: string}>(
+export function lockHolderFiles(database: Database, holder: FileHolder, fileIds: string[]) {
+  return database.queryColumn<string>(
     `SELECT id FROM files
      WHERE id = ANY($3::uuid[] || ARRAY(SELECT file_id FROM file_links WHERE record_id = $1 AND audience = $2))
      ORDER BY id FOR NO KEY UPDATE`,
     [holder.recordId, holder.audience, fileIds],
   );
-  return rows.map(row => row.id);
 }
 
 export function replaceFileLinks(database: Database, holder: FileHolder, fileIds: string[]) {
@@ -93,12 +91,11 @@ export function replaceFileLinks(database: Database, holder: FileHolder, fileIds
   );
 }
 
-export async function deleteFileLinks(database: Database, recordIds: string[]) {
-  const rows = await database.queryRows<{fileId: string}>(
+export function deleteFileLinks(database: Database, recordIds: string[]) {
+  return database.queryColumn<string>(
     'DELETE FROM file_links WHERE record_id = ANY($1) RETURNING file_id',
     [recordIds],
   );
-  return rows.map(row => row.fileId);
 }
 
 export function updateUnlinkedTimes(database: Database, fileIds: string[], now: Date) {

@@ -48,6 +48,7 @@ export const orderInputs: InputFactories = {
   closeOrder: records => advanceThrough(records, 'shipping'),
 
   offerOrder: ({owner}) => ({body: {businessIds: [owner.businessId], responseHours: 24}}),
+  acceptOffer: () => ({body: {}}),
   declineOffer: () => ({body: REASON}),
   askQuestion: () => ({body: TEXT}),
   async answerQuestion({owner, getThreadId}) {
