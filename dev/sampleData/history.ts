@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {chatRoutes} from '@seamlane/contract/chat';
-import {offerRoutes} from '@seamlane/contract/offers';
 import {orderRoutes} from '@seamlane/contract/orders';
 import {quoteRoutes} from '@seamlane/contract/quotes';
 import {sampleRoutes} from '@seamlane/contract/samples';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {createPageSchema, pageLimitSchema} from '../api/pagination';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {queryBooleanSchema} from '../api/route';
 import {textValuesSchema} from '../i18n/texts';
 import {calendarDateSchema, timestampSchema} from '../values/dates';
@@ -24,11 +24,9 @@ export const ATTENTION_KINDS = [
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 export const attentionKindSchema = z.enum(ATTENTION_KINDS);
 
-export const attentionQuerySchema = z.object({
+export const attentionQuerySchema = pageQuerySchema.extend({
   kind: attentionKindSchema.optional(),
   mine: queryBooleanSchema.default(false).describe('Only items of orders that the caller owns'),
-  cursor: z.string().max(200).optional(),
-  limit: pageLimitSchema,
 });
 export type AttentionQuery = z.infer<typeof attentionQuerySchema>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {createPageSchema, pageLimitSchema} from '../api/pagination';
+import {createPageSchema, pageQuerySchema} from '../api/pagination';
 import {defineRoutes} from '../api/route';
 import {idSchema} from '../values/strings';
 import {
@@ -16,7 +16,7 @@ export const integrationRoutes = defineRoutes({
     path: '/office/api-keys',
     summary: 'List API keys, newest first',
     permission: 'office.administer',
-    query: z.object({cursor: z.string().max(200).optional(), limit: pageLimitSchema}),
+    query: pageQuerySchema,
     response: createPageSchema(apiKeySchema),
   },
   createApiKey: {

@@ -10,13 +10,13 @@ import type {SupplierActor} from '../platform/auth/actor';
 import type {Database} from '../platform/database/database';
 
 /** Selects the to-dos of the threads that `actor` can read, in the order of `kinds`, then earliest first. */
-export async function selectTodos(
+export function selectTodos(
   database: Database,
   actor: SupplierActor,
   kinds: TodoKind[],
   now: Date,
 ) {
-  const rows = await database.queryRows<{todo: Todo}>(
+  return database.queryColumn<Todo>(
     `WITH live_threads AS (
        SELECT thread_id, offer_state, sent_at, ${EXPIRES_AT} AS expires_at,
          jsonb_build_object('threadId', thread_id, 'reference', reference, 'title', title) AS heading
@@ -48,9 +48,8 @@ export async function selectTodos(
          SELECT FROM profiles JOIN work_modes USING (business_id) WHERE business_id = $2 AND categories <> '{}'
        )
      )
-     SELECT fields || jsonb_build_object('kind', kind) AS todo FROM todos
+     SELECT fields || jsonb_build_object('kind', kind) FROM todos
      WHERE kind = ANY ($4) ORDER BY array_position($4, kind), sort_time, fields LIMIT ${MAX_TODOS}`,
     [actor.userId, actor.businessId, now, kinds],
   );
-  return rows.map(row => row.todo);
 }

@@ -1,9 +1,8 @@
-import {idSchema, type Page} from '@seamlane/contract';
+import {type Page, type PageQuery} from '@seamlane/contract';
 import type {ApiKey, IssuedApiKey} from '@seamlane/contract/integrations';
-import * as z from 'zod';
 import type {OfficeActor} from '../platform/auth/actor';
 import type {Context} from '../platform/context';
-import {buildPage, cursorTimestampSchema, parseCursor} from '../platform/database/cursor';
+import {buildPage, parseCursor, timestampSortKeySchema} from '../platform/database/cursor';
 import {requireFound} from '../platform/errors';
 import {generateToken, hashToken} from '../platform/tokens';
 import {deleteApiKey, insertApiKey, selectApiKeys} from './queries';
@@ -11,13 +10,11 @@ import {deleteApiKey, insertApiKey, selectApiKeys} from './queries';
 /** Lets people and secret scanners recognize a key. */
 const TOKEN_PREFIX = 'slk_';
 
-const cursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
-
 export async function listApiKeys(
   {database}: Context,
-  {cursor, limit}: {cursor?: string; limit: number},
+  {cursor, limit}: PageQuery,
 ): Promise<Page<ApiKey>> {
-  const keys = await selectApiKeys(database, parseCursor(cursorSchema, cursor), limit);
+  const keys = await selectApiKeys(database, parseCursor(timestampSortKeySchema, cursor), limit);
   return buildPage(keys, limit, key => [key.createdAt, key.id]);
 }
 

@@ -3,6 +3,9 @@ import {clamp} from 'es-toolkit';
 import {useEffect} from 'react';
 import {useLocation} from 'react-router';
 
+/** The keys must work from the page's checkbox. Text fields appear only in dialogs. */
+const IGNORED_TAGS: string[] = [];
+
 interface RowPosition {
   rowId: string;
   index: number;
@@ -20,20 +23,26 @@ function focusRow(rowIds: string[], index: number, options?: FocusOptions) {
  * of the focused row: back on the list, focus returns to that row, or to its successor once it is settled.
  */
 export function useRowFocus(rowIds: string[]): (position: RowPosition) => void {
-  const {key: locationKey} = useLocation();
+  const location = useLocation();
   const [savedPosition, savePosition] = useSessionStorage<RowPosition | undefined>({
-    key: `seamlane.office.attentionRow.${locationKey}`,
+    key: `seamlane.office.attentionRow.${location.key}${location.search}`,
     getInitialValueInEffect: false,
   });
 
   function moveFocus(offset: number) {
-    focusRow(rowIds, rowIds.indexOf(document.activeElement?.id ?? '') + offset);
+    const {activeElement} = document;
+    if (!activeElement?.closest('[role=dialog]')) {
+      focusRow(rowIds, rowIds.indexOf(activeElement?.id ?? '') + offset);
+    }
   }
 
-  useHotkeys([
-    ['j', () => moveFocus(1)],
-    ['k', () => moveFocus(-1)],
-  ]);
+  useHotkeys(
+    [
+      ['j', () => moveFocus(1), {preventDefault: false}],
+      ['k', () => moveFocus(-1), {preventDefault: false}],
+    ],
+    IGNORED_TAGS,
+  );
 
   useEffect(() => {
     if (savedPosition && document.activeElement === document.body) {

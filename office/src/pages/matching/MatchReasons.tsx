@@ -1,13 +1,14 @@
-import {Group, Text, VisuallyHidden} from '@mantine/core';
+import {VisuallyHidden} from '@mantine/core';
 import {getReasonWeight, type MatchReason} from '@seamlane/contract/matching';
 import {IconCheck, IconMinus, IconX} from '@tabler/icons-react';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import classes from './matching.module.css';
 
 function getAppearance(reason: MatchReason) {
   const weight = getReasonWeight(reason);
   if (weight === 0) {
-    return {Icon: IconMinus, color: 'dimmed', prefixKey: null};
+    return {Icon: IconMinus, color: 'neutral', prefixKey: null};
   }
   return weight > 0
     ? ({Icon: IconCheck, color: 'success', prefixKey: 'for'} as const)
@@ -23,19 +24,20 @@ interface MatchReasonsProps {
 export const MatchReasons = memo(function MatchReasons({id, reasons}: MatchReasonsProps) {
   const {t} = useTranslation('matching');
   return (
-    <Group id={id} gap="2px 12px" pl={32} pos="relative">
+    <div id={id} className={classes.reasons}>
       {reasons.map(reason => {
         const {Icon, color, prefixKey} = getAppearance(reason);
         return (
-          <Group key={reason.code} gap={3} c={color} wrap="nowrap">
-            <Icon aria-hidden size={14} stroke={2.5} style={{flexShrink: 0}} />
+          <span
+            key={reason.code}
+            className={classes.reason}
+            style={{color: `var(--mantine-color-${color}-text)`}}>
+            <Icon aria-hidden size={14} stroke={2.5} />
             {prefixKey && <VisuallyHidden>{t(prefixKey)}</VisuallyHidden>}
-            <Text size="xs" fw={500}>
-              {t(`reason.${reason.code}`, {...reason.values})}
-            </Text>
-          </Group>
+            {t(`reason.${reason.code}`, {...reason.values})}
+          </span>
         );
       })}
-    </Group>
+    </div>
   );
 });

@@ -35,12 +35,7 @@ export function OfferModal({order, onClose}: OrderModalProps) {
       submitLabel={t('sendOffer')}
       onSubmit={body => mutateAsync({params: {orderId}, body})}
       onClose={onClose}>
-      {exclusiveSupplier ? (
-        <Alert>{t('exclusiveHint', {name: exclusiveSupplier.name})}</Alert>
-      ) : (
-        <SupplierChooser order={order} selectedIds={field.value} onChange={field.onChange} />
-      )}
-      {fieldState.error && <Input.Error role="alert">{fieldState.error.message}</Input.Error>}
+      {/* Above the list, so that the keyboard reaches it without passing every supplier. */}
       <SelectField
         control={form.control}
         name="responseHours"
@@ -48,6 +43,12 @@ export function OfferModal({order, onClose}: OrderModalProps) {
         description={t('responseHint')}
         options={responseOptions}
       />
+      {exclusiveSupplier ? (
+        <Alert>{t('exclusiveHint', {name: exclusiveSupplier.name})}</Alert>
+      ) : (
+        <SupplierChooser order={order} selectedIds={field.value} onChange={field.onChange} />
+      )}
+      {fieldState.error && <Input.Error role="alert">{fieldState.error.message}</Input.Error>}
     </FormModal>
   );
 }
