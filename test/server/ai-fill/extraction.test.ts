@@ -230,6 +230,7 @@ describe('certificates', () => {
     ['已通过ISO9001/14001认证', ['ISO 9001', 'ISO 14001']],
     ['尚未取得GOTS认证，已通过BSCI验厂', ['BSCI']],
     ['We hold OEKO-TEX and are working towards GOTS.', ['OEKO-TEX']],
+    ['About us\nOur GRS certificate is valid until 2027-04-30.', ['GRS']],
     ['We wrap each garment in tissue.', []],
   ])('the brochure text %j mentions %j', (text, expected) => {
     expect(extractValues(text).certificates).toMatchObject(

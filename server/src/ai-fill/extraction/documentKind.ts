@@ -47,14 +47,10 @@ const CERTIFICATE_MARKERS = [
 ];
 
 const SALES_MARKER = compileKeywords(
-  compileKeywords(
-    '起订|起批|[司业厂]简介|关于我们|主营|报价单|价格表|价目表|合作方式|我们|本厂|我司',
-  ),
-  compileKeywords(
-    'moq|minimum order|about us|price list|lead time',
-    'our (products|services|factory|certificat\\w+)|we (are|make|offer|produce|hold)',
-    'company profile',
-  ),
+  '起订|起批|[司业厂]简介|关于我们|主营|报价单|价格表|价目表|合作方式|我们|本厂|我司',
+  'moq|minimum order|about us|price list|lead time',
+  'our (products|services|factory|certificat\\w+)|we (are|make|offer|produce|hold)',
+  'company profile',
 );
 
 export function classifyDocument({byRow}: DocumentText): DocumentKind {

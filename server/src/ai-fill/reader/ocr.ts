@@ -7,7 +7,7 @@ import {loadOcrEngine} from './ocrEngine';
 
 /** The recognizer drops narrow Latin letters unless a line is widened, and misreads Chinese that is too wide. */
 const WIDTH_SCALE = 1.25;
-const RETRY_WIDTH_SCALES = {chinese: [1, 1.12], latin: [1.5, 1.75]};
+const RETRY_WIDTH_SCALES = {chinese: [1, 1.12], latin: [1.6, 2.2]};
 const RETRY_BELOW_CONFIDENCE = 0.98;
 const MIN_CONFIDENCE = 0.6;
 /** A multiple of the line's height. */
