@@ -53,8 +53,12 @@ export const theme = createTheme({
         borderColor: 'var(--seamlane-divider)',
       },
     },
-    // A region that scrolls must be reachable by keyboard.
-    TableScrollContainer: {defaultProps: {type: 'native', tabIndex: 0}},
+    // A table that overflows shows its scrollbar and is reachable by keyboard.
+    TableScrollContainer: {
+      defaultProps: {
+        scrollAreaProps: {type: 'auto', scrollbarSize: 8, viewportProps: {tabIndex: 0}},
+      },
+    },
     Tabs: {
       defaultProps: {color: 'var(--mantine-color-anchor)'},
       styles: {root: {'--tab-border-color': 'var(--seamlane-divider)'}},

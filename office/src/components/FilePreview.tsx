@@ -1,4 +1,4 @@
-import {Button, Stack, UnstyledButton} from '@mantine/core';
+import {Button, Stack, Text, UnstyledButton} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {formatByteCount, PALETTES} from '@seamlane/contract';
 import {fileRoutes, type StoredFile} from '@seamlane/contract/files';
@@ -17,7 +17,11 @@ export function FileDownloadButton({file}: {file: StoredFile}) {
       leftSection={<IconDownload aria-hidden size={16} />}
       loading={download.isPending}
       onClick={() => download.mutate({params: {fileId: file.id, variant: 'original'}})}>
-      {`${file.name} · ${formatByteCount(file.byteCount)}`}
+      <Text
+        span
+        inherit
+        truncate
+        lh="md">{`${file.name} · ${formatByteCount(file.byteCount)}`}</Text>
     </Button>
   );
 }

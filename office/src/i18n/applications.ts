@@ -19,7 +19,10 @@ export const applications = defineTexts({
 
   viewProfile: {en: 'View profile', zh: '查看企业资料'},
   history: {en: 'Signatures and decisions', zh: '签署与审核记录'},
-  signedBy: {en: 'Signed by {{signerName}} ({{role}})', zh: '签署人：{{signerName}}（{{role}}）'},
+  signedBy: {
+    en: 'Signed by {{signerName}} ({{role}}) for {{legalName}}',
+    zh: '{{signerName}}（{{role}}）代表 {{legalName}} 签署',
+  },
   'signedIn.en': {en: 'English text', zh: '英文文本'},
   'signedIn.zh': {en: 'Chinese text', zh: '中文文本'},
   approve: {en: 'Approve', zh: '通过'},

@@ -13,7 +13,7 @@ export const attention = defineTexts({
   showAll: {en: 'Show everything', zh: '查看全部'},
   openOrders: {en: 'Go to orders', zh: '前往订单'},
   attachment: {en: 'Sent a photo, a file or a price', zh: '发来了图片、文件或价格'},
-  'kind.question': {en: 'Question to answer', zh: '提问待回复'},
+  'kind.question': {en: 'Question to answer', zh: '提问待答复'},
   'kind.urgent_message': {en: 'Urgent message', zh: '紧急消息'},
   'kind.supplier_closed': {en: 'Supplier closed', zh: '供应商已注销'},
   'kind.unread_message': {en: 'Unread message', zh: '未读消息'},
@@ -27,7 +27,7 @@ export const attention = defineTexts({
   'kind.application': {en: 'Application', zh: '入驻申请'},
   'detail.supplier_closed': {
     en: 'Due {{dueDate, calendarDate}}. Release the supplier or cancel the order.',
-    zh: '交货期 {{dueDate, calendarDate}}，请收回或取消订单。',
+    zh: '交货期 {{dueDate, calendarDate}}，请解除供应商或取消订单。',
   },
   'detail.quote': {
     en: '{{price}}, {{leadDays}}-day lead time',

@@ -17,6 +17,7 @@ export const common = defineTexts({
   'theme.dark': {en: 'Dark theme', zh: '深色主题'},
   actions: {en: 'Actions', zh: '操作'},
   reason: {en: 'Reason', zh: '原因'},
+  keepEditing: {en: 'Keep editing', zh: '继续编辑'},
   mine: {en: 'Mine', zh: '我负责的'},
   supplier: {en: 'Supplier', zh: '供应商'},
   anySupplier: {en: 'Any supplier', zh: '全部供应商'},

@@ -15,7 +15,6 @@ export const orders = defineTexts({
   staffOwner: {en: 'Owner', zh: '负责人'},
   'any.status': {en: 'Any status', zh: '全部状态'},
   'any.kind': {en: 'Any type', zh: '全部类型'},
-  mine: {en: 'Mine', zh: '我负责的'},
   noOrders: {
     en: 'No orders yet. Create one and offer it to suppliers.',
     zh: '暂无订单。新建订单后即可向供应商派单。',
@@ -80,6 +79,10 @@ export const orders = defineTexts({
   selectAll: {en: 'Select all shown', zh: '全选当前列表'},
   alreadyOffered: {en: 'Already has this offer', zh: '已派单'},
   moreSuppliers: {en: 'Search to find the other suppliers.', zh: '搜索可查看其他供应商。'},
+  noApprovedSuppliers: {
+    en: 'No supplier is approved yet. Approve an application first.',
+    zh: '暂无已通过审核的供应商，请先审核入驻申请。',
+  },
   noSuppliers: {en: 'No approved supplier matches.', zh: '没有符合条件的供应商。'},
 
   details: {en: 'Details', zh: '订单详情'},
@@ -124,6 +127,7 @@ export const orders = defineTexts({
     zh: '供应商会看到该原因并失去订单，之后可重新派单。',
   },
   cancel: {en: 'Cancel order', zh: '取消订单'},
+  keepOrder: {en: 'Keep order', zh: '保留订单'},
   cancelHint: {
     en: 'Suppliers on this order see this reason. This cannot be undone.',
     zh: '相关供应商会看到该原因，此操作无法撤销。',

@@ -7,13 +7,14 @@ export const suppliers = defineTexts({
   },
   search: {en: 'Name, city, product or certificate', zh: '名称、城市、产品或证书'},
   status: {en: 'Status', zh: '状态'},
-  supplier: {en: 'Supplier', zh: '供应商'},
+  anyWorkMode: {en: 'Any work type', zh: '全部合作方式'},
+  anyService: {en: 'Any service', zh: '全部服务'},
+  anyQualityLevel: {en: 'Any quality', zh: '全部档次'},
   empty: {
     en: 'No supplier is approved yet. Approved applications appear here.',
     zh: '暂无已通过审核的供应商，入驻申请通过后会显示在这里。',
   },
   noMatches: {en: 'No supplier matches these filters.', zh: '没有符合筛选条件的供应商。'},
-  clearFilters: {en: 'Clear filters', zh: '清除筛选'},
   moreCount: {en: '+{{hiddenCount}} more', zh: '另有 {{hiddenCount}} 项'},
   terms: {
     en: 'MOQ {{moq, quantity}} · {{dispatchTime}}',

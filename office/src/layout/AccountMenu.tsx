@@ -41,6 +41,7 @@ export function AccountMenu() {
         <Menu.Target>
           <NavLink
             component="button"
+            noWrap
             bdrs="md"
             label={staff?.name ?? t('account')}
             leftSection={<Avatar aria-hidden name={staff?.name} color="primary" size={32} />}

@@ -50,7 +50,7 @@ export function SignedInLayout({token}: {token: string}) {
       padding={{base: 'md', sm: 'lg'}}
       footer={{height: 48, collapsed: !isDisconnected}}
       header={{height: {base: 56, md: 0}}}
-      navbar={{width: 220, breakpoint: 'md', collapsed: {mobile: !isMenuOpen}}}
+      navbar={{width: 228, breakpoint: 'md', collapsed: {mobile: !isMenuOpen}}}
       style={{'--app-shell-border-color': 'var(--seamlane-card-border)'}}>
       <AppShell.Header hiddenFrom="md">
         <Group h="100%" px="md">

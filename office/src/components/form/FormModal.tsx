@@ -10,6 +10,7 @@ interface FormModalProps<Values extends FieldValues, Output> extends PropsWithCh
   form: SchemaForm<Values, Output>;
   title: string;
   submitLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   size?: ModalProps['size'];
   /** The modal closes when this resolves. When it rejects, the form shows why and keeps its input. */
@@ -22,6 +23,7 @@ export function FormModal<Values extends FieldValues, Output>({
   form,
   title,
   submitLabel,
+  cancelLabel,
   isDestructive,
   size,
   onSubmit,
@@ -49,7 +51,7 @@ export function FormModal<Values extends FieldValues, Output>({
           <FormError control={form.control} />
           <Group justify="flex-end">
             <Button variant="default" onClick={onClose}>
-              {t('cancel')}
+              {cancelLabel ?? t('cancel')}
             </Button>
             <Button
               type="submit"

@@ -10,6 +10,7 @@ interface ReasonModalProps {
   /** Says who reads the reason and what follows. */
   hint?: string;
   submitLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   onSubmit: (body: {reason: string}) => unknown;
   onClose: () => void;

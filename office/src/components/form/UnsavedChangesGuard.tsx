@@ -20,7 +20,7 @@ export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
         <Text>{t('discardMessage')}</Text>
         <Group justify="flex-end" mt="md">
           <Button variant="default" onClick={blocker.reset}>
-            {t('cancel')}
+            {t('keepEditing')}
           </Button>
           <Button color="danger" onClick={blocker.proceed}>
             {t('discard')}

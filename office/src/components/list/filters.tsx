@@ -7,7 +7,7 @@ import {SearchInput} from '../SearchInput';
 import {useListParams} from './useListParams';
 
 /** Filters share their row equally, two to a row on a phone. */
-export const FILTER_FLEX = '1 1 130px';
+export const FILTER_FLEX = '1 1 142px';
 
 interface FilterBarProps extends PropsWithChildren {
   searchPlaceholder: string;
@@ -21,7 +21,7 @@ export function FilterBar({searchPlaceholder, isFiltered, children}: FilterBarPr
   return (
     <Group role="search" gap="xs" align="flex-start">
       <SearchInput
-        flex="3 1 240px"
+        flex={{base: '1 1 100%', xs: '4 1 200px'}}
         placeholder={searchPlaceholder}
         value={params.search ?? ''}
         onSearch={search => updateParams({search})}

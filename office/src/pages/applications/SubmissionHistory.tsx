@@ -37,6 +37,7 @@ function SubmissionCard({submission}: {submission: Submission}) {
   const [isReading, {open: startReading, close: stopReading}] = useDisclosure();
   const {
     signerName,
+    legalName,
     contactRole,
     signedAt,
     agreementVersion: version,
@@ -50,7 +51,7 @@ function SubmissionCard({submission}: {submission: Submission}) {
         <Group justify="space-between" align="flex-start">
           <div>
             <Text fw={700}>
-              {t('signedBy', {signerName, role: t(`labels:contactRole.${contactRole}`)})}
+              {t('signedBy', {signerName, legalName, role: t(`labels:contactRole.${contactRole}`)})}
             </Text>
             <Text
               size="sm"

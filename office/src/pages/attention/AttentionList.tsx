@@ -1,9 +1,7 @@
 import {Card} from '@mantine/core';
-import {useInterval} from '@mantine/hooks';
 import type {AttentionItem} from '@seamlane/contract/attention';
-import {useState} from 'react';
 import {Link} from 'react-router';
-import {getServerTime} from '../../api/callRoute';
+import {useServerTime} from '../../api/useServerTime';
 import classes from './attention.module.css';
 import {ItemSummary} from './ItemSummary';
 import {getItemKey, getItemPath} from './kinds';
@@ -12,8 +10,7 @@ import {useRowFocus} from './useRowFocus';
 const CLOCK_INTERVAL_MS = 30_000;
 
 export function AttentionList({items}: {items: AttentionItem[]}) {
-  const [now, setNow] = useState(getServerTime);
-  useInterval(() => setNow(getServerTime()), CLOCK_INTERVAL_MS, {autoInvoke: true});
+  const now = useServerTime(CLOCK_INTERVAL_MS);
   const savePosition = useRowFocus(items.map(getItemKey));
 
   return (

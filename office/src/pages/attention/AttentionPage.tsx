@@ -1,10 +1,11 @@
-import {Box, Button, Card, Checkbox, Flex, Stack} from '@mantine/core';
+import {Box, Button, Card, Flex, Stack} from '@mantine/core';
 import {attentionKindSchema, attentionRoutes} from '@seamlane/contract/attention';
 import {IconChecks} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {useRouteQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
+import {MineFilter} from '../../components/list/filters';
 import {Pager} from '../../components/list/Pager';
 import {useListParams} from '../../components/list/useListParams';
 import {Page} from '../../components/Page';
@@ -15,7 +16,7 @@ import {KindFilter} from './KindFilter';
 function EmptyList({isFiltered}: {isFiltered: boolean}) {
   const {t} = useTranslation('attention');
   return (
-    <Card>
+    <Card padding={0}>
       <EmptyState icon={IconChecks} message={t(isFiltered ? 'emptyFiltered' : 'empty')}>
         <Button variant="light" component={Link} to={isFiltered ? '/' : '/orders'}>
           {t(isFiltered ? 'showAll' : 'openOrders')}
@@ -26,7 +27,7 @@ function EmptyList({isFiltered}: {isFiltered: boolean}) {
 }
 
 export function AttentionPage() {
-  const {t} = useTranslation(['attention', 'common', 'orders']);
+  const {t} = useTranslation(['attention', 'common']);
   const {params, updateParams} = useListParams();
   const query = {
     kind: attentionKindSchema.safeParse(params.kind).data,
@@ -40,21 +41,11 @@ export function AttentionPage() {
   );
 
   return (
-    <Page
-      title={t('common:attention')}
-      description={t('description')}
-      actions={
-        <Checkbox
-          mt="sm"
-          label={t('orders:mine')}
-          checked={query.mine}
-          onChange={event => updateParams({mine: event.target.checked ? 'true' : null})}
-        />
-      }>
+    <Page title={t('common:attention')} description={t('description')} actions={<MineFilter />}>
       <QueryView query={attentionQuery}>
         {({items, counts, nextCursor}) => (
-          <Flex gap="md" direction={{base: 'column', sm: 'row'}}>
-            <Box w={{sm: 250}}>
+          <Flex gap="md" direction={{base: 'column', lg: 'row'}}>
+            <Box w={{xs: 250}}>
               <KindFilter
                 counts={counts}
                 selectedKind={query.kind}

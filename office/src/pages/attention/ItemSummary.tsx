@@ -1,4 +1,4 @@
-import {Badge, Box, Group, Text, ThemeIcon} from '@mantine/core';
+import {Badge, Box, Flex, Group, Text, ThemeIcon} from '@mantine/core';
 import {useFormatDuration} from '@seamlane/client/durations';
 import {useOrderFormat} from '@seamlane/client/orders';
 import type {AttentionItem} from '@seamlane/contract/attention';
@@ -40,31 +40,37 @@ export const ItemSummary = memo(function ItemSummary({item, now}: ItemSummaryPro
   const waitingTime = waitingSince && formatDuration(differenceInSeconds(now, waitingSince));
 
   return (
-    <Group gap="sm">
-      <ThemeIcon variant="light" color={color} size={36}>
+    <Group gap="sm" wrap="nowrap" align="flex-start">
+      <ThemeIcon variant="light" color={color} size={40}>
         <Icon aria-hidden size={20} />
       </ThemeIcon>
-      <Box flex="1 1 220px" miw={0}>
-        <Group gap="xs" wrap="nowrap">
-          <Text size="sm" fw={700} truncate>
-            {order ? `${order.reference} · ${order.title}` : businessName}
+      <Flex flex={1} miw={0} direction={{base: 'column', xs: 'row'}} columnGap="sm" rowGap={2}>
+        <Box flex={1} miw={0}>
+          <Group gap="0 10px">
+            <Text size="sm" fw={700} truncate>
+              {order ? `${order.reference} · ${order.title}` : businessName}
+            </Text>
+            {order && order.lateDays > 0 && (
+              <Badge color="danger">{t('labels:shipsLate', {count: order.lateDays})}</Badge>
+            )}
+          </Group>
+          <Text size="sm" c="dimmed" lineClamp={2}>
+            {compact([order && businessName, detail]).join(' · ')}
           </Text>
-          {order && order.lateDays > 0 && (
-            <Badge color="danger">{t('labels:shipsLate', {count: order.lateDays})}</Badge>
-          )}
-        </Group>
-        <Text size="sm" c="dimmed" truncate>
-          {compact([order && businessName, detail]).join(' · ')}
-        </Text>
-      </Box>
-      <Box ta="right" ml="auto" maw={240}>
-        <Text size="sm" fw={600} c={color}>
-          {t(`kind.${kind}`)}
-        </Text>
-        <Text size="xs" c="dimmed" truncate>
-          {compact([order?.staffOwnerName, waitingTime]).join(' · ')}
-        </Text>
-      </Box>
+        </Box>
+        <Flex
+          direction={{xs: 'column'}}
+          align={{base: 'baseline', xs: 'flex-end'}}
+          columnGap="xs"
+          maw={{xs: 200}}>
+          <Text size="sm" fw={600} c={color} flex="none">
+            {t(`kind.${kind}`)}
+          </Text>
+          <Text size="xs" c="dimmed" maw="100%" truncate>
+            {compact([order?.staffOwnerName, waitingTime]).join(' · ')}
+          </Text>
+        </Flex>
+      </Flex>
     </Group>
   );
 });

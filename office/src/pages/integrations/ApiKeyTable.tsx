@@ -1,4 +1,4 @@
-import {Button, Table, VisuallyHidden} from '@mantine/core';
+import {Button} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {useLanguage} from '@seamlane/client';
 import {formatTimestamp} from '@seamlane/contract';
@@ -6,57 +6,45 @@ import {integrationRoutes, type ApiKey} from '@seamlane/contract/integrations';
 import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
 import {ConfirmModal} from '../../components/ConfirmModal';
+import {DataTable, type Column} from '../../components/list/DataTable';
 
-function ApiKeyRow({apiKey: {id: keyId, name, creatorName, createdAt}}: {apiKey: ApiKey}) {
+function RevokeButton({apiKey: {id: keyId, name}}: {apiKey: ApiKey}) {
   const {t} = useTranslation('integrations');
-  const language = useLanguage();
   const revocation = useRouteMutation(integrationRoutes.revokeApiKey);
   const [isRevoking, {open: startRevoking, close: stopRevoking}] = useDisclosure();
   return (
-    <Table.Tr>
-      <Table.Td fw={700}>{name}</Table.Td>
-      <Table.Td>{creatorName}</Table.Td>
-      <Table.Td>{formatTimestamp(createdAt, language)}</Table.Td>
-      <Table.Td ta="right">
-        <Button variant="subtle" color="danger" onClick={startRevoking}>
-          {t('revoke')}
-        </Button>
-        {isRevoking && (
-          <ConfirmModal
-            isDestructive
-            title={t('revokeTitle', {name})}
-            message={t('revokeMessage')}
-            confirmLabel={t('revoke')}
-            onConfirm={() => revocation.mutateAsync({params: {keyId}})}
-            onClose={stopRevoking}
-          />
-        )}
-      </Table.Td>
-    </Table.Tr>
+    <>
+      <Button variant="light" size="xs" color="danger" onClick={startRevoking}>
+        {t('revoke')}
+      </Button>
+      {isRevoking && (
+        <ConfirmModal
+          isDestructive
+          title={t('revokeTitle', {name})}
+          message={t('revokeMessage')}
+          confirmLabel={t('revoke')}
+          onConfirm={() => revocation.mutateAsync({params: {keyId}})}
+          onClose={stopRevoking}
+        />
+      )}
+    </>
   );
 }
 
 export function ApiKeyTable({apiKeys}: {apiKeys: ApiKey[]}) {
-  const {t} = useTranslation(['integrations', 'common']);
+  const {t} = useTranslation('integrations');
+  const language = useLanguage();
+  const columns: Column<ApiKey>[] = [
+    {label: t('name'), renderCell: apiKey => <b>{apiKey.name}</b>},
+    {label: t('creator'), renderCell: apiKey => apiKey.creatorName},
+    {label: t('createdAt'), renderCell: apiKey => formatTimestamp(apiKey.createdAt, language)},
+  ];
   return (
-    <Table.ScrollContainer minWidth={560}>
-      <Table>
-        <Table.Thead>
-          <Table.Tr>
-            <Table.Th>{t('name')}</Table.Th>
-            <Table.Th>{t('creator')}</Table.Th>
-            <Table.Th>{t('createdAt')}</Table.Th>
-            <Table.Th>
-              <VisuallyHidden>{t('common:moreActions')}</VisuallyHidden>
-            </Table.Th>
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {apiKeys.map(apiKey => (
-            <ApiKeyRow key={apiKey.id} apiKey={apiKey} />
-          ))}
-        </Table.Tbody>
-      </Table>
-    </Table.ScrollContainer>
+    <DataTable
+      rows={apiKeys}
+      columns={columns}
+      actions={{width: 120, renderCell: apiKey => <RevokeButton apiKey={apiKey} />}}
+      getRowKey={apiKey => apiKey.id}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import {Button, Card, Stack} from '@mantine/core';
+import {Button} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {API_PREFIX} from '@seamlane/contract';
 import {integrationRoutes, type IssuedApiKey} from '@seamlane/contract/integrations';
@@ -7,10 +7,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
-import {Pager} from '../../components/list/Pager';
+import {PagedList} from '../../components/list/PagedList';
 import {useListParams} from '../../components/list/useListParams';
 import {Page} from '../../components/Page';
-import {QueryView} from '../../components/QueryView';
 import {ApiKeyTable} from './ApiKeyTable';
 import {CreateKeyModal} from './CreateKeyModal';
 import {IssuedKeySection} from './IssuedKeySection';
@@ -41,20 +40,9 @@ export function ApiKeysPage() {
         </>
       }>
       {issuedKey && <IssuedKeySection issuedKey={issuedKey} onDismiss={() => setIssuedKey(null)} />}
-      <Card>
-        <QueryView query={keysQuery}>
-          {({items, nextCursor}) => (
-            <Stack>
-              {items.length > 0 ? (
-                <ApiKeyTable apiKeys={items} />
-              ) : (
-                <EmptyState icon={IconKey} message={t('empty')} />
-              )}
-              <Pager nextCursor={nextCursor} />
-            </Stack>
-          )}
-        </QueryView>
-      </Card>
+      <PagedList query={keysQuery} emptyState={<EmptyState icon={IconKey} message={t('empty')} />}>
+        {apiKeys => <ApiKeyTable apiKeys={apiKeys} />}
+      </PagedList>
       {isCreating && <CreateKeyModal onCreated={setIssuedKey} onClose={stopCreating} />}
     </Page>
   );

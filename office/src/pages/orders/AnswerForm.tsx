@@ -4,6 +4,7 @@ import {offerMessageSchema, offerRoutes} from '@seamlane/contract/offers';
 import type {OfficeThread} from '@seamlane/contract/orders';
 import {IconPlayerPause} from '@tabler/icons-react';
 import {takeRightWhile} from 'es-toolkit';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
 import {TextareaField} from '../../components/form/fields';
@@ -14,7 +15,7 @@ import {MultilineText} from '../../components/MultilineText';
 export function AnswerForm({thread: {threadId, offerState, exchange}}: {thread: OfficeThread}) {
   const {t} = useTranslation(['orders', 'common']);
   const form = useSchemaForm(offerMessageSchema, {text: ''});
-  const {isDirty} = form.formState;
+  const hasText = useWatch({control: form.control, name: 'text'}) !== '';
   const answerQuestion = useRouteMutation(offerRoutes.answerQuestion);
   // The refresh that this user's own answer causes can arrive before its response.
   const isQuestionOpen = offerState === 'asked' || answerQuestion.isPending;
@@ -27,7 +28,7 @@ export function AnswerForm({thread: {threadId, offerState, exchange}}: {thread: 
     form.reset();
   }
 
-  if (!isQuestionOpen && !isDirty) {
+  if (!isQuestionOpen && !hasText) {
     return null;
   }
   return (

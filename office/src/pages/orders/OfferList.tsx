@@ -40,25 +40,25 @@ function OfferRow({thread, isSelected}: {thread: OfficeThread; isSelected: boole
       px="xs"
       py={6}
       label={
-        <Group component="span" gap={4}>
-          <Text span size="sm" fw={600} mr="auto">
+        <Group component="span" gap={4} wrap="nowrap" align="flex-start">
+          <Text span size="sm" fw={600} mr="auto" lineClamp={2}>
             {thread.businessName}
           </Text>
-          {unreadCount > 0 && (
-            <Badge variant="filled" color="danger">
-              {t('unreadCount', {count: unreadCount})}
-            </Badge>
-          )}
           <Badge color={OFFER_STATE_TONES[offerState]}>
             {t(hasOfficeLabel ? `offerState.${offerState}` : `labels:offerState.${offerState}`)}
           </Badge>
         </Group>
       }
       description={
-        <Group component="span" justify="space-between" mt={2}>
-          <Text span size="xs" c="dimmed">
+        <Group component="span" gap="0 8px" mt={2}>
+          <Text span size="xs" c="dimmed" mr="auto">
             {thread.declineReason ?? thread.releaseReason ?? t('localTime', {time: localTime})}
           </Text>
+          {unreadCount > 0 && (
+            <Badge variant="filled" color="danger">
+              {t('unreadCount', {count: unreadCount})}
+            </Badge>
+          )}
           {isOfferLive(offerState) && <Countdown clock={thread} />}
         </Group>
       }

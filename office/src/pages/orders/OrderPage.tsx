@@ -17,11 +17,11 @@ import {ThreadPanels} from './ThreadPanels';
 import {useSelectedThread} from './useSelectedThread';
 
 function OrderColumns({order}: {order: OfficeOrder}) {
-  const thread = useSelectedThread(order.threads);
+  const {thread, pinThread} = useSelectedThread(order.threads);
   return (
     <div className={classes.columns}>
       {thread && <OfferList threads={order.threads} selectedThreadId={thread.threadId} />}
-      <div className={classes.mainColumn}>
+      <div className={classes.mainColumn} onChange={() => pinThread(thread?.threadId)}>
         {thread ? (
           <ThreadPanels key={thread.threadId} thread={thread} orderStatus={order.status} />
         ) : (

@@ -1,16 +1,16 @@
-import {Checkbox, Divider, Group, ScrollArea, Stack, Text, TextInput} from '@mantine/core';
-import {useDebouncedState} from '@mantine/hooks';
+import {Checkbox, Divider, Group, ScrollArea, Stack, Text} from '@mantine/core';
 import {formatTime, isOfferLive, type OfferState} from '@seamlane/contract';
 import {matchingRoutes, type Match} from '@seamlane/contract/matching';
 import type {OfficeOrder} from '@seamlane/contract/orders';
-import {IconBuildingFactory2, IconSearch} from '@tabler/icons-react';
+import {IconBuildingFactory2} from '@tabler/icons-react';
 import {compact, difference, isSubset, union, xor} from 'es-toolkit';
-import {useId} from 'react';
+import {useId, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getServerTime} from '../../api/callRoute';
 import {useRouteQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
+import {SearchInput} from '../../components/SearchInput';
 import {MatchReasons} from '../matching/MatchReasons';
 
 interface SupplierOptionProps {
@@ -62,7 +62,7 @@ interface SupplierChooserProps {
 
 export function SupplierChooser({order, selectedIds, onChange}: SupplierChooserProps) {
   const {t} = useTranslation(['orders', 'matching']);
-  const [search, setSearch] = useDebouncedState('', 250);
+  const [search, setSearch] = useState('');
   const query = useRouteQuery(
     matchingRoutes.listMatches,
     {params: {orderId: order.orderId}, query: {search}},
@@ -80,16 +80,11 @@ export function SupplierChooser({order, selectedIds, onChange}: SupplierChooserP
 
   return (
     <Stack gap="sm">
-      <TextInput
+      <SearchInput
         data-autofocus
-        type="search"
-        aria-label={t('searchSuppliers')}
         placeholder={t('searchSuppliers')}
-        leftSection={<IconSearch aria-hidden size={16} />}
-        maxLength={100}
-        onChange={event => setSearch(event.target.value)}
-        // Enter would otherwise submit the surrounding form and send the offer.
-        onKeyDown={event => event.key === 'Enter' && event.preventDefault()}
+        value={search}
+        onSearch={setSearch}
       />
       <Group justify="space-between">
         <Checkbox
@@ -123,7 +118,10 @@ export function SupplierChooser({order, selectedIds, onChange}: SupplierChooserP
                 />
               ))}
               {items.length === 0 && (
-                <EmptyState icon={IconBuildingFactory2} message={t('noSuppliers')} />
+                <EmptyState
+                  icon={IconBuildingFactory2}
+                  message={t(search ? 'noSuppliers' : 'noApprovedSuppliers')}
+                />
               )}
               {hasMore && (
                 <Text size="sm" c="dimmed">

@@ -24,15 +24,8 @@ export function ThreadPanels({
   const {threadId, businessName} = thread;
   const tab = params.tab === 'steps' ? 'steps' : 'chat';
 
-  /** Keeps the page on the thread being typed in, even if another supplier accepts meanwhile. */
-  function pinThread() {
-    if (params.thread !== threadId) {
-      updateParams({thread: threadId});
-    }
-  }
-
   return (
-    <Stack onInput={pinThread} component="section" aria-label={businessName} gap="xs">
+    <Stack component="section" aria-label={businessName} gap="xs">
       <Group gap="xs">
         <Title order={2} mr="auto">
           {businessName}

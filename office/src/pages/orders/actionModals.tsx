@@ -31,6 +31,7 @@ function TerminationModal({
       schema={reasonRequestSchema}
       title={t(action)}
       hint={t(`${action}Hint`)}
+      cancelLabel={action === 'cancel' ? t('keepOrder') : undefined}
       submitLabel={t(action)}
       onSubmit={body => mutateAsync({params: {orderId}, body})}
       onClose={onClose}

@@ -2,17 +2,23 @@ import type {OfficeThread} from '@seamlane/contract/orders';
 import {useState} from 'react';
 import {useListParams} from '../../components/list/useListParams';
 
-/** Returns the thread of the URL's `thread` parameter, else the winner's, else the first one shown. */
-export function useSelectedThread(threads: OfficeThread[]): OfficeThread | undefined {
+/**
+ * Selects the thread of the URL's `thread` parameter, else the pinned one, else the winner's.
+ * Pin a thread once the user types in it, so that a rival's acceptance does not replace it.
+ */
+export function useSelectedThread(threads: OfficeThread[]) {
   const {params} = useListParams();
-  // `threads` is sorted by state, and a change of order must not switch the chat being typed in.
+  const [pinnedThreadId, pinThread] = useState<string>();
+  // `threads` is sorted by state, so its first element changes while the page is open.
   const [initialThreadId, setInitialThreadId] = useState<string>();
   if (initialThreadId === undefined && threads[0]) {
     setInitialThreadId(threads[0].threadId);
   }
-  return (
-    threads.find(thread => thread.threadId === params.thread) ??
-    threads.find(thread => thread.offerState === 'accepted') ??
-    threads.find(thread => thread.threadId === initialThreadId)
-  );
+  const findThread = (threadId?: string) => threads.find(thread => thread.threadId === threadId);
+  const winnerThread = threads.find(thread => thread.offerState === 'accepted');
+  return {
+    thread:
+      findThread(params.thread ?? pinnedThreadId) ?? winnerThread ?? findThread(initialThreadId),
+    pinThread,
+  };
 }

@@ -29,14 +29,16 @@ function HistoryEntry({threadId, timeline, entry}: ThreadTimeline & {entry: Step
       bg="var(--mantine-color-body)"
       bdrs="md"
       bd="1px solid var(--seamlane-divider)">
-      <Group gap="xs">
-        <Text size="sm" fw={700} c={entry.type === 'delayed' ? 'warning' : undefined}>
-          {round
-            ? t('round', {number: round.number})
-            : t(`entry.${entry.type}`, {...entry.dateChange})}
-        </Text>
-        {round && <StatusBadge {...describeRound(round)} />}
-        <Text size="xs" c="dimmed" ml="auto">
+      <Group gap="0 10px" justify="space-between">
+        <Group gap="xs">
+          <Text size="sm" fw={700} c={entry.type === 'delayed' ? 'warning' : undefined}>
+            {round
+              ? t('round', {number: round.number})
+              : t(`entry.${entry.type}`, {...entry.dateChange})}
+          </Text>
+          {round && <StatusBadge {...describeRound(round)} />}
+        </Group>
+        <Text size="xs" c="dimmed">
           {describeAttribution(entry.attribution)}
         </Text>
       </Group>

@@ -22,7 +22,7 @@ export function CertificateBadge({certificate, timeZone, showsName}: Certificate
   return (
     <Badge
       color={CERTIFICATE_STATUS_TONES[status]}
-      maw={260}
+      maw="100%"
       styles={{label: {overflow: 'hidden'}}}>
       {showsName ? nameText : statusText}
     </Badge>

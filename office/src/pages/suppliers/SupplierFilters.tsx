@@ -1,64 +1,39 @@
-import {Group, Select} from '@mantine/core';
-import {CATEGORIES, QUALITY_LEVELS, SERVICES, WORK_MODE_KINDS} from '@seamlane/contract';
-import {supplierStatusSchema, type SupplierQuery} from '@seamlane/contract/profiles';
+import {QUALITY_LEVELS, SERVICES, WORK_MODE_KINDS} from '@seamlane/contract';
+import {supplierStatusSchema} from '@seamlane/contract/profiles';
 import {useTranslation} from 'react-i18next';
-import {SearchInput} from '../../components/list/SearchInput';
-import {useListParams} from '../../components/list/useListParams';
+import {CategoryFilter, FilterBar, SelectFilter} from '../../components/list/filters';
 
-export function SupplierFilters({query}: {query: SupplierQuery}) {
-  const {t} = useTranslation(['labels', 'suppliers', 'common']);
-  const {updateParams} = useListParams();
-  const filters = [
-    {
-      name: 'category',
-      label: t('profileField.categories'),
-      options: CATEGORIES.map(value => ({value, label: t(`category.${value}`)})),
-    },
-    {
-      name: 'workMode',
-      label: t('profileField.workModes'),
-      options: WORK_MODE_KINDS.map(value => ({value, label: t(`workMode.${value}`)})),
-    },
-    {
-      name: 'service',
-      label: t('profileField.services'),
-      options: SERVICES.map(value => ({value, label: t(`service.${value}`)})),
-    },
-    {
-      name: 'qualityLevel',
-      label: t('profileField.qualityLevel'),
-      options: QUALITY_LEVELS.map(value => ({value, label: t(`qualityLevel.${value}`)})),
-    },
-  ] as const;
+const UNAPPROVED_STATUSES = supplierStatusSchema.exclude(['approved']).options;
 
+export function SupplierFilters({isFiltered}: {isFiltered: boolean}) {
+  const {t} = useTranslation(['labels', 'suppliers']);
   return (
-    <Group gap="xs">
-      <SearchInput placeholder={t('suppliers:search')} />
-      {filters.map(({name, label, options}) => (
-        <Select
-          key={name}
-          clearable
-          searchable
-          w={name === 'category' || name === 'workMode' ? 175 : 135}
-          aria-label={label}
-          placeholder={label}
-          clearButtonProps={{'aria-label': t('common:clear')}}
-          data={options}
-          value={query[name] ?? null}
-          onChange={value => updateParams({[name]: value})}
-        />
-      ))}
-      <Select
-        w={135}
-        allowDeselect={false}
-        aria-label={t('suppliers:status')}
-        data={supplierStatusSchema.options.map(value => ({
-          value,
-          label: t(`businessStatus.${value}`),
-        }))}
-        value={query.status}
-        onChange={status => updateParams({status})}
+    <FilterBar searchPlaceholder={t('suppliers:search')} isFiltered={isFiltered}>
+      <SelectFilter
+        name="status"
+        label={t('suppliers:status')}
+        defaultLabel={t('businessStatus.approved')}
+        options={UNAPPROVED_STATUSES.map(value => ({value, label: t(`businessStatus.${value}`)}))}
       />
-    </Group>
+      <CategoryFilter />
+      <SelectFilter
+        name="workMode"
+        label={t('profileField.workModes')}
+        defaultLabel={t('suppliers:anyWorkMode')}
+        options={WORK_MODE_KINDS.map(value => ({value, label: t(`workMode.${value}`)}))}
+      />
+      <SelectFilter
+        name="service"
+        label={t('profileField.services')}
+        defaultLabel={t('suppliers:anyService')}
+        options={SERVICES.map(value => ({value, label: t(`service.${value}`)}))}
+      />
+      <SelectFilter
+        name="qualityLevel"
+        label={t('profileField.qualityLevel')}
+        defaultLabel={t('suppliers:anyQualityLevel')}
+        options={QUALITY_LEVELS.map(value => ({value, label: t(`qualityLevel.${value}`)}))}
+      />
+    </FilterBar>
   );
 }

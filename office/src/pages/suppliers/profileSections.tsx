@@ -1,4 +1,4 @@
-import {Anchor, Badge, Box, Group, Paper, SimpleGrid, Stack, Text} from '@mantine/core';
+import {Anchor, Badge, Box, Group, Paper, SimpleGrid, Text} from '@mantine/core';
 import {useLanguage} from '@seamlane/client';
 import {formatQuantity, formatTime, formatTimestamp, LANGUAGES} from '@seamlane/contract';
 import type {Profile, Supplier} from '@seamlane/contract/profiles';
@@ -6,6 +6,8 @@ import {uniq} from 'es-toolkit';
 import {Children, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FilePreview} from '../../components/FilePreview';
+import {LabelledValue} from '../../components/LabelledValue';
+import {MultilineText} from '../../components/MultilineText';
 import {Section} from '../../components/Page';
 import {CertificateBadge} from './CertificateBadge';
 
@@ -21,16 +23,11 @@ function OptionalContent({children}: PropsWithChildren) {
   );
 }
 
-function LabelledValue({label, children}: PropsWithChildren<{label: string}>) {
+function ProfileValue({label, children}: PropsWithChildren<{label: string}>) {
   return (
-    <Stack gap={4}>
-      <Text size="xs" fw={700} c="dimmed">
-        {label}
-      </Text>
-      <Group gap={6} style={{overflowWrap: 'anywhere'}}>
-        <OptionalContent>{children}</OptionalContent>
-      </Group>
-    </Stack>
+    <LabelledValue label={label}>
+      <OptionalContent>{children}</OptionalContent>
+    </LabelledValue>
   );
 }
 
@@ -43,34 +40,30 @@ export function AboutSection({profile}: {profile: Profile}) {
   return (
     <Section title={t('suppliers:about')}>
       {writtenLanguages.map((language, index) => (
-        <Text
-          key={language}
-          lang={language}
-          c={index > 0 ? 'dimmed' : undefined}
-          style={{whiteSpace: 'pre-line'}}>
+        <MultilineText key={language} lang={language} c={index > 0 ? 'dimmed' : undefined}>
           {profile.description[language]}
-        </Text>
+        </MultilineText>
       ))}
-      <LabelledValue label={t('profileField.photos')}>
+      <ProfileValue label={t('profileField.photos')}>
         {profile.photos.map(photo => (
           <FilePreview key={photo.id} file={photo} size={104} />
         ))}
-      </LabelledValue>
-      <LabelledValue label={t('profileField.categories')}>
+      </ProfileValue>
+      <ProfileValue label={t('profileField.categories')}>
         {profile.categories.map(code => (
           <Badge key={code}>{t(`category.${code}`)}</Badge>
         ))}
-      </LabelledValue>
-      <LabelledValue label={t('profileField.services')}>
+      </ProfileValue>
+      <ProfileValue label={t('profileField.services')}>
         {profile.services.map(code => (
           <Badge key={code} color="neutral">
             {t(`service.${code}`)}
           </Badge>
         ))}
-      </LabelledValue>
-      <LabelledValue label={t('profileField.qualityLevel')}>
+      </ProfileValue>
+      <ProfileValue label={t('profileField.qualityLevel')}>
         {profile.qualityLevel && t(`qualityLevel.${profile.qualityLevel}`)}
-      </LabelledValue>
+      </ProfileValue>
     </Section>
   );
 }
@@ -87,10 +80,10 @@ export function WorkModesSection({profile}: {profile: Profile}) {
                 {t(`workMode.${kind}`)}
               </Text>
               <Group grow>
-                <LabelledValue label={t('profileField.moq')}>{formatQuantity(moq)}</LabelledValue>
-                <LabelledValue label={t('profileField.dispatchDays')}>
+                <ProfileValue label={t('profileField.moq')}>{formatQuantity(moq)}</ProfileValue>
+                <ProfileValue label={t('profileField.dispatchDays')}>
                   {t('suppliers:dayCount', {count: dispatchDays})}
-                </LabelledValue>
+                </ProfileValue>
               </Group>
             </Paper>
           ))}
@@ -131,14 +124,14 @@ export function ContactSection({supplier: {owner, timeZone, profile}}: {supplier
   const language = useLanguage();
   return (
     <Section title={t('contact')}>
-      <LabelledValue label={t('labels:role.owner')}>{owner?.name}</LabelledValue>
-      <LabelledValue label={t('email')}>
+      <ProfileValue label={t('labels:role.owner')}>{owner?.name}</ProfileValue>
+      <ProfileValue label={t('email')}>
         {owner && <Anchor href={`mailto:${owner.email}`}>{owner.email}</Anchor>}
-      </LabelledValue>
-      <LabelledValue label={t('localTime')}>{formatTime(Date.now(), timeZone)}</LabelledValue>
-      <LabelledValue label={t('updatedAt')}>
+      </ProfileValue>
+      <ProfileValue label={t('localTime')}>{formatTime(Date.now(), timeZone)}</ProfileValue>
+      <ProfileValue label={t('updatedAt')}>
         {profile.updatedAt && formatTimestamp(profile.updatedAt, language)}
-      </LabelledValue>
+      </ProfileValue>
     </Section>
   );
 }

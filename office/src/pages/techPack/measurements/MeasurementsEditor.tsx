@@ -29,10 +29,10 @@ function IssueList({sheet, issues}: {sheet: Sheet; issues: CellIssue[]}) {
   return (
     <Alert color="danger" p="sm" title={t('invalidCells', {count: issues.length})}>
       {issues.slice(0, MAX_LISTED_ISSUES).map((issue, index) => (
-        <div
-          key={
-            index
-          }>{`${getCellLabel(issue, sheet.rows[issue.rowIndex] ?? [], sheet.sizes)}: ${translateError(issue)}`}</div>
+        <div key={index}>
+          {getCellLabel(issue, sheet.rows[issue.rowIndex] ?? [], sheet.sizes)}
+          {`: ${translateError(issue)}`}
+        </div>
       ))}
     </Alert>
   );

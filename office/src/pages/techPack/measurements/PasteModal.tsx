@@ -61,9 +61,9 @@ export function PasteModal({currentSheet, initialText, onReplace, onClose}: Past
               t('pasteOmitted', {names: table.omittedNames.join(', ')})}
           </Alert>
         )}
-        <Group>
-          <UnitControl unit={unit} onChange={setChosenUnit} />
-          <Button variant="default" ml="auto" onClick={onClose}>
+        <UnitControl unit={unit} onChange={setChosenUnit} />
+        <Group justify="flex-end">
+          <Button variant="default" onClick={onClose}>
             {t('common:cancel')}
           </Button>
           <Button disabled={!isUsable} onClick={replaceSheet}>

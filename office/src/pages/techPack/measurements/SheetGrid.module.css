@@ -68,6 +68,8 @@
 }
 
 .input {
+  /* A keystroke would otherwise lay out the whole table. */
+  contain: strict;
   display: block;
   width: 100%;
   height: 38px;
