@@ -46,8 +46,8 @@ export function Chip({label, count, role, isSelected, onPress}: ChipProps) {
 }
 
 /** Chips that wrap. Their touch targets already space the rows. */
-export function ChipGroup(props: ViewProps) {
-  return <View {...props} style={styles.group} />;
+export function ChipGroup({style, ...props}: ViewProps) {
+  return <View {...props} style={[styles.group, style]} />;
 }
 
 interface ChipTabsProps<Value> {

@@ -89,6 +89,7 @@ export const stock = defineTexts({
   },
   rename: {en: 'Rename', zh: '改名'},
   renameLabel: {en: 'Rename {{label}}', zh: '修改“{{label}}”'},
+  renameHint: {en: 'Tap a colour or size to rename it.', zh: '点按颜色或尺码可改名。'},
   newLabel: {en: 'New name', zh: '新名称'},
   labelUsed: {en: 'This item already has that name.', zh: '该商品已有此名称。'},
   removeLabel: {en: 'Remove {{label}}', zh: '移除 {{label}}'},

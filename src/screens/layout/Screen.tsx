@@ -44,44 +44,44 @@ export function Screen({
 
   return (
     <KeyboardInsetView style={[styles.screen, {backgroundColor: colors.page}]}>
-      <Row
-        gap={0}
-        style={[styles.header, {backgroundColor: colors.primary, paddingTop: insets.top + 6}]}>
-        {isTabRoot ? (
-          <IconButton
-            icon="menu"
-            tone="onPrimary"
-            label={t('openMenu')}
-            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-          />
-        ) : (
-          <IconButton
-            icon="arrow-left"
-            tone="onPrimary"
-            label={t('back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        <Column flex={1} gap={0} style={styles.titles}>
-          <Text role="heading" variant="header" tone="onPrimary" numberOfLines={1}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="onPrimary" numberOfLines={1}>
-              {subtitle}
+      <View style={{backgroundColor: colors.primary, paddingTop: insets.top}}>
+        <Row gap={0} style={[styles.contentColumn, styles.header]}>
+          {isTabRoot ? (
+            <IconButton
+              icon="menu"
+              tone="onPrimary"
+              label={t('openMenu')}
+              onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+            />
+          ) : (
+            <IconButton
+              icon="arrow-left"
+              tone="onPrimary"
+              label={t('back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <Column flex={1} gap={0} style={styles.titles}>
+            <Text role="heading" variant="header" tone="onPrimary" numberOfLines={1}>
+              {title}
             </Text>
-          ) : null}
-        </Column>
-        <View
-          accessible
-          role="img"
-          aria-label={t(`connectivity.${connectivity}`)}
-          style={[styles.dot, {backgroundColor: dotColor, borderColor: colors.onPrimary}]}
-        />
-        {headerButtons}
-        {isTabRoot && <NotificationBell />}
-        {menuActions.length > 0 && <OverflowMenu actions={menuActions} />}
-      </Row>
+            {subtitle ? (
+              <Text variant="caption" tone="onPrimary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <View
+            accessible
+            role="img"
+            aria-label={t(`connectivity.${connectivity}`)}
+            style={[styles.dot, {backgroundColor: dotColor, borderColor: colors.onPrimary}]}
+          />
+          {headerButtons}
+          {isTabRoot && <NotificationBell />}
+          {menuActions.length > 0 && <OverflowMenu actions={menuActions} />}
+        </Row>
+      </View>
       {connectivity !== 'online' && (
         <View role="status" style={[styles.offlineBar, {backgroundColor: colors.warning}]}>
           <Text variant="captionStrong" align="center" style={{color: colors.page}}>
@@ -89,16 +89,20 @@ export function Screen({
           </Text>
         </View>
       )}
-      <View style={[styles.body, !hasTabBar && {paddingBottom: insets.bottom}]}>{children}</View>
+      <View
+        style={[styles.contentColumn, styles.body, !hasTabBar && {paddingBottom: insets.bottom}]}>
+        {children}
+      </View>
     </KeyboardInsetView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  header: {paddingHorizontal: 6, paddingBottom: 6},
+  contentColumn: {width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center'},
+  header: {padding: 6},
   titles: {paddingLeft: 6},
   dot: {width: 11, height: 11, borderRadius: 6, borderWidth: 1.5, marginHorizontal: 10},
   offlineBar: {paddingHorizontal: 16, paddingVertical: 5},
-  body: {flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center'},
+  body: {flex: 1},
 });

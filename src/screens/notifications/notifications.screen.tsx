@@ -47,7 +47,7 @@ export function NotificationsScreen() {
       }>
       <PagedList
         query={query}
-        keyExtractor={notification => String(notification.id)}
+        keyExtractor={notification => notification.id}
         renderItem={({item}) => (
           <NotificationCard notification={item} onPress={() => openNotification(item)} />
         )}

@@ -7,9 +7,9 @@ import {QueryView} from '../../components/QueryView';
 import {ActionBar, ScrollBody} from '../../components/ScrollBody';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
+import {QuantityCard} from '../../components/variants/QuantityCard';
 import {useGetThreadQuery} from '../../services/ordersApi';
 import {Screen} from '../layout/Screen';
-import {BreakdownTable} from './components/BreakdownTable';
 import {OfferActions} from './components/OfferActions';
 import {OfferExchange} from './components/OfferExchange';
 import {OfferStatus} from './components/OfferStatus';
@@ -45,8 +45,13 @@ export function OfferDetailScreen({route}: ScreenProps<'OfferDetail'>) {
                   </Card>
                 </>
               )}
-              {thread.breakdown.length > 0 && <BreakdownTable breakdown={thread.breakdown} />}
               <ThreadLinks thread={thread} />
+              {thread.breakdown.length > 0 && (
+                <>
+                  <SectionTitle title={t('breakdown')} />
+                  <QuantityCard variants={thread.breakdown} />
+                </>
+              )}
             </ScrollBody>
             {isOfferLive(thread.offerState) && <OfferActions thread={thread} />}
             {isAccepted && (

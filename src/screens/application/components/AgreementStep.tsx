@@ -67,6 +67,7 @@ export function AgreementStep({
   return (
     <WizardStep
       {...stepProps}
+      needsConnection
       form={form}
       scrollRef={scrollRef}
       title={t('agreementTitle')}

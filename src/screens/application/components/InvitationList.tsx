@@ -7,6 +7,7 @@ import {NoticeCard} from '../../../components/NoticeCard';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {Text} from '../../../components/Text';
+import {useIsOnline} from '../../../context/connectivityContext';
 import {sessionRefreshed} from '../../../features/authSlice';
 import {useShowFailure} from '../../../hooks/useShowFailure';
 import {useAppDispatch} from '../../../hooks/useStore';
@@ -15,6 +16,7 @@ import {useAcceptInvitationMutation, useDeclineInvitationMutation} from '../../.
 function InvitationCard({memberId, businessName, ownerName, ownerEmail}: Invitation) {
   const {t} = useTranslation('application');
   const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
   const showFailure = useShowFailure();
   const [acceptInvitation, {isLoading: isJoining}] = useAcceptInvitationMutation();
   const [declineInvitation] = useDeclineInvitationMutation();
@@ -42,7 +44,14 @@ function InvitationCard({memberId, businessName, ownerName, ownerEmail}: Invitat
           label={t('decline')}
           onPress={() => setIsDeclining(true)}
         />
-        <Button isCompact flex={2} label={t('join')} isLoading={isJoining} onPress={joinBusiness} />
+        <Button
+          isCompact
+          flex={2}
+          label={t('join')}
+          isLoading={isJoining}
+          disabled={!isOnline}
+          onPress={joinBusiness}
+        />
       </ButtonRow>
       {isDeclining && (
         <ConfirmSheet

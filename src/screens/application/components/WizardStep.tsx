@@ -6,8 +6,10 @@ import type {ScrollView} from 'react-native';
 import {Button, ButtonRow} from '../../../components/Button';
 import {FormError} from '../../../components/form/Field';
 import {Column} from '../../../components/Layout';
+import {OfflineNotice} from '../../../components/OfflineNotice';
 import {ActionBar, ScrollBody} from '../../../components/ScrollBody';
 import {Text} from '../../../components/Text';
+import {useIsOnline} from '../../../context/connectivityContext';
 import {GUTTER} from '../../../utils/theme';
 import type {ApplicationDraft} from '../useApplicationDraft';
 
@@ -24,6 +26,8 @@ interface WizardStepProps<Values extends FieldValues, Output>
   title: string;
   description: string;
   submitLabel: string;
+  /** `onSubmit` calls the server, so it is disabled offline. */
+  needsConnection?: boolean;
   scrollRef?: Ref<ScrollView>;
   onChange: (values: Values) => void;
 }
@@ -34,6 +38,7 @@ export function WizardStep<Values extends FieldValues, Output>({
   title,
   description,
   submitLabel,
+  needsConnection,
   scrollRef,
   onChange,
   onSubmit,
@@ -43,6 +48,7 @@ export function WizardStep<Values extends FieldValues, Output>({
   const {t} = useTranslation('application');
   const {control, subscribe} = form;
   const {isSubmitting} = useFormState({control});
+  const isBlocked = !useIsOnline() && needsConnection;
   const reportValues = useEffectEvent(onChange);
 
   useEffect(
@@ -62,7 +68,7 @@ export function WizardStep<Values extends FieldValues, Output>({
         <Column gap={GUTTER}>{children}</Column>
       </ScrollBody>
       <ActionBar>
-        <FormError control={control} />
+        {isBlocked ? <OfflineNotice /> : <FormError control={control} />}
         <ButtonRow>
           {onPrevious && (
             <Button flex={1} variant="neutral" label={t('previousStep')} onPress={onPrevious} />
@@ -71,6 +77,7 @@ export function WizardStep<Values extends FieldValues, Output>({
             flex={2}
             label={submitLabel}
             isLoading={isSubmitting}
+            disabled={isBlocked}
             onPress={form.createSubmitHandler(onSubmit)}
           />
         </ButtonRow>

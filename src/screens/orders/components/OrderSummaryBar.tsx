@@ -24,10 +24,8 @@ export function OrderSummaryBar({thread}: {thread: ThreadSummary}) {
   return (
     <Touchable onPress={openOffer} style={[styles.bar, {backgroundColor: colors.card}]}>
       <Column flex={1} gap={0}>
-        <Text
-          variant="smallStrong"
-          numberOfLines={1}>{`${formatOrderQuantity(thread)} · ${priceText}`}</Text>
-        <Text variant="caption" tone={lateness ? 'danger' : 'muted'} numberOfLines={1}>
+        <Text variant="smallStrong">{`${formatOrderQuantity(thread)} · ${priceText}`}</Text>
+        <Text variant="caption" tone={lateness ? 'danger' : 'muted'}>
           {compact([lateness, t('dueOn', {date: thread.dueDate})]).join(' · ')}
         </Text>
       </Column>

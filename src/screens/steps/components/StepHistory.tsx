@@ -58,7 +58,7 @@ export function StepHistory({timeline, step}: {timeline: Timeline; step: Step}) 
       : t('history');
   return (
     <>
-      <Text variant="smallStrong">{describeAttribution(completion.attribution)}</Text>
+      <Text variant="caption">{describeAttribution(completion.attribution)}</Text>
       {step.kind === 'shipping' &&
         describeShipment(timeline)?.map(detail => <LabelledValue key={detail.label} {...detail} />)}
       {(step.kind === 'sample' || step.entries.length > 1) && (

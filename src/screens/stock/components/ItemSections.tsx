@@ -1,38 +1,23 @@
 import {joinDetails, useStockText} from '@seamlane/client/stock';
-import {formatQuantity} from '@seamlane/contract';
 import type {StockItem, StockVariant} from '@seamlane/contract/stock';
 import {getRequestTotal} from '@seamlane/contract/stock-requests';
-import {sumBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Layout';
 import {RowCard} from '../../../components/RowCard';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {Text} from '../../../components/Text';
-import {useTheme} from '../../../context/themeContext';
+import {QuantityCard} from '../../../components/variants/QuantityCard';
 import {useListStockRequestsInfiniteQuery} from '../../../services/stockApi';
-import {MIN_WIDE_QTY, VariantGrid} from './VariantGrid';
 
-function QuantityTile({variant: {qty, held}}: {variant: StockVariant}) {
+function HeldQuantity({variant: {qty, held}}: {variant: StockVariant}) {
   const {t} = useTranslation('stock');
-  const {colors} = useTheme();
   return (
-    <>
-      <View style={[styles.tile, {backgroundColor: colors.raised}]}>
-        <Text
-          variant={qty === 0 ? 'small' : 'name'}
-          tone={qty === 0 ? 'neutral' : 'text'}
-          align="center">
-          {formatQuantity(qty)}
-        </Text>
-      </View>
-      {held > 0 && (
-        <Text variant="captionStrong" tone={held > qty ? 'danger' : 'warning'} align="center">
-          {t('heldQty', {qty: held})}
-        </Text>
-      )}
-    </>
+    held > 0 && (
+      <Text variant="captionStrong" tone={held > qty ? 'danger' : 'warning'} align="center">
+        {t('heldQty', {qty: held})}
+      </Text>
+    )
   );
 }
 
@@ -42,14 +27,10 @@ export function ItemQuantities({item}: {item: StockItem}) {
     item.variants.length > 0 && (
       <>
         <SectionTitle title={t('quantities')} />
-        <Card>
-          <VariantGrid
-            variants={item.variants}
-            hasWideCells={item.onHand >= MIN_WIDE_QTY}
-            renderCell={variant => <QuantityTile variant={variant} />}
-            renderTotal={variants => formatQuantity(sumBy(variants, variant => variant.qty))}
-          />
-        </Card>
+        <QuantityCard
+          variants={item.variants}
+          renderNote={variant => <HeldQuantity variant={variant} />}
+        />
       </>
     )
   );
@@ -104,7 +85,3 @@ export function ItemPrices({item}: {item: StockItem}) {
     )
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {minHeight: 38, borderRadius: 10, justifyContent: 'center'},
-});

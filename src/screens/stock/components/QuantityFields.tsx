@@ -18,7 +18,7 @@ import {Input} from '../../../components/form/Input';
 import {TextField} from '../../../components/form/TextField';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import {MIN_WIDE_QTY, VariantGrid} from './VariantGrid';
+import {MIN_WIDE_QTY, VariantGrid} from '../../../components/variants/VariantGrid';
 
 /** A variant with the form field that holds its quantity. */
 type QuantityCell<Values extends FieldValues> = VariantName & {name: FieldPath<Values>};

@@ -29,7 +29,9 @@ export function AxisField({axis, entries, onAdd, onRename, onRemove}: AxisFieldP
   const [editedEntry, setEditedEntry] = useState<AxisEntry | null>(null);
   const labelledEntries = entries.filter(entry => entry.label !== '');
   return (
-    <Field label={t(`${axis}.label`)}>
+    <Field
+      label={t(`${axis}.label`)}
+      hint={axis === 'colours' && labelledEntries.length > 0 ? t('renameHint') : undefined}>
       <Row wrap gap={6}>
         {labelledEntries.map(entry => (
           <Row key={entry.id} gap={0} style={[styles.tag, {backgroundColor: colors.chip}]}>

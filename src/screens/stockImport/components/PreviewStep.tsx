@@ -2,9 +2,9 @@ import {IMPORT_OUTCOMES, type ImportSummary} from '@seamlane/contract/stock-shee
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Chip} from '../../../components/Chip';
+import {Chip, ChipGroup} from '../../../components/Chip';
 import {Checkbox} from '../../../components/form/Checkbox';
-import {Column, Row} from '../../../components/Layout';
+import {Column} from '../../../components/Layout';
 import {PagedList} from '../../../components/PagedList';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
@@ -90,7 +90,7 @@ export function PreviewStep({
   return (
     <>
       <ImportProgress currentStep="preview" />
-      <Row wrap gap={0} role="tablist" style={styles.tabs}>
+      <ChipGroup role="tablist" style={styles.tabs}>
         {outcomes.map(value => (
           <Chip
             key={value}
@@ -101,7 +101,7 @@ export function PreviewStep({
             onPress={() => setOutcome(value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <Column flex={1} style={styles.list}>
         <PagedList
           key={outcome}
@@ -137,7 +137,7 @@ export function PreviewStep({
 }
 
 const styles = StyleSheet.create({
-  tabs: {paddingHorizontal: GUTTER, paddingTop: 4, columnGap: 8},
+  tabs: {paddingHorizontal: GUTTER, paddingTop: 4},
   list: {overflow: 'hidden'},
   listHeader: {paddingBottom: CARD_GAP},
 });

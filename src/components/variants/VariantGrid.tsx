@@ -7,8 +7,8 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Column, Divider, Row} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
+import {Column, Divider, Row} from '../Layout';
+import {Text} from '../Text';
 
 const MAX_COLUMN_COUNT = 5;
 const MAX_WIDE_COLUMN_COUNT = 3;
