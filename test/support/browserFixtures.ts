@@ -4,11 +4,11 @@ import {sessionRoutes} from '@seamlane/contract/sessions';
 import {serveWebBuilds} from '../../server/src/platform/http/webBuilds';
 import {startTestServer} from './testServer';
 
-const PHONE_VIEWPORT = {width: 390, height: 844};
+export const PHONE_VIEWPORT = {width: 390, height: 844};
 const DESKTOP_VIEWPORT = {width: 1360, height: 900};
 
 /** Returns the local storage of an app in which `user` has signed in. */
-async function buildAppStorage(user) {
+export async function buildAppStorage(user) {
   const session = await user.call(sessionRoutes.getSession);
   return {
     'seamlane.token': user.token,
