@@ -7,7 +7,7 @@ import {reportFailure} from '../errors';
 import {getActorRooms} from './realtime';
 import type {SocketEndpoint} from './socketEndpoint';
 
-type SocketServer = Server<
+export type SocketServer = Server<
   DefaultEventsMap,
   DefaultEventsMap,
   DefaultEventsMap,

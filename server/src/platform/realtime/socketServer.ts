@@ -5,6 +5,7 @@ import type {Pool, PoolClient} from 'pg';
 import type {Logger} from 'pino';
 import {Server} from 'socket.io';
 import {createPool} from '../database/pool';
+import type {SocketServer} from './acceptSockets';
 import {createRealtime} from './realtime';
 
 const MAX_PACKET_BYTES = 100_000;
@@ -52,7 +53,7 @@ export function createSocketServer(databaseUrl: string, logger: Logger) {
     }
   });
 
-  const io = new Server({
+  const io: SocketServer = new Server({
     path: SOCKET_PATH,
     transports: ['websocket'],
     serveClient: false,
