@@ -1,4 +1,4 @@
-import type {DrawerContentComponentProps} from '@react-navigation/drawer';
+import {useDrawerStatus, type DrawerContentComponentProps} from '@react-navigation/drawer';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {hasPermission} from '@seamlane/contract';
 import {useState} from 'react';
@@ -36,8 +36,10 @@ const DESTINATIONS = [
 
 function DrawerRow({label, icon, tone, onPress}: Action) {
   const {tones} = useTheme();
+  const isClosed = useDrawerStatus() === 'closed';
   return (
     <Touchable
+      tabIndex={isClosed ? -1 : 0}
       onPress={onPress}
       style={[styles.row, tone && {backgroundColor: applyOpacity(tones[tone])}]}>
       <Icon name={icon} size={22} tone={tone} />
@@ -54,12 +56,13 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps) 
   const insets = useSafeAreaInsets();
   const {user, business, role} = useSession();
   const openScreen = useOpenScreen();
+  const isClosed = useDrawerStatus() === 'closed';
   const [isSigningOut, setIsSigningOut] = useState(false);
   const focusedName = state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0]);
   const activeScreen = DESTINATIONS.find(({screen}) => screen === focusedName)?.screen ?? 'Orders';
 
   return (
-    <Column flex={1} gap={0} style={{paddingBottom: insets.bottom}}>
+    <Column aria-hidden={isClosed} flex={1} gap={0} style={{paddingBottom: insets.bottom}}>
       <Column
         align="center"
         gap={10}

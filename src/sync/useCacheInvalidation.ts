@@ -1,12 +1,25 @@
+import {useRef} from 'react';
 import {useSocketEvent} from '../hooks/useSocketEvent';
 import {useAppDispatch} from '../hooks/useStore';
 import {api, TAG_TYPES} from '../services/api';
 
+type Tags = Parameters<typeof api.util.invalidateTags>[0];
+
+const BATCH_WINDOW_MS = 300;
+
 /** Refetches what a socket event changed, and everything on screen after a reconnection. */
 export function useCacheInvalidation(): void {
   const dispatch = useAppDispatch();
-  const invalidateTags = (...tags: Parameters<typeof api.util.invalidateTags>[0]) =>
-    dispatch(api.util.invalidateTags(tags));
+  const invalidateTags = (...tags: Tags) => dispatch(api.util.invalidateTags(tags));
+  const batchedTags = useRef<Tags>([]);
+
+  /** A burst of chat events causes one refetch, which starts after the message is on screen. */
+  function batchInvalidation(...tags: Tags) {
+    if (batchedTags.current.length === 0) {
+      setTimeout(() => invalidateTags(...batchedTags.current.splice(0)), BATCH_WINDOW_MS);
+    }
+    batchedTags.current.push(...tags);
+  }
 
   useSocketEvent('connect', () => invalidateTags(...TAG_TYPES));
   useSocketEvent('access.updated', () => invalidateTags(...TAG_TYPES));
@@ -34,9 +47,11 @@ export function useCacheInvalidation(): void {
     invalidateTags('Todo', {type: 'Order', id}, {type: 'TechPack', id}),
   );
   useSocketEvent('message.created', ({threadId: id}) =>
-    invalidateTags('Orders', {type: 'Order', id}),
+    batchInvalidation('Orders', {type: 'Order', id}),
   );
-  useSocketEvent('thread.read', ({threadId: id}) => invalidateTags('Orders', {type: 'Order', id}));
+  useSocketEvent('thread.read', ({threadId: id}) =>
+    batchInvalidation('Orders', {type: 'Order', id}),
+  );
   useSocketEvent('stock.updated', () => invalidateTags('Stock', 'Scorecard'));
   useSocketEvent('stockRequest.updated', () => invalidateTags('StockRequests', 'Stock', 'Todo'));
 }

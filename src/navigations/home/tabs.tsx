@@ -3,13 +3,13 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../../components/Icon';
 import {usePermission} from '../../context/sessionContext';
 import {useTheme} from '../../context/themeContext';
 import {OrdersScreen} from '../../screens/orders/orders.screen';
-import {applyOpacity, FONT_FAMILY} from '../../utils/theme';
+import {applyOpacity, FONT_FAMILY, MAX_CONTENT_WIDTH} from '../../utils/theme';
 import {SettingsStack} from '../settings/stack';
 import {StockStack} from '../stock/stack';
 import {TeamStack} from '../team/stack';
@@ -37,6 +37,7 @@ export function HomeTabs() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
   const canReadStock = usePermission('stock.read');
   const canManageTeam = usePermission('team.manage');
 
@@ -46,12 +47,14 @@ export function HomeTabs() {
         headerShown: false,
         tabBarActiveTintColor: colors.primaryText,
         tabBarInactiveTintColor: colors.muted,
+        tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [
           styles.bar,
           {
             height: TAB_BAR_HEIGHT + insets.bottom,
+            paddingHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
             boxShadow: `0 -4px 10px ${applyOpacity(colors.shadow, 0.06)}`,
           },
         ],

@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -84,9 +84,9 @@ function ThreadChat({threadId}: {threadId: string}) {
 }
 
 /** A thread's chat, filling its parent. Mount it only while it is visible: it marks messages as read. */
-export function ChatPanel({threadId}: {threadId: string}) {
+export const ChatPanel = memo(function ChatPanel({threadId}: {threadId: string}) {
   return <ThreadChat key={threadId} threadId={threadId} />;
-}
+});
 
 const styles = StyleSheet.create({
   footer: {borderTopWidth: 1, paddingHorizontal: 8, paddingBottom: 8},

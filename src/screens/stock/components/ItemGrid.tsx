@@ -1,7 +1,7 @@
 import type {StockListItem} from '@seamlane/contract/stock';
 import {memo, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '../../../components/FloatingActions';
 import {PagedList} from '../../../components/PagedList';
 import {SwipeActions} from '../../../components/SwipeActions';
@@ -9,10 +9,12 @@ import {useIsOnline} from '../../../context/connectivityContext';
 import {useOpenScreen} from '../../../hooks/useOpenScreen';
 import {useToday} from '../../../hooks/useServerTime';
 import {useShowFailure} from '../../../hooks/useShowFailure';
-import {CARD_GAP, GUTTER} from '../../../utils/theme';
+import {CARD_GAP, GUTTER, MAX_CONTENT_WIDTH} from '../../../utils/theme';
 import {ItemGridSkeleton} from '../skeleton';
 import {useConfirmItems} from '../useConfirmItems';
 import {ItemCard} from './ItemCard';
+
+const MIN_COLUMN_WIDTH = 180;
 
 type ListProps = ComponentProps<typeof PagedList<StockListItem>>;
 
@@ -60,10 +62,11 @@ const GridCell = memo(function GridCell({onToggle, ...cardProps}: GridCellProps)
 
 export function ItemGrid({selectedIds, onToggle, ...listProps}: ItemGridProps) {
   const today = useToday();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   return (
     <PagedList
       {...listProps}
-      numColumns={2}
+      numColumns={Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH))}
       skeleton={<ItemGridSkeleton />}
       keyExtractor={item => item.id}
       renderItem={({item}) => (
