@@ -1,6 +1,7 @@
 export * from './apiClient';
 export * from './commonTexts';
 export * from './failures';
+export * from './joinDetails';
 export * from './saveBlob';
 export * from './socket';
 export * from './useErrorText';

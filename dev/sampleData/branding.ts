@@ -7,7 +7,7 @@ const RUST = '#C8643B';
 
 const wrapSvg = (width, height, markup) =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="${width * 4}" height="${height * 4}" viewBox="0 0 ${width} ${height}">${markup}</svg>`;
-const placeMarkup = (markup, x, y, scale) =>
+const transformMarkup = (markup, x, y, scale) =>
   `<g transform="translate(${x} ${y}) scale(${scale})">${markup}</g>`;
 
 /** 168 × 30 */
@@ -19,10 +19,10 @@ const drawPeaks = colour =>
 /** 200 × 200 */
 const BADGE = `<circle cx="100" cy="100" r="96" fill="${NAVY}"/>
   <circle cx="100" cy="100" r="87" fill="none" stroke="${ECRU}" stroke-width="2" stroke-dasharray="5 4"/>
-  ${placeMarkup(drawPeaks(ECRU), 49, 44, 0.85)}${placeMarkup(drawWordmark(ECRU), 50, 128, 0.6)}`;
+  ${transformMarkup(drawPeaks(ECRU), 49, 44, 0.85)}${transformMarkup(drawWordmark(ECRU), 50, 128, 0.6)}`;
 
 const WOVEN_LABEL = `<rect width="240" height="120" fill="${NAVY}"/>
-  ${placeMarkup(drawPeaks(ECRU), 87, 20, 0.55)}${placeMarkup(drawWordmark(ECRU), 61, 78, 0.7)}
+  ${transformMarkup(drawPeaks(ECRU), 87, 20, 0.55)}${transformMarkup(drawWordmark(ECRU), 61, 78, 0.7)}
   <path d="M120 0v120" stroke="#888" stroke-opacity=".2" stroke-width="240" stroke-dasharray=".6 1.2"/>
   <path d="M12 0v120M228 0v120" stroke="${ECRU}" stroke-dasharray="5 3"/>`;
 
@@ -43,19 +43,19 @@ export async function drawBrandFiles() {
       'kalvia-peaks.png',
       140,
       100,
-      placeMarkup(drawPeaks(NAVY), 10, 10, 1),
+      transformMarkup(drawPeaks(NAVY), 10, 10, 1),
     ),
     wordmark: await createPngFile(
       'kalvia-wordmark.png',
       188,
       50,
-      placeMarkup(drawWordmark(NAVY), 10, 10, 1),
+      transformMarkup(drawWordmark(NAVY), 10, 10, 1),
     ),
     neckPrint: await createPngFile(
       'kalvia-neck-print.png',
       188,
       50,
-      placeMarkup(drawWordmark(RUST), 10, 10, 1),
+      transformMarkup(drawWordmark(RUST), 10, 10, 1),
     ),
     badge: await createPngFile('kalvia-badge.png', 200, 200, BADGE),
     wovenLabel: await createPngFile('main-label.png', 240, 120, WOVEN_LABEL),
@@ -65,7 +65,7 @@ export async function drawBrandFiles() {
 
 /** Returns the garment with the chest logo in position and its distance from the shoulder. */
 export async function drawPlacementMockUp(kind: GarmentKind, colour: string) {
-  const overlay = `${placeMarkup(drawPeaks(ECRU), 224, 138, 0.28)}
+  const overlay = `${transformMarkup(drawPeaks(ECRU), 224, 138, 0.28)}
     <path d="M218 132h46v34h-46ZM241 132V82M235 82h12" fill="none" stroke="#FF5A7A" stroke-dasharray="3 2"/>`;
   return new File([await drawGarment(kind, colour, overlay)], `${kind}-logo-placement.png`);
 }

@@ -1,13 +1,20 @@
 /** Saves the README's pictures, taken from the built product with the sample data. */
 import {mkdir} from 'node:fs/promises';
 import {resolve} from 'node:path';
-import {chromium, type Browser, type BrowserContextOptions} from '@playwright/test';
+import {
+  chromium,
+  type Browser,
+  type BrowserContextOptions,
+  type Page,
+  type Request,
+} from '@playwright/test';
 import {buildAppPath, PALETTES} from '@seamlane/contract';
 import sharp from 'sharp';
 import {serveWebBuilds} from '../../server/src/platform/http/webBuilds';
 import {loadSampleData} from '../../test/support/sampleData';
 import createTemplateDatabase from '../../test/support/templateDatabase';
 import {startTestServer} from '../../test/support/testServer';
+import {waitUntil} from '../../test/support/waitUntil';
 import {STYLES} from '../sampleData/styles';
 import {TEST_PASSWORD} from '../support/accounts';
 import {CHROMIUM_LAUNCH_OPTIONS} from '../support/chromium';
@@ -16,6 +23,8 @@ const OUTPUT_DIRECTORY = 'docs/images';
 const OWNER_EMAIL = 'owner@harbour.example';
 const PHONE = {viewport: {width: 390, height: 844}, deviceScaleFactor: 1.5};
 const DESKTOP = {viewport: {width: 1360, height: 850}, deviceScaleFactor: 1.5};
+/** Playwright's own `networkidle` waits 500 ms, which can end before a list requests its pictures. */
+const IDLE_DURATION_MS = 4000;
 const PHONE_GAP = 32;
 const PHONE_CORNER_RADIUS = 36;
 
@@ -24,9 +33,23 @@ interface Target extends BrowserContextOptions {
   path: string;
 }
 
+/** Returns a function that tells whether `page` has had no request in flight for `IDLE_DURATION_MS`. */
+function watchNetwork(page: Page) {
+  const pendingRequests = new Set<Request>();
+  let lastResponseAt = Date.now();
+  function endRequest(request: Request) {
+    pendingRequests.delete(request);
+    lastResponseAt = Date.now();
+  }
+  page.on('request', request => pendingRequests.add(request));
+  page.on('requestfinished', endRequest).on('requestfailed', endRequest);
+  return () => pendingRequests.size === 0 && Date.now() - lastResponseAt > IDLE_DURATION_MS;
+}
+
 /** Opens `path`, signs in through its form, and returns a PNG of the page. */
 async function capturePage(browser: Browser, baseURL: string, {email, path, ...options}: Target) {
   const page = await browser.newPage({baseURL, ...options});
+  const isNetworkIdle = watchNetwork(page);
   await page.goto(path);
   const passwordInput = page.locator('input[type=password]');
   await page.getByRole('textbox').first().fill(email);
@@ -34,7 +57,7 @@ async function capturePage(browser: Browser, baseURL: string, {email, path, ...o
   await passwordInput.press('Enter');
   await passwordInput.waitFor({state: 'detached'});
   await page.getByRole('heading').first().waitFor();
-  await page.goto(path, {waitUntil: 'networkidle'});
+  await waitUntil(isNetworkIdle, 60_000);
   const screenshot = await page.screenshot();
   await page.close();
   return screenshot;

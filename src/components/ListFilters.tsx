@@ -3,6 +3,9 @@ import {StyleSheet} from 'react-native';
 import {CARD_GAP, GUTTER} from '../utils/theme';
 import {Column} from './Layout';
 
+/** The content style of the list beneath `ListFilters`. */
+export const FILTERED_LIST_STYLE = {padding: GUTTER, paddingTop: 6};
+
 /** The search bar and chips that stay fixed above a list. */
 export function ListFilters({children}: PropsWithChildren) {
   return (

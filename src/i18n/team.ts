@@ -50,6 +50,6 @@ export const team = defineTexts({
   assignTitle: {en: 'Assign members', zh: '分配成员'},
   assignSubtitle: {
     en: 'They get its chat, steps and tech pack.',
-    zh: '他们可使用该订单的聊天、进度和工艺单。',
+    zh: '他们可使用该订单的沟通、进度和工艺单。',
   },
 });

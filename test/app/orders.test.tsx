@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {offerRoutes} from '@seamlane/contract/offers';
 import {orderRoutes} from '@seamlane/contract/orders';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {addHours} from 'date-fns';
 import {OfferDetailScreen} from '../../src/screens/orders/offerDetail.screen';
+import {OrderDetailScreen} from '../../src/screens/orders/orderDetail.screen';
 import {OrdersScreen} from '../../src/screens/orders/orders.screen';
 import {api} from '../../src/services/api';
 import {createFakeServices} from '../support/fakeServices';
@@ -135,4 +136,20 @@ test('an unreachable server disables Accept with a notice', async () => {
 
   await screen.findByText(/This needs a connection/);
   expect(queryAcceptButton()).toBeDisabled();
+});
+
+test('an order link without a known tab opens the chat', async () => {
+  await renderWithOffer(OrderDetailScreen);
+
+  expect(await screen.findByRole('tab', {name: 'Chat'})).toBeSelected();
+});
+
+test('an order that the server refuses has no composer', async () => {
+  const {apiClient, refetchQueries} = await renderWithOffer(OrderDetailScreen);
+  await screen.findByText('SL-1001');
+  apiClient.failWith(orderRoutes.getThread, 'not_found');
+
+  await refetchQueries();
+
+  await waitFor(() => expect(screen.queryByRole('button', {name: 'Send'})).toBeNull());
 });

@@ -1,3 +1,4 @@
+export * from '../joinDetails';
 export * from './requests';
 export * from './texts';
 export * from './useStockText';

@@ -8,16 +8,12 @@ import {
 import {getLineQty, isHoldActive, type StockRequest} from '@seamlane/contract/stock-requests';
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
+import {joinDetails} from '../joinDetails';
 import {useOrderFormat} from '../orders';
 import {useLanguage} from '../useLanguage';
 
 const MAX_LISTED_CHANGES = 4;
 const NO_BREAK_SPACE = '\u00A0';
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return compact(parts).join(' · ');
-}
 
 /** Returns each colour of a request with text such as `S: 120 · M: 80`. */
 export function summarizeRequestLines({lines}: StockRequest) {

@@ -2,14 +2,12 @@ import {REQUEST_SECTION_FILTERS, type RequestSection} from '@seamlane/client/sto
 import type {StockRequest} from '@seamlane/contract/stock-requests';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {ChipTabs} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
-import {ListFilters} from '../../components/ListFilters';
+import {FILTERED_LIST_STYLE, ListFilters} from '../../components/ListFilters';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {PagedList} from '../../components/PagedList';
 import {useGetStockSummaryQuery, useListStockRequestsInfiniteQuery} from '../../services/stockApi';
-import {GUTTER} from '../../utils/theme';
 import {Screen} from '../layout/Screen';
 import {RequestCard} from './components/RequestCard';
 import {RequestControls} from './components/RequestControls';
@@ -41,7 +39,7 @@ export function StockRequestsScreen() {
         key={section}
         query={requestsQuery}
         keyExtractor={request => request.id}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={FILTERED_LIST_STYLE}
         ListEmptyComponent={<EmptyState icon="inbox-outline" message={t(`empty.${section}`)} />}
         renderItem={({item: request}) => (
           <RequestCard request={request}>
@@ -57,5 +55,3 @@ export function StockRequestsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({list: {padding: GUTTER, paddingTop: 6}});

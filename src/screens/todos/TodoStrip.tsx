@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useToday} from '../../hooks/useServerTime';
 import {useListTodosQuery} from '../../services/insightsApi';
-import {GUTTER} from '../../utils/theme';
+import {CARD_GAP, GUTTER} from '../../utils/theme';
 import {TodoCard} from './components/TodoCard';
 
 /** Offers and steps become due as time passes, which no socket event announces. */
@@ -39,6 +39,6 @@ export function TodoStrip() {
 
 const styles = StyleSheet.create({
   // The negative margin offsets the padding that keeps the cards' shadows from being clipped.
-  strip: {flexGrow: 0, flexShrink: 0, marginBottom: -GUTTER},
-  content: {paddingHorizontal: GUTTER, paddingVertical: 12, gap: 8},
+  strip: {flexGrow: 0, flexShrink: 0, marginBottom: -CARD_GAP},
+  content: {paddingHorizontal: GUTTER, paddingVertical: CARD_GAP, gap: 8},
 });

@@ -3,6 +3,7 @@ import {NOTIFICATION_TOGGLES, type NotificationToggle} from '@seamlane/contract/
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../../components/Icon';
 import {LinkRow, SettingsGroup, SwitchRow} from '../../../components/SettingsGroup';
+import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
 import {showToast} from '../../../components/Toast';
 import {useIsOnline} from '../../../context/connectivityContext';
 import {useShowFailure} from '../../../hooks/useShowFailure';
@@ -39,6 +40,13 @@ export function NotificationSettings() {
 
   return (
     <SettingsGroup title={t('common:notifications')}>
+      {!isError && !settings && (
+        <Skeleton>
+          {NOTIFICATION_TOGGLES.map(toggle => (
+            <SkeletonBlock key={toggle} height={46} />
+          ))}
+        </Skeleton>
+      )}
       {isError && !settings && (
         <LinkRow
           icon="cloud-alert-outline"
@@ -57,17 +65,20 @@ export function NotificationSettings() {
           onPress={requestPermission}
         />
       )}
-      {NOTIFICATION_TOGGLES.map(toggle => (
-        <SwitchRow
-          key={toggle}
-          icon={TOGGLE_ICONS[toggle]}
-          title={toggle === 'push' || toggle === 'mail' ? t(toggle) : t(`labels:topic.${toggle}`)}
-          hint={t(`hint.${toggle}`)}
-          value={settings?.[toggle] ?? false}
-          disabled={!settings || !isOnline}
-          onChange={isEnabled => setToggle({body: {toggle, isEnabled}}).unwrap().catch(showFailure)}
-        />
-      ))}
+      {settings &&
+        NOTIFICATION_TOGGLES.map(toggle => (
+          <SwitchRow
+            key={toggle}
+            icon={TOGGLE_ICONS[toggle]}
+            title={toggle === 'push' || toggle === 'mail' ? t(toggle) : t(`labels:topic.${toggle}`)}
+            hint={t(`hint.${toggle}`)}
+            value={settings[toggle]}
+            disabled={!isOnline}
+            onChange={isEnabled =>
+              setToggle({body: {toggle, isEnabled}}).unwrap().catch(showFailure)
+            }
+          />
+        ))}
     </SettingsGroup>
   );
 }

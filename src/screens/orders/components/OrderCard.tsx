@@ -1,3 +1,4 @@
+import {joinDetails} from '@seamlane/client';
 import {useOrderFormat} from '@seamlane/client/orders';
 import {isThreadWritable, STEP_KINDS} from '@seamlane/contract';
 import type {OrderProgress, ThreadSummary} from '@seamlane/contract/orders';
@@ -82,7 +83,7 @@ export const OrderCard = memo(function OrderCard({thread}: {thread: ThreadSummar
         )}
         <Column flex={1} gap={2}>
           <Text variant="captionStrong" tone="muted">
-            {`${thread.reference} · ${t(`labels:orderKind.${thread.kind}`)}`}
+            {joinDetails(thread.reference, t(`labels:orderKind.${thread.kind}`))}
           </Text>
           <Text variant="heading" numberOfLines={2}>
             {thread.title}

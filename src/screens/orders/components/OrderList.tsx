@@ -6,15 +6,13 @@ import {
 } from '@seamlane/contract/orders';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {ChipTabs} from '../../../components/Chip';
 import {EmptyState} from '../../../components/EmptyState';
-import {Column} from '../../../components/Layout';
+import {FILTERED_LIST_STYLE, ListFilters} from '../../../components/ListFilters';
 import {PagedList} from '../../../components/PagedList';
 import {SearchBar} from '../../../components/SearchBar';
 import {useSession} from '../../../context/sessionContext';
 import {useCountThreadsQuery, useListThreadsInfiniteQuery} from '../../../services/ordersApi';
-import {GUTTER} from '../../../utils/theme';
 import {OrdersSkeleton} from '../skeleton';
 import {OrderCard} from './OrderCard';
 
@@ -45,7 +43,7 @@ export function OrderList() {
 
   return (
     <>
-      <Column gap={8} style={styles.filters}>
+      <ListFilters>
         <SearchBar placeholder={t('searchOrders')} onSearch={setSearch} />
         <ChipTabs
           value={section}
@@ -56,17 +54,16 @@ export function OrderList() {
             count: formatCount(counts?.[value]),
           }))}
         />
-      </Column>
+      </ListFilters>
       <PagedList
         key={section}
         query={threadsQuery}
         skeleton={<OrdersSkeleton />}
         keyExtractor={getThreadId}
         renderItem={renderCard}
+        contentContainerStyle={FILTERED_LIST_STYLE}
         ListEmptyComponent={emptyState}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({filters: {paddingHorizontal: GUTTER, paddingTop: GUTTER}});

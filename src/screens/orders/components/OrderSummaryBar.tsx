@@ -1,6 +1,6 @@
+import {joinDetails} from '@seamlane/client';
 import {useOrderFormat} from '@seamlane/client/orders';
 import type {ThreadSummary} from '@seamlane/contract/orders';
-import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
@@ -24,9 +24,9 @@ export function OrderSummaryBar({thread}: {thread: ThreadSummary}) {
   return (
     <Touchable onPress={openOffer} style={[styles.bar, {backgroundColor: colors.card}]}>
       <Column flex={1} gap={0}>
-        <Text variant="smallStrong">{`${formatOrderQuantity(thread)} · ${priceText}`}</Text>
+        <Text variant="smallStrong">{joinDetails(formatOrderQuantity(thread), priceText)}</Text>
         <Text variant="caption" tone={lateness ? 'danger' : 'muted'}>
-          {compact([lateness, t('dueOn', {date: thread.dueDate})]).join(' · ')}
+          {joinDetails(lateness, t('dueOn', {date: thread.dueDate}))}
         </Text>
       </Column>
       <StatusPill thread={thread} />

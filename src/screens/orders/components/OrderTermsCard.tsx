@@ -1,3 +1,4 @@
+import {joinDetails} from '@seamlane/client';
 import {useOrderFormat} from '@seamlane/client/orders';
 import {isOfferLive} from '@seamlane/contract';
 import type {ThreadDetail} from '@seamlane/contract/orders';
@@ -22,7 +23,10 @@ export function OrderTermsCard({thread}: {thread: ThreadDetail}) {
             {thread.title}
           </Text>
           <Text variant="small" tone="muted">
-            {`${t(`labels:category.${thread.category}`)} · ${t(`labels:workMode.${thread.workMode}`)}`}
+            {joinDetails(
+              t(`labels:category.${thread.category}`),
+              t(`labels:workMode.${thread.workMode}`),
+            )}
           </Text>
         </Column>
       </Row>

@@ -1,4 +1,4 @@
-import {joinDetails} from '@seamlane/client/stock';
+import {joinDetails} from '@seamlane/client';
 import type {StockItem, VariantCount} from '@seamlane/contract/stock';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

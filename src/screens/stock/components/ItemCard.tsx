@@ -1,5 +1,5 @@
-import {useLanguage} from '@seamlane/client';
-import {joinDetails, useStockText} from '@seamlane/client/stock';
+import {joinDetails, useLanguage} from '@seamlane/client';
+import {useStockText} from '@seamlane/client/stock';
 import {formatCalendarDate, getCalendarDate} from '@seamlane/contract';
 import type {StockListItem} from '@seamlane/contract/stock';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,5 @@
-import {joinDetails, useStockText} from '@seamlane/client/stock';
+import {joinDetails} from '@seamlane/client';
+import {useStockText} from '@seamlane/client/stock';
 import {formatQuantity, getCalendarDate} from '@seamlane/contract';
 import {getItemTitle, type StockItem} from '@seamlane/contract/stock';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,5 @@
-import {joinDetails, useStockText} from '@seamlane/client/stock';
+import {joinDetails} from '@seamlane/client';
+import {useStockText} from '@seamlane/client/stock';
 import type {StockItem, StockVariant} from '@seamlane/contract/stock';
 import {getRequestTotal} from '@seamlane/contract/stock-requests';
 import {useTranslation} from 'react-i18next';

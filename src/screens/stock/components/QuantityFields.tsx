@@ -1,4 +1,4 @@
-import {joinDetails} from '@seamlane/client/stock';
+import {joinDetails} from '@seamlane/client';
 import {formatQuantity, quantitySchema} from '@seamlane/contract';
 import {formatVariantName, type VariantName} from '@seamlane/contract/stock';
 import {sumBy} from 'es-toolkit';

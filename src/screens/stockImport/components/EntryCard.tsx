@@ -1,8 +1,7 @@
-import {useErrorText} from '@seamlane/client';
+import {joinDetails, useErrorText} from '@seamlane/client';
 import {formatMoney, formatQuantity} from '@seamlane/contract';
 import {formatVariantName} from '@seamlane/contract/stock';
 import type {ImportEntry} from '@seamlane/contract/stock-sheets';
-import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -43,13 +42,13 @@ export function EntryCard({entry, overwriteConflicts}: EntryCardProps) {
   const {translateError} = useErrorText();
   const {outcome, fault, price, currency} = entry;
   const rowLabel = t('row', {number: entry.rowNumber});
-  const title = compact([entry.style, formatVariantName(entry)]).join(' · ');
-  const detail = compact([
+  const title = joinDetails(entry.style, formatVariantName(entry));
+  const detail = joinDetails(
     entry.sheetName,
     !fault && rowLabel,
     outcome === 'new' && price && formatMoney(price, currency),
     entry.name,
-  ]).join(' · ');
+  );
 
   return (
     <Card style={styles.card}>

@@ -1,4 +1,4 @@
-import {useErrorText} from '@seamlane/client';
+import {joinDetails, useErrorText} from '@seamlane/client';
 import {
   COLUMN_ROLES,
   findMappingError,
@@ -6,7 +6,6 @@ import {
   type ColumnRole,
   type ImportTable,
 } from '@seamlane/contract/stock-sheets';
-import {compact} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -87,10 +86,10 @@ export function TableCard({table, title, isOptional, onChange}: TableCardProps) 
   const {translateError} = useErrorText();
   const mappingError = findMappingError(table.columns.map(column => column.role));
   const {firstRowNumber: first, lastRowNumber: last} = table;
-  const detail = compact([
+  const detail = joinDetails(
     first === last ? t('row', {number: first}) : t('rowRange', {first, last}),
     table.isHidden && t('hiddenSheet'),
-  ]).join(' · ');
+  );
 
   function changeRole(columnIndex: number, role: ColumnRole) {
     const columns = table.columns.map((column, index) =>

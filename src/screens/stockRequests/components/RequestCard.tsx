@@ -1,10 +1,5 @@
-import {useErrorText, useLanguage} from '@seamlane/client';
-import {
-  getRequestTone,
-  joinDetails,
-  summarizeRequestLines,
-  useStockText,
-} from '@seamlane/client/stock';
+import {joinDetails, useErrorText, useLanguage} from '@seamlane/client';
+import {getRequestTone, summarizeRequestLines, useStockText} from '@seamlane/client/stock';
 import {formatTimestamp} from '@seamlane/contract';
 import {formatVariantName} from '@seamlane/contract/stock';
 import {

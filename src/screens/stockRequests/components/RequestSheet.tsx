@@ -1,5 +1,5 @@
-import {useSchemaForm} from '@seamlane/client';
-import {joinDetails, useStockText} from '@seamlane/client/stock';
+import {joinDetails, useSchemaForm} from '@seamlane/client';
+import {useStockText} from '@seamlane/client/stock';
 import {
   getRequestTotal,
   holdAcceptanceSchema,
