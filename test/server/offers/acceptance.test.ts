@@ -76,37 +76,43 @@ test('Accept is refused after the deadline, before the expiry job has run', asyn
   });
 });
 
-test('Accept racing the expiry job has one outcome', {repeats: RACE_REPETITIONS}, async () => {
-  const {orderId, threadIds} = await offerOrder(staff, [owner], {responseHours: 1});
-  // Only the job's clock is past the deadline, so whichever takes the lock first wins.
-  const lateContext = {...server.context, clock: {now: () => addHours(server.clock.now(), 1)}};
+test.each(range(RACE_REPETITIONS))(
+  'Accept racing the expiry job has one outcome (run %i)',
+  async () => {
+    const {orderId, threadIds} = await offerOrder(staff, [owner], {responseHours: 1});
+    // Only the job's clock is past the deadline, so whichever takes the lock first wins.
+    const lateContext = {...server.context, clock: {now: () => addHours(server.clock.now(), 1)}};
 
-  const [response] = await Promise.all([
-    sendAccept(owner, threadIds[0]),
-    expireOffers(lateContext),
-  ]);
+    const [response] = await Promise.all([
+      sendAccept(owner, threadIds[0]),
+      expireOffers(lateContext),
+    ]);
 
-  const order = await getOrder(orderId);
-  expect([response.status, order.status, order.threads[0].offerState]).toBeOneOf([
-    [200, 'accepted', 'accepted'],
-    [409, 'offered', 'expired'],
-  ]);
-});
+    const order = await getOrder(orderId);
+    expect([response.status, order.status, order.threads[0].offerState]).toBeOneOf([
+      [200, 'accepted', 'accepted'],
+      [409, 'offered', 'expired'],
+    ]);
+  },
+);
 
-test('Accept racing a cancellation has one outcome', {repeats: RACE_REPETITIONS}, async () => {
-  const {orderId, threadIds} = await offerOrder(staff, [owner]);
+test.each(range(RACE_REPETITIONS))(
+  'Accept racing a cancellation has one outcome (run %i)',
+  async () => {
+    const {orderId, threadIds} = await offerOrder(staff, [owner]);
 
-  const [response] = await Promise.all([
-    sendAccept(owner, threadIds[0]),
-    staff.call(orderRoutes.cancelOrder, {params: {orderId}, body: {reason: 'Style dropped'}}),
-  ]);
+    const [response] = await Promise.all([
+      sendAccept(owner, threadIds[0]),
+      staff.call(orderRoutes.cancelOrder, {params: {orderId}, body: {reason: 'Style dropped'}}),
+    ]);
 
-  const order = await getOrder(orderId);
-  expect([response.status, order.status, order.threads[0].offerState]).toBeOneOf([
-    [200, 'cancelled', 'accepted'],
-    [409, 'cancelled', 'withdrawn'],
-  ]);
-});
+    const order = await getOrder(orderId);
+    expect([response.status, order.status, order.threads[0].offerState]).toBeOneOf([
+      [200, 'cancelled', 'accepted'],
+      [409, 'cancelled', 'withdrawn'],
+    ]);
+  },
+);
 
 test("accepting fixes a catalog order's price, but not a custom order's", async () => {
   const catalog = await createAcceptedThread(staff, owner, {kind: 'catalog', targetPrice: '3.10'});

@@ -50,7 +50,7 @@ describe('quotes', () => {
     expect(await listUserMessages(staff, threadId)).toHaveLength(1);
   });
 
-  test('approval racing a new quote has one outcome', {repeats: 10}, async () => {
+  test.each(range(10))('approval racing a new quote has one outcome (run %i)', async () => {
     const firstId = await sendQuote(owner, threadId);
 
     const [approval, secondId] = await Promise.all([
