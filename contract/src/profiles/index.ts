@@ -1,4 +1,4 @@
-export * from './directory';
+export * from './directorySchemas';
 export * from './routes';
 export * from './rules';
 export * from './schemas';

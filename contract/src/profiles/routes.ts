@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {createPageSchema} from '../api/pagination';
 import {defineRoutes} from '../api/route';
 import {idSchema} from '../values/strings';
-import {supplierQuerySchema, supplierSchema} from './directory';
+import {supplierQuerySchema, supplierSchema} from './directorySchemas';
 import {fileReferenceSchema, profileChangesSchema, profileSchema} from './schemas';
 
 export const profileRoutes = defineRoutes({

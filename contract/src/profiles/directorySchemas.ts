@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {pageLimitSchema} from '../api/pagination';
+import {pageQuerySchema} from '../api/pagination';
 import {idSchema, searchTermSchema} from '../values/strings';
 import {
   businessStatusSchema,
@@ -13,7 +13,7 @@ import {profileSchema} from './schemas';
 /** Head office does not see a business before it submits its application. */
 export const supplierStatusSchema = businessStatusSchema.exclude(['draft']);
 
-export const supplierQuerySchema = z.object({
+export const supplierQuerySchema = pageQuerySchema.extend({
   search: searchTermSchema.describe(
     'Part of a name, city, description, certificate, category or service, in either language',
   ),
@@ -22,8 +22,6 @@ export const supplierQuerySchema = z.object({
   service: serviceSchema.optional(),
   workMode: workModeKindSchema.optional(),
   qualityLevel: qualityLevelSchema.optional(),
-  cursor: z.string().max(2000).optional(),
-  limit: pageLimitSchema,
 });
 export type SupplierQuery = z.infer<typeof supplierQuerySchema>;
 
