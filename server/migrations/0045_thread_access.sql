@@ -29,8 +29,8 @@ CREATE INDEX ON file_links (file_id);
 
 CREATE TABLE order_events (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  -- Ids are not assigned in commit order, so the event feed pages by transaction id.
-  transaction_id xid8 NOT NULL DEFAULT pg_current_xact_id(),
+  -- Ids are not assigned in commit order, so the event feed numbers each event once it has committed.
+  feed_position bigint,
   type text NOT NULL,
   order_id uuid NOT NULL REFERENCES orders,
   thread_id uuid REFERENCES threads,
@@ -40,4 +40,5 @@ CREATE TABLE order_events (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON order_events (order_id, id);
-CREATE INDEX ON order_events (transaction_id, id);
+CREATE UNIQUE INDEX ON order_events (feed_position) WHERE feed_position IS NOT NULL;
+CREATE INDEX ON order_events (id) WHERE feed_position IS NULL;

@@ -36,32 +36,39 @@ export function deleteApiKey(database: Database, keyId: string) {
   );
 }
 
-export interface FeedPosition {
-  transactionId: string;
-  id: number;
+export function lockFeed(database: Database) {
+  return database.execute(`SELECT pg_advisory_xact_lock(hashtext('seamlane.event_feed'))`);
 }
 
-export function selectFeedPosition(database: Database, eventId: number) {
-  return database.queryOptionalRow<FeedPosition>(
-    'SELECT transaction_id::text, id FROM order_events WHERE id = $1',
-    [eventId],
+/** Appends up to `maxCount` committed events to the feed. The caller holds the feed's lock. */
+export function assignFeedPositions(database: Database, maxCount: number) {
+  return database.execute(
+    `UPDATE order_events
+     SET feed_position = pending.index + (SELECT coalesce(max(feed_position), 0) FROM order_events)
+     FROM unnest(ARRAY(SELECT id FROM order_events WHERE feed_position IS NULL ORDER BY id LIMIT $1))
+       WITH ORDINALITY AS pending (id, index)
+     WHERE order_events.id = pending.id`,
+    [maxCount],
   );
 }
 
-/**
- * Selects up to `limit + 1` events. Every transaction below the snapshot's xmin has ended, so no
- * event can later appear before one that was returned.
- */
-export function selectFeedEvents(database: Database, after: FeedPosition, limit: number) {
+/** Returns undefined for an event that is not in the feed. */
+export async function selectFeedPosition(database: Database, eventId: number) {
+  const [position] = await database.queryColumn<number>(
+    'SELECT feed_position FROM order_events WHERE id = $1 AND feed_position IS NOT NULL',
+    [eventId],
+  );
+  return position;
+}
+
+export function selectFeedEvents(database: Database, afterPosition: number, limit: number) {
   return database.queryRows<FeedEvent>(
     `SELECT events.id, type, text_values AS values, events.created_at, events.order_id, orders.reference,
        thread_id, threads.business_id, actor_id
      FROM order_events events
      JOIN orders ON orders.id = events.order_id
      LEFT JOIN threads ON threads.id = events.thread_id
-     WHERE (transaction_id, events.id) > ($1::xid8, $2)
-       AND transaction_id < pg_snapshot_xmin(pg_current_snapshot())
-     ORDER BY transaction_id, events.id LIMIT $3`,
-    [after.transactionId, after.id, limit + 1],
+     WHERE feed_position > $1 ORDER BY feed_position LIMIT $2`,
+    [afterPosition, limit],
   );
 }
