@@ -1,3 +1,4 @@
+import {useWindowEvent} from '@mantine/hooks';
 import {createSocket, type SocketListeners} from '@seamlane/client';
 import {debounce, throttle} from 'es-toolkit';
 import {useEffect, useState} from 'react';
@@ -25,6 +26,7 @@ const REFRESH_EVENTS: (keyof SocketListeners)[] = [
 
 /** Keeps the socket open and refreshes what is on screen when anything changes. */
 export function useLiveUpdates(token: string): void {
+  useWindowEvent('online', () => socket.open(token));
   useEffect(() => {
     const refreshQueries = throttle(() => void refreshLiveQueries(), REFRESH_THROTTLE_MS);
     const unsubscribers = REFRESH_EVENTS.map(name => socket.subscribe(name, refreshQueries));

@@ -4,6 +4,7 @@ import {offerMessageSchema, offerRoutes} from '@seamlane/contract/offers';
 import type {OfficeThread} from '@seamlane/contract/orders';
 import {IconPlayerPause} from '@tabler/icons-react';
 import {takeRightWhile} from 'es-toolkit';
+import {useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
@@ -22,6 +23,10 @@ export function AnswerForm({thread: {threadId, offerState, exchange}}: {thread: 
   const pendingQuestions = takeRightWhile(exchange, entry => entry.kind !== 'answer').filter(
     entry => entry.kind === 'question',
   );
+  const {setFocus} = form;
+
+  // Only on mount: a question that arrives later must not take focus from another field.
+  useEffect(() => setFocus('text'), [setFocus]);
 
   async function sendAnswer(body: {text: string}) {
     await answerQuestion.mutateAsync({params: {threadId}, body});
