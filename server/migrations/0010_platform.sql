@@ -6,8 +6,11 @@ RETURN string_to_array(lower(search_text), NULL);
 -- `search_text ILIKE pattern` for a pattern of the form %term%. A term of one or two characters, such as
 -- most Chinese words, has no trigram, so it can use a GIN index on list_characters(search_text) instead.
 CREATE FUNCTION matches_pattern(search_text text, pattern text) RETURNS boolean LANGUAGE sql IMMUTABLE
-RETURN search_text ILIKE pattern
-  AND (length(pattern) > 4 OR list_characters(search_text) @> list_characters(btrim(pattern, '%\')));
+RETURN CASE WHEN length(pattern) > 4 THEN search_text ILIKE pattern
+  ELSE list_characters(search_text) @> list_characters(btrim(pattern, '%\'))
+    -- nullif keeps the planner from counting the term's selectivity twice and taking a common word for a rare one.
+    AND nullif(search_text ILIKE pattern, false) IS NOT NULL
+END;
 
 CREATE DOMAIN language_code AS text CHECK (VALUE IN ('en', 'zh'));
 CREATE DOMAIN currency_code AS text CHECK (VALUE ~ '^[A-Z]{3}$');

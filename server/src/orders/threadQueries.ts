@@ -88,7 +88,7 @@ const buildCountsStatement = createStatementBuilder(
   threads => `
     SELECT json_object_agg(sections.name, (
       SELECT count(*) FROM (SELECT FROM ${threads} AND section = sections.name LIMIT ${MAX_THREAD_COUNT}) matches
-    )) FROM unnest($1::text[]) AS sections (name)`,
+    )) FROM unnest((SELECT $1::text[])) AS sections (name)`,
   '$2',
 );
 

@@ -2,11 +2,21 @@ import type {Role} from '@seamlane/contract';
 import type {Database, QueryOptions} from '../database/database';
 import type {Actor} from './actor';
 
-export function selectActor(database: Database, tokenHash: Buffer, now: Date) {
-  return database.queryOptionalRow<Actor>(
-    `SELECT session_id, user_id, name, language, role, member_id, business_id
-     FROM session_actors WHERE token_hash = $1 AND expires_at > $2`,
-    [tokenHash, now],
+/**
+ * Returns the actor of each of `tokenHashes` in order, or null for an unknown or expired token.
+ * The subquery around $1 hides the array's length from the planner, which would otherwise plan every call.
+ */
+export function selectActors(database: Database, tokenHashes: Buffer[], now: Date) {
+  return database.queryColumn<Actor | null>(
+    `SELECT (
+       SELECT json_build_object(
+         'sessionId', session_id, 'userId', user_id, 'name', name, 'language', language,
+         'role', role, 'memberId', member_id, 'businessId', business_id
+       )
+       FROM session_actors WHERE token_hash = token.hash AND expires_at > $2
+     )
+     FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY AS token (hash, index) ORDER BY index`,
+    [tokenHashes, now],
   );
 }
 

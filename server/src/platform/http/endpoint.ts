@@ -47,11 +47,16 @@ function parseRequest<R extends Route>(route: R, request: Request) {
   } as ParsedRouteInput<R>;
 }
 
+/** Skips the content type parsing and freshness check of `response.json`. */
+function sendJsonText(response: Response, json: string) {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(json);
+}
+
 async function sendResult(route: Route, response: Response, result: unknown) {
   if (route.response === 'binary') {
     await sendDownload(response, result as Download);
   } else if (route.response) {
-    response.status(route.creates ? 201 : 200).json(result);
+    sendJsonText(response.status(route.creates ? 201 : 200), JSON.stringify(result));
   } else {
     response.status(204).end();
   }
@@ -123,8 +128,7 @@ export function defineQueryEndpoint<R extends Route & {method: 'GET'}>(
         throw validationError;
       }
       const row = await selectJsonAsActor(context.database, statement, hashToken(token), now);
-      const json = requireFound(requirePermission(row, route.permission).json);
-      response.setHeader('Content-Type', 'application/json; charset=utf-8').end(json);
+      sendJsonText(response, requireFound(requirePermission(row, route.permission).json));
     },
   };
 }
