@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import * as z from 'zod';
 import {Button} from '../../../components/Button';
 import {Field} from '../../../components/form/Field';
 import {Icon} from '../../../components/Icon';
