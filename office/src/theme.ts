@@ -45,7 +45,7 @@ export const theme = createTheme({
     },
     Modal: {
       defaultProps: {radius: 'lg', padding: 'lg'},
-      styles: {title: {fontSize: 18, fontWeight: 800}},
+      styles: {title: {fontSize: 18, fontWeight: 800, lineHeight: 1.3}},
     },
     Table: {
       defaultProps: {

@@ -24,16 +24,19 @@ test('the back office shows a notice for as long as its connection is lost', asy
   openOffice,
 }) => {
   const page = await openOffice(await createStaff(server));
-  const serverRecovery = Promise.withResolvers<void>();
+  let restoreConnection;
+  const connectionRestored = new Promise(resolve => {
+    restoreConnection = resolve;
+  });
   await page.routeWebSocket(/./, async socket => {
-    await serverRecovery.promise;
+    await connectionRestored;
     socket.connectToServer();
   });
 
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('No connection');
 
-  serverRecovery.resolve();
+  restoreConnection();
   await expect(page.getByRole('alert')).toBeHidden();
 });
 

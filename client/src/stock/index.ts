@@ -1,4 +1,3 @@
-export * from '../joinDetails';
 export * from './requests';
 export * from './texts';
 export * from './useStockText';

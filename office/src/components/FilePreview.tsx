@@ -8,7 +8,7 @@ import {useRouteDownload} from '../api/useRouteDownload';
 import {Dialog} from './Dialog';
 import {StoredImage} from './StoredImage';
 
-export function FileDownloadButton({file}: {file: StoredFile}) {
+function FileDownloadButton({file}: {file: StoredFile}) {
   const download = useRouteDownload(fileRoutes.downloadOfficeFile, file.name);
   return (
     <Button

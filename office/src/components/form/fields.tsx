@@ -1,9 +1,7 @@
 import {
-  Checkbox,
   NativeSelect,
   Textarea,
   TextInput,
-  type CheckboxProps,
   type NativeSelectProps,
   type TextareaProps,
   type TextInputProps,
@@ -56,13 +54,4 @@ export function SelectField<Values extends FieldValues, Output>({
       {...props}
     />
   );
-}
-
-export function CheckboxField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Binding<Values, Output> & CheckboxProps) {
-  const {value, ...inputProps} = useInputProps({control, name});
-  return <Checkbox {...inputProps} checked={value === 'true'} {...props} />;
 }

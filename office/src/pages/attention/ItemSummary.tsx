@@ -1,10 +1,10 @@
 import {Badge, Box, Flex, Group, Text, ThemeIcon} from '@mantine/core';
+import {joinDetails} from '@seamlane/client';
 import {useFormatDuration} from '@seamlane/client/durations';
 import {useOrderFormat} from '@seamlane/client/orders';
 import type {AttentionItem} from '@seamlane/contract/attention';
 import {quotePayloadSchema} from '@seamlane/contract/quotes';
 import {differenceInSeconds} from 'date-fns';
-import {compact} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KIND_APPEARANCES} from './kinds';
@@ -55,7 +55,7 @@ export const ItemSummary = memo(function ItemSummary({item, now}: ItemSummaryPro
             )}
           </Group>
           <Text size="sm" c="dimmed" lineClamp={2}>
-            {compact([order && businessName, detail]).join(' · ')}
+            {joinDetails(order && businessName, detail)}
           </Text>
         </Box>
         <Flex
@@ -67,7 +67,7 @@ export const ItemSummary = memo(function ItemSummary({item, now}: ItemSummaryPro
             {t(`kind.${kind}`)}
           </Text>
           <Text size="xs" c="dimmed" maw="100%" truncate>
-            {compact([order?.staffOwnerName, waitingTime]).join(' · ')}
+            {joinDetails(order?.staffOwnerName, waitingTime)}
           </Text>
         </Flex>
       </Flex>

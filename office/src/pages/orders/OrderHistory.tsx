@@ -1,8 +1,7 @@
 import {Box, Button, ScrollArea, Stack, Text} from '@mantine/core';
-import {useLanguage} from '@seamlane/client';
+import {joinDetails, useLanguage} from '@seamlane/client';
 import {formatTimestamp} from '@seamlane/contract';
 import {orderRoutes, type HistoryEntry} from '@seamlane/contract/orders';
-import {compact} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteQuery} from '../../api/hooks';
@@ -23,7 +22,7 @@ function HistoryRow({
         {t(type, {...values})}
       </Text>
       <Text size="xs" c="dimmed">
-        {compact([formatTimestamp(createdAt, language), actorName, businessName]).join(' · ')}
+        {joinDetails(formatTimestamp(createdAt, language), actorName, businessName)}
       </Text>
     </Box>
   );

@@ -1,9 +1,10 @@
 import {Checkbox, Divider, Group, ScrollArea, Stack, Text} from '@mantine/core';
+import {joinDetails} from '@seamlane/client';
 import {formatTime, isOfferLive, type OfferState} from '@seamlane/contract';
 import {matchingRoutes, type Match} from '@seamlane/contract/matching';
 import type {OfficeOrder} from '@seamlane/contract/orders';
 import {IconBuildingFactory2} from '@tabler/icons-react';
-import {compact, difference, isSubset, union, xor} from 'es-toolkit';
+import {difference, isSubset, union, xor} from 'es-toolkit';
 import {useId, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getServerTime} from '../../api/callRoute';
@@ -46,7 +47,7 @@ function SupplierOption({
           onChange={onToggle}
         />
         <Text size="xs" c="dimmed" pl={32}>
-          {compact([earlierOffer, supplier.city, localTime]).join(' · ')}
+          {joinDetails(earlierOffer, supplier.city, localTime)}
         </Text>
       </Group>
       <MatchReasons id={reasonsId} reasons={supplier.reasons} />

@@ -1,5 +1,6 @@
 import {Radio, ScrollArea, Stack, Text} from '@mantine/core';
-import {joinDetails, useStockText} from '@seamlane/client/stock';
+import {joinDetails} from '@seamlane/client';
+import {useStockText} from '@seamlane/client/stock';
 import {orderRoutes, type OfficeOrderSummary} from '@seamlane/contract/orders';
 import {compact, uniqBy} from 'es-toolkit';
 import {useState} from 'react';

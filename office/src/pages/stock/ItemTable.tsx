@@ -1,5 +1,6 @@
 import {Box, Checkbox, Group, Text, type CheckboxProps} from '@mantine/core';
-import {joinDetails, useStockText} from '@seamlane/client/stock';
+import {joinDetails} from '@seamlane/client';
+import {useStockText} from '@seamlane/client/stock';
 import {compareSizes} from '@seamlane/contract';
 import {selectPriceTier, type StockListItem} from '@seamlane/contract/stock';
 import {IconHanger} from '@tabler/icons-react';

@@ -116,7 +116,11 @@ export function RequestTable({requests, showsItem}: RequestTableProps) {
   };
   const columns: Column<StockRequest>[] = [
     {label: t('request'), renderCell: request => <RequestCell request={request} />},
-    {label: t('quantity'), width: '23%', renderCell: request => <QuantityCell request={request} />},
+    {
+      label: t('quantity'),
+      width: showsItem ? '23%' : '38%',
+      renderCell: request => <QuantityCell request={request} />,
+    },
     {label: t('status'), width: '18%', renderCell: request => <StatusCell request={request} />},
   ];
   const renderEndButton = (request: StockRequest) =>

@@ -1,5 +1,6 @@
 import {Alert, Anchor, Button, Card, Grid, Group, SimpleGrid, Stack, Text} from '@mantine/core';
-import {joinDetails, useStockText} from '@seamlane/client/stock';
+import {joinDetails} from '@seamlane/client';
+import {useStockText} from '@seamlane/client/stock';
 import {stockRoutes, type StockItem} from '@seamlane/contract/stock';
 import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';

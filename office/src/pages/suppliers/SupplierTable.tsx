@@ -1,7 +1,7 @@
 import {Badge, Group, Text} from '@mantine/core';
+import {joinDetails} from '@seamlane/client';
 import type {Profile, Supplier} from '@seamlane/contract/profiles';
 import {IconBuildingFactory2} from '@tabler/icons-react';
-import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {DataTable, type Column} from '../../components/list/DataTable';
 import {RecordLink} from '../../components/list/RecordLink';
@@ -18,7 +18,7 @@ function IdentityCell({supplier: {id, name, profile}}: {supplier: Supplier}) {
     <RecordLink
       to={`/suppliers/${id}`}
       title={name}
-      detail={compact([profile.city, getCountryName(profile.country), qualityText]).join(' · ')}
+      detail={joinDetails(profile.city, getCountryName(profile.country), qualityText)}
       photoId={profile.photos[0]?.id}
       icon={IconBuildingFactory2}
     />

@@ -64,7 +64,7 @@ export function DraftEditor({orderId, status, serverDraft}: DraftEditorProps) {
         shadow="xs"
         style={{zIndex: 10}}>
         <Stack gap="xs">
-          <Group gap="xs">
+          <Group gap="xs" justify="flex-end">
             <Group gap={4} mr="auto">
               {canPublish && (
                 <Badge color="warning">
@@ -96,12 +96,14 @@ export function DraftEditor({orderId, status, serverDraft}: DraftEditorProps) {
               onClick={() => setOpenModal('copy')}>
               {t('copy')}
             </Button>
-            <Button type="submit" variant="default" disabled={!isDirty} loading={editor.isSaving}>
-              {t('saveDraft')}
-            </Button>
-            <Button disabled={!canPublish} onClick={form.createSubmitHandler(reviewDraft)}>
-              {t('reviewAndPublish')}
-            </Button>
+            <Group gap="xs">
+              <Button type="submit" variant="default" disabled={!isDirty} loading={editor.isSaving}>
+                {t('saveDraft')}
+              </Button>
+              <Button disabled={!canPublish} onClick={form.createSubmitHandler(reviewDraft)}>
+                {t('reviewAndPublish')}
+              </Button>
+            </Group>
           </Group>
           {editor.isOutdated && isDirty && (
             <Alert color="warning" p="sm">
