@@ -6,7 +6,7 @@ export const UNITS = ['pcs', 'sets', 'pairs', 'm', 'yd', 'kg', 'rolls'] as const
 export type Unit = (typeof UNITS)[number];
 export const unitSchema = z.enum(UNITS);
 
-export const MAX_QUANTITY = 100_000_000;
+const MAX_QUANTITY = 100_000_000;
 
 /** Matches `1200`, `1,200`, `1 200`, `1'200` and `1,20,000`, with an optional zero fraction. */
 const INTEGER = /^(-?(?:\d+|[1-9]\d{0,2}(?:[, '’]\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3}))(?:\.00?)?$/;

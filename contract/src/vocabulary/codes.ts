@@ -74,7 +74,6 @@ export type WorkModeKind = (typeof WORK_MODE_KINDS)[number];
 export const workModeKindSchema = z.enum(WORK_MODE_KINDS);
 
 export const QUALITY_LEVELS = ['basic', 'mid', 'premium'] as const;
-export type QualityLevel = (typeof QUALITY_LEVELS)[number];
 export const qualityLevelSchema = z.enum(QUALITY_LEVELS);
 
 export const BUSINESS_STATUSES = [
@@ -88,7 +87,6 @@ export type BusinessStatus = (typeof BUSINESS_STATUSES)[number];
 export const businessStatusSchema = z.enum(BUSINESS_STATUSES);
 
 export const ORDER_KINDS = ['custom', 'catalog'] as const;
-export type OrderKind = (typeof ORDER_KINDS)[number];
 export const orderKindSchema = z.enum(ORDER_KINDS);
 
 export const ORDER_STATUSES = [

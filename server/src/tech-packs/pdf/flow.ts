@@ -12,7 +12,7 @@ const PARAGRAPH_GAP = 2;
 const SECTION_GAP = 14;
 const SECTION_TITLE_HEIGHT = 22;
 
-export const BODY_STYLE: TextStyle = {size: 9};
+const BODY_STYLE: TextStyle = {size: 9};
 /** Changed text is also bold, so that it stands out on a black-and-white printout. */
 export const CHANGED_STYLE = {isBold: true, color: COLORS.warning};
 
