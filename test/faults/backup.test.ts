@@ -43,7 +43,6 @@ beforeAll(async () => {
     target.databaseUrl,
     dumpPath,
   ]);
-  await target.database.execute(`UPDATE order_events SET transaction_id = '0'`);
   restoredServer = await target.startServer();
 });
 
