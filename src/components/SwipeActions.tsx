@@ -1,5 +1,5 @@
 import {useLayoutEffect, useRef, useState, type PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {useTheme} from '../context/themeContext';
 import {applyOpacity, type Tone} from '../utils/theme';
@@ -56,6 +56,7 @@ export function SwipeActions({actions, recyclingKey, children}: SwipeActionsProp
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      useNativeAnimations={Platform.OS !== 'web'}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableClose={() => setIsOpen(false)}>

@@ -1,3 +1,4 @@
+import {joinDetails} from '@seamlane/client';
 import {
   findSavedCertificate,
   findSavedWorkMode,
@@ -10,11 +11,9 @@ import {
   type Profile,
   type Site,
 } from '@seamlane/contract/profiles';
-import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useToday} from '../../hooks/useServerTime';
 
-const joinParts = (parts: (string | false)[]) => compact(parts).join(' · ');
 const describeSite = ({name, city}: Site) => `${name} (${city})`;
 
 /** Returns the texts of a proposal's card. `current` is empty when the profile has no such value. */
@@ -24,10 +23,10 @@ export function useProposalText(proposal: Proposal, profile: Profile) {
   const {field, value} = proposal;
 
   function describeTerms({moq, dispatchDays}: Proposal<'workModes'>['value']) {
-    return joinParts([
+    return joinDetails(
       moq !== null && t('profile:moqTerm', {moq}),
       dispatchDays !== null && t('profile:dispatchTerm', {count: dispatchDays}),
-    ]);
+    );
   }
 
   function describeExpiry({expiresOn}: {expiresOn: string | null}) {
@@ -49,13 +48,13 @@ export function useProposalText(proposal: Proposal, profile: Profile) {
         };
       case 'categories':
         return {
-          current: joinParts(profile.categories.map(code => t(`category.${code}`))),
-          proposed: joinParts(value.map(code => t(`category.${code}`))),
+          current: joinDetails(...profile.categories.map(code => t(`category.${code}`))),
+          proposed: joinDetails(...value.map(code => t(`category.${code}`))),
         };
       case 'services':
         return {
-          current: joinParts(profile.services.map(code => t(`service.${code}`))),
-          proposed: joinParts(value.map(code => t(`service.${code}`))),
+          current: joinDetails(...profile.services.map(code => t(`service.${code}`))),
+          proposed: joinDetails(...value.map(code => t(`service.${code}`))),
         };
       case 'workModes': {
         const saved = findSavedWorkMode(profile, value.kind);
@@ -68,12 +67,15 @@ export function useProposalText(proposal: Proposal, profile: Profile) {
       case 'certificates': {
         const saved = findSavedCertificate(profile, value.name);
         return {
-          current: saved && joinParts([saved.name, describeExpiry(saved)]),
-          proposed: joinParts([value.name, value.expiresOn !== null && describeExpiry(value)]),
+          current: saved && joinDetails(saved.name, describeExpiry(saved)),
+          proposed: joinDetails(value.name, value.expiresOn !== null && describeExpiry(value)),
         };
       }
       case 'sites':
-        return {current: joinParts(profile.sites.map(describeSite)), proposed: describeSite(value)};
+        return {
+          current: joinDetails(...profile.sites.map(describeSite)),
+          proposed: describeSite(value),
+        };
       case 'photos':
         return {
           current: t('profile:photoCount', {

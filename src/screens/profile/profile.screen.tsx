@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
+import {Button, ButtonRow} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Row} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
 import {ActionBar, ScrollBody} from '../../components/ScrollBody';
 import {usePermission} from '../../context/sessionContext';
@@ -19,7 +18,7 @@ function OwnerActions() {
   const openScreen = useOpenScreen();
   return (
     <ActionBar>
-      <Row gap={12}>
+      <ButtonRow>
         <Button
           flex={1}
           variant="secondary"
@@ -33,7 +32,7 @@ function OwnerActions() {
           label={t('editProfile')}
           onPress={() => openScreen('EditProfile')}
         />
-      </Row>
+      </ButtonRow>
     </ActionBar>
   );
 }

@@ -2,8 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {isTransientFailure, type AiDraft} from '@seamlane/contract/ai-fill';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Layout';
+import {Button, ButtonRow} from '../../../components/Button';
 import {ActionBar, ScrollBody} from '../../../components/ScrollBody';
 import {useDiscardAiDraftMutation} from '../../../services/aiFillApi';
 import {DocumentSelection} from './DocumentSelection';
@@ -48,10 +47,10 @@ export function NoProposals({draft}: {draft: AiDraft}) {
         ))}
       </ScrollBody>
       <ActionBar>
-        <Row gap={12}>
+        <ButtonRow>
           <Button flex={1} variant="secondary" label={t('fillByHand')} onPress={openEditor} />
           <Button flex={1} label={t('common:tryAgain')} onPress={() => setIsRetrying(true)} />
-        </Row>
+        </ButtonRow>
       </ActionBar>
     </>
   );

@@ -1,7 +1,6 @@
-import {useLanguage} from '@seamlane/client';
+import {joinDetails, useLanguage} from '@seamlane/client';
 import {selectText} from '@seamlane/contract';
 import type {Profile} from '@seamlane/contract/profiles';
-import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {Icon, IconTile} from '../../../components/Icon';
@@ -26,7 +25,7 @@ export function BusinessCard({profile}: {profile: Profile}) {
           <Row gap={4}>
             <Icon name="map-marker-outline" size={16} />
             <Text variant="small" tone="muted">
-              {compact([profile.city, country?.label]).join(' · ')}
+              {joinDetails(profile.city, country?.label)}
             </Text>
           </Row>
         </Column>
