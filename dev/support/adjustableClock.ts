@@ -16,5 +16,3 @@ export function createAdjustableClock() {
     },
   };
 }
-
-export type AdjustableClock = ReturnType<typeof createAdjustableClock>;

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import {createFieldError} from '../errors';
 
 /** An instant in a sort key. PostgreSQL rejects the year 0000 and large offsets, which ISO 8601 allows. */
-export const cursorTimestampSchema = timestampSchema.regex(/^2.*(Z|[+-](0\d|1[0-4]):\d\d)$/);
+const cursorTimestampSchema = timestampSchema.regex(/^2.*(Z|[+-](0\d|1[0-4]):\d\d)$/);
 
 export const timestampSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
