@@ -25,6 +25,7 @@ export function selectAttention(database: Database, filter: AttentionFilter, now
     counts: AttentionPage['counts'];
   }>(
     `WITH production AS (${SELECT_PRODUCTION}),
+     late_orders AS MATERIALIZED (SELECT order_id, late_days FROM production WHERE late_days > 0),
      sources (kind, record_id, order_id, business_id, waiting_since, text_values) AS (${SELECT_ATTENTION_SOURCES}),
      items AS (
        SELECT sources.*, array_position($3::text[], sources.kind) AS urgency_rank,
@@ -51,13 +52,13 @@ export function selectAttention(database: Database, filter: AttentionFilter, now
                SELECT json_build_object(
                  'id', id, 'reference', reference, 'title', title,
                  'staffOwnerName', (SELECT name FROM users WHERE id = staff_owner_id),
-                 'lateDays', coalesce((SELECT late_days FROM production WHERE order_id = orders.id), 0)
+                 'lateDays', coalesce(late_days, 0)
                )
                FROM orders WHERE id = page.order_id
              )
            )
          )
-         FROM page ORDER BY urgency_rank, epoch_seconds, record_id
+         FROM page LEFT JOIN late_orders USING (order_id) ORDER BY urgency_rank, epoch_seconds, record_id
        )) AS rows`,
     [
       now,

@@ -1,6 +1,6 @@
 const MAX_EXCERPT_LENGTH = 160;
 
-/** One row per order in production, with its winner's progress. `$1` is the current time. */
+/** One row per order in production, with its winner's progress. `$1` is the current time and `$2` the staff owner filter. */
 export const SELECT_PRODUCTION = `
   SELECT threads.id AS thread_id, threads.order_id, threads.business_id, threads.accepted_at,
     orders.due_date, businesses.status AS business_status, businesses.time_zone,
@@ -13,7 +13,7 @@ export const SELECT_PRODUCTION = `
   JOIN step_progress progress ON progress.thread_id = threads.id
   CROSS JOIN LATERAL (SELECT ($1::timestamptz AT TIME ZONE businesses.time_zone)::date AS today) calendar
   CROSS JOIN LATERAL (SELECT project_ship_date(progress, calendar.today) AS ship_date) projection
-  WHERE orders.status IN ('accepted', 'in_progress')`;
+  WHERE orders.status IN ('accepted', 'in_progress') AND ($2::uuid IS NULL OR orders.staff_owner_id = $2)`;
 
 const SELECT_QUESTIONS = `
   SELECT 'question', id, order_id, business_id, paused_at,

@@ -18,6 +18,8 @@ export function createPool(connectionString: string, size: number, logger: Logge
     // JIT compilation outlasts these statements, and the default page cost assumes spinning disks.
     options: '-c jit=off -c random_page_cost=1.1',
     connectionTimeoutMillis: 10_000,
+    // A closed connection loses its prepared plans, and the default closes one after 10 s.
+    idleTimeoutMillis: 600_000,
     keepAlive: true,
     // The system's default is two hours, in which a dead LISTEN connection would go unnoticed.
     keepAliveInitialDelayMillis: 10_000,
