@@ -29,8 +29,8 @@ export function summarizeRequestLines({lines}: StockRequest) {
   }));
 }
 
-/** Returns the formatters of stock values. Times are in `timeZone`, which defaults to the device's zone. */
-export function useStockText(timeZone?: string) {
+/** Returns the formatters of stock values. */
+export function useStockText() {
   const {t} = useTranslation(['stock', 'labels']);
   const language = useLanguage();
   const {formatOrderQuantity, formatPrice} = useOrderFormat();
@@ -43,7 +43,7 @@ export function useStockText(timeZone?: string) {
     describeLedgerOrigin: (entry: LedgerEntry) =>
       joinDetails(
         entry.actorName ?? t(`labels:ledgerActor.${entry.actorKind}`),
-        formatTimestamp(entry.createdAt, language, timeZone),
+        formatTimestamp(entry.createdAt, language),
       ),
     /** Returns one line for the entry's hold and one for each of its first changes. */
     listLedgerDetails: ({changes, holdQty, orderReference}: LedgerEntry, unit: Unit) => {
@@ -66,7 +66,7 @@ export function useStockText(timeZone?: string) {
         isHoldActive(request) && t('heldUntil', {day: holdUntil}),
         answeredAt &&
           answeredVia &&
-          t(`answeredVia.${answeredVia}`, {time: formatTimestamp(answeredAt, language, timeZone)}),
+          t(`answeredVia.${answeredVia}`, {time: formatTimestamp(answeredAt, language)}),
       );
     },
   };

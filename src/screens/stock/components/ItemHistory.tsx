@@ -10,7 +10,6 @@ import {Column, Divider, Row} from '../../../components/Layout';
 import {QueryView} from '../../../components/QueryView';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {Text} from '../../../components/Text';
-import {useSession} from '../../../context/sessionContext';
 import {useListStockHistoryInfiniteQuery} from '../../../services/stockApi';
 
 const REASON_ICONS: Record<LedgerReason, IconName> = {
@@ -28,7 +27,7 @@ const REASON_ICONS: Record<LedgerReason, IconName> = {
 
 function HistoryRow({entry, unit}: {entry: LedgerEntry; unit: Unit}) {
   const {t} = useTranslation('labels');
-  const {describeLedgerOrigin, listLedgerDetails} = useStockText(useSession().business?.timeZone);
+  const {describeLedgerOrigin, listLedgerDetails} = useStockText();
   const difference = entry.onHandAfter - entry.onHandBefore;
   return (
     <Row gap={12} align="flex-start">

@@ -19,7 +19,6 @@ import {NoticeCard} from '../../../components/NoticeCard';
 import {Pill} from '../../../components/Pill';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {useSession} from '../../../context/sessionContext';
 import {useTheme} from '../../../context/themeContext';
 import {useOpenScreen} from '../../../hooks/useOpenScreen';
 import {ItemPhoto} from '../../stock/components/ItemPhoto';
@@ -70,7 +69,7 @@ function RequestedItem({request}: {request: StockRequest}) {
 
 function RequestOutcome({request}: {request: StockRequest}) {
   const {t} = useTranslation(['stockRequests', 'labels']);
-  const {describeAnswer} = useStockText(useSession().business?.timeZone);
+  const {describeAnswer} = useStockText();
   return (
     <>
       {hasShortfall(request) && <Banner tone="danger" message={t('holdIsShort')} />}
@@ -93,7 +92,6 @@ function RequestOutcome({request}: {request: StockRequest}) {
 export function RequestCard({request, children}: PropsWithChildren<{request: StockRequest}>) {
   const {t} = useTranslation('labels');
   const language = useLanguage();
-  const timeZone = useSession().business?.timeZone;
   const {translateError} = useErrorText();
   const {icon, tone} = KIND_STYLES[request.kind];
   const isOpen = request.state === 'open';
@@ -105,7 +103,7 @@ export function RequestCard({request, children}: PropsWithChildren<{request: Sto
       tone={isOpen ? tone : getRequestTone(request)}
       isHighlighted={isOpen}
       title={joinDetails(t(`stockRequestKind.${request.kind}`), request.order?.reference)}
-      detail={formatTimestamp(request.createdAt, language, timeZone)}>
+      detail={formatTimestamp(request.createdAt, language)}>
       <RequestedItem request={request} />
       {request.note !== '' && <Text>{request.note}</Text>}
       {shortage && <Banner tone="warning" message={translateError(shortage)} />}

@@ -62,7 +62,7 @@ export function RequestControls({request, onOpenSheet}: RequestControlsProps) {
         <Text variant="caption" tone="muted">
           {request.linkExpiresAt
             ? t('linkActive', {
-                time: formatTimestamp(request.linkExpiresAt, language, request.timeZone),
+                time: formatTimestamp(request.linkExpiresAt, language),
               })
             : t('askWarehouse')}
         </Text>
