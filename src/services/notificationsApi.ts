@@ -1,6 +1,7 @@
 import type {Page} from '@seamlane/contract';
 import {notificationRoutes, type AppNotification} from '@seamlane/contract/notifications';
-import type {Services} from '../../models/services';
+import {useCallback} from 'react';
+import {useServices} from '../context/servicesContext';
 import {api} from './api';
 import {callRoute} from './callRoute';
 import {defineMutation, defineQuery} from './routeEndpoints';
@@ -35,9 +36,8 @@ const notificationsApi = api.injectEndpoints({
         await queryFulfilled.catch(patch.undo);
       },
     }),
-    registerDevice: build.mutation<{isPermitted: boolean}, void>({
-      async queryFn(_input, storeApi) {
-        const pushToken = await (storeApi.extra as Services).push.register();
+    registerDevice: build.mutation<{isPermitted: boolean}, string | null>({
+      async queryFn(pushToken, storeApi) {
         if (pushToken === null) {
           return {data: {isPermitted: false}};
         }
@@ -60,5 +60,14 @@ export const {
 
 /** All callers share one result, so Settings shows the outcome of the registration at launch. */
 export function useDeviceRegistration() {
-  return notificationsApi.useRegisterDeviceMutation({fixedCacheKey: 'registerDevice'});
+  const {push} = useServices();
+  const [savePushToken, result] = notificationsApi.useRegisterDeviceMutation({
+    fixedCacheKey: 'registerDevice',
+  });
+  // The permission prompt can stay open indefinitely, and a pending mutation delays every invalidation.
+  const registerDevice = useCallback(
+    async () => savePushToken(await push.register()),
+    [push, savePushToken],
+  );
+  return [registerDevice, result] as const;
 }

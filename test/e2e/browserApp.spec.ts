@@ -1,6 +1,6 @@
 import {createOwner} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
-import {createChat, listUserMessages} from '../support/chat';
+import {createChat, listUserMessages, sendMessage} from '../support/chat';
 
 const TAKEOVER_NOTICE = 'Seamlane is open in another tab.';
 
@@ -50,4 +50,17 @@ test('a message queued in one tab is delivered once by the next', async ({server
   await openSecondTab(firstTab);
 
   await expect.poll(() => listUserMessages(staff, threadId)).toMatchObject([{body: 'Queued'}]);
+});
+
+test('lists refresh while the notification prompt is unanswered', async ({server, openApp}) => {
+  const {owner, staff, threadId} = await createChat(server);
+  const page = await openApp(owner);
+  await page.addInitScript('Notification.requestPermission = () => new Promise(() => {})');
+  await page.reload();
+  await page.getByRole('tab', {name: 'Active'}).click();
+  await expect(page.getByRole('progressbar', {name: 'Steps done'})).toBeVisible();
+
+  await sendMessage(staff, threadId, 'Any news?');
+
+  await expect(page.getByRole('img', {name: '1 unread'})).toBeVisible();
 });
