@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- Stops a request for /favicon.ico until main.tsx adds the mark. -->
+    <link rel="icon" href="data:," />
     <title>Seamlane back office</title>
   </head>
   <body>

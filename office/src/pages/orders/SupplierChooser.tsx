@@ -1,11 +1,12 @@
 import {Checkbox, Divider, Group, ScrollArea, Stack, Text} from '@mantine/core';
+import {useCallbackRef} from '@mantine/hooks';
 import {joinDetails} from '@seamlane/client';
 import {formatTime, isOfferLive, type OfferState} from '@seamlane/contract';
 import {matchingRoutes, type Match} from '@seamlane/contract/matching';
 import type {OfficeOrder} from '@seamlane/contract/orders';
 import {IconBuildingFactory2} from '@tabler/icons-react';
 import {difference, isSubset, union, xor} from 'es-toolkit';
-import {useId, useState} from 'react';
+import {memo, useId, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getServerTime} from '../../api/callRoute';
 import {useRouteQuery} from '../../api/hooks';
@@ -20,10 +21,10 @@ interface SupplierOptionProps {
   offerState?: OfferState;
   isSelected: boolean;
   isDisabled: boolean;
-  onToggle: () => void;
+  onToggle: (businessId: string) => void;
 }
 
-function SupplierOption({
+const SupplierOption = memo(function SupplierOption({
   supplier,
   offerState,
   isSelected,
@@ -44,7 +45,7 @@ function SupplierOption({
           styles={{label: {fontWeight: 600}}}
           checked={isSelected}
           disabled={isDisabled}
-          onChange={onToggle}
+          onChange={() => onToggle(supplier.businessId)}
         />
         <Text size="xs" c="dimmed" pl={32}>
           {joinDetails(earlierOffer, supplier.city, localTime)}
@@ -53,7 +54,7 @@ function SupplierOption({
       <MatchReasons id={reasonsId} reasons={supplier.reasons} />
     </Stack>
   );
-}
+});
 
 interface SupplierChooserProps {
   order: OfficeOrder;
@@ -78,6 +79,9 @@ export function SupplierChooser({order, selectedIds, onChange}: SupplierChooserP
     liveIds,
   );
   const areAllSelected = selectableIds.length > 0 && isSubset(selectedIds, selectableIds);
+  const toggleSupplier = useCallbackRef((businessId: string) =>
+    onChange(xor(selectedIds, [businessId])),
+  );
 
   return (
     <Stack gap="sm">
@@ -115,7 +119,7 @@ export function SupplierChooser({order, selectedIds, onChange}: SupplierChooserP
                   offerState={offerStates.get(supplier.businessId)}
                   isSelected={selectedIds.includes(supplier.businessId)}
                   isDisabled={liveIds.includes(supplier.businessId)}
-                  onToggle={() => onChange(xor(selectedIds, [supplier.businessId]))}
+                  onToggle={toggleSupplier}
                 />
               ))}
               {items.length === 0 && (
