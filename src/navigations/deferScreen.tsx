@@ -1,5 +1,6 @@
 import {noop, once} from 'es-toolkit';
-import {Suspense, use, type ComponentType} from 'react';
+import {useEffect, useState, type ComponentType} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
 import {RowsSkeleton} from '../components/Skeleton';
 import type * as deferredScreens from './deferredScreens';
 
@@ -18,19 +19,21 @@ export function preloadScreens(): void {
   loadScreens().catch(noop);
 }
 
-/** Like `React.lazy`, but it does not suspend once the screens are preloaded. */
+/**
+ * Like `React.lazy`, but without Suspense. React restarts a suspended render on every countdown tick,
+ * so on a slow device a large screen would never replace its fallback.
+ */
 export function deferScreen<Name extends keyof DeferredScreens>(name: Name) {
-  function LoadedScreen(props: object) {
-    const Screen = (loadedScreens ?? use(loadScreens()))[name] as ComponentType;
-    return <Screen {...props} />;
-  }
-
   function DeferredScreen(props: object) {
-    return (
-      <Suspense fallback={<RowsSkeleton />}>
-        <LoadedScreen {...props} />
-      </Suspense>
-    );
+    const [screens, setScreens] = useState(loadedScreens);
+    const {showBoundary} = useErrorBoundary();
+
+    useEffect(() => {
+      loadScreens().then(setScreens, showBoundary);
+    }, [showBoundary]);
+
+    const Screen = screens?.[name] as ComponentType | undefined;
+    return Screen ? <Screen {...props} /> : <RowsSkeleton />;
   }
   return DeferredScreen as DeferredScreens[Name];
 }

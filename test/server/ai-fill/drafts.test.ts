@@ -110,7 +110,8 @@ describe('reading', {timeout: READING_TIMEOUT_MS}, () => {
     expect(draft.files.map(file => file.failureCode)).toEqual([
       'document_locked',
       'document_damaged',
-      'document_unsupported', 'document_blank',
+      'document_unsupported',
+      'document_blank',
       null,
     ]);
   });
