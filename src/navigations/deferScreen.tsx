@@ -20,8 +20,8 @@ export function preloadScreens(): void {
 }
 
 /**
- * Like `React.lazy`, but without Suspense. React restarts a suspended render on every countdown tick,
- * so on a slow device a large screen would never replace its fallback.
+ * Like `React.lazy`, but with state in place of Suspense, whose low-priority retry any other update,
+ * such as a countdown's tick, can interrupt.
  */
 export function deferScreen<Name extends keyof DeferredScreens>(name: Name) {
   function DeferredScreen(props: object) {
