@@ -1,7 +1,7 @@
 import {createOwner} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
 import {createChat, sendMessage, sendQuote} from '../support/chat';
-import {askQuestion, declineOffer, delaySample} from '../support/insights';
+import {askQuestion, declineOffer, delaySample, submitSample} from '../support/insights';
 import {offerOrder} from '../support/orders';
 import {updateProfile} from '../support/profiles';
 import {publishTechPack} from '../support/techPacks';
@@ -45,6 +45,48 @@ test('attention: a row is settled by keyboard, and focus moves to the next', asy
 
   await expect(getRows(page)).toHaveText([/Which navy/, /Which carton/]);
   await expect(getRows(page).last()).toBeFocused();
+});
+
+test('attention: a message row focuses the composer', async ({server, openOffice}) => {
+  const {staff, owner, threadId} = await createChat(server);
+  await sendMessage(owner, threadId, 'The dye lot is wrong', {urgent: true});
+  const page = await openOffice(staff);
+
+  await getRows(page).press('Enter');
+
+  await expect(page.getByRole('textbox', {name: 'Message'})).toBeFocused();
+});
+
+test('attention: a sample row puts focus one Tab before its decision', async ({
+  server,
+  openOffice,
+}) => {
+  const {staff, owner, threadId} = await createChat(server);
+  await submitSample(owner, threadId);
+  const page = await openOffice(staff);
+
+  await getRows(page).filter({hasText: 'Sample to decide'}).press('Enter');
+  await expect(page.getByRole('group', {name: 'Sample to decide'})).toBeFocused();
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('button', {name: 'Approve sample'})).toBeFocused();
+});
+
+test('attention: a quote row focuses its decision, but a later quote does not', async ({
+  server,
+  openOffice,
+}) => {
+  const {staff, owner, threadId} = await createChat(server);
+  await sendQuote(owner, threadId);
+  const page = await openOffice(staff);
+  const decision = page.getByRole('group', {name: 'Quote to decide'});
+  await getRows(page).press('Enter');
+  await expect(decision).toBeFocused();
+
+  await sendQuote(owner, threadId, {unitPrice: '4.40'});
+
+  await expect(page.getByRole('log')).toContainText(/Superseded.*4\.40 USD.*Approve/);
+  await expect(decision).not.toBeFocused();
 });
 
 test("attention: Mine hides a colleague's orders, also after a reload", async ({

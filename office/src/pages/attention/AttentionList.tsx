@@ -4,7 +4,7 @@ import {Link} from 'react-router';
 import {useServerTime} from '../../api/useServerTime';
 import classes from './attention.module.css';
 import {ItemSummary} from './ItemSummary';
-import {getItemKey, getItemPath} from './kinds';
+import {getItemFocusState, getItemKey, getItemPath} from './kinds';
 import {useRowFocus} from './useRowFocus';
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -22,6 +22,7 @@ export function AttentionList({items}: {items: AttentionItem[]}) {
             <Link
               id={rowId}
               to={getItemPath(item)}
+              state={getItemFocusState(item)}
               className={classes.link}
               onFocus={() => savePosition({rowId, index})}>
               <ItemSummary item={item} now={now} />

@@ -14,6 +14,7 @@ import {
   IconUserCheck,
   type Icon,
 } from '@tabler/icons-react';
+import type {FocusState, FocusTarget} from '../../components/useInitialFocus';
 
 export const KIND_APPEARANCES: Record<AttentionKind, {Icon: Icon; color: string}> = {
   question: {Icon: IconMessageQuestion, color: 'danger'},
@@ -29,6 +30,19 @@ export const KIND_APPEARANCES: Record<AttentionKind, {Icon: Icon; color: string}
   stock_shortfall: {Icon: IconPackageOff, color: 'neutral'},
   application: {Icon: IconUserCheck, color: 'neutral'},
 };
+
+/** A question needs no entry, because its answer box takes focus on mount. */
+const FOCUS_TARGETS: Partial<Record<AttentionKind, FocusTarget>> = {
+  urgent_message: 'composer',
+  unread_message: 'composer',
+  quote: 'quoteDecision',
+  sample: 'sampleDecision',
+  tech_pack: 'composer',
+};
+
+export function getItemFocusState({kind}: AttentionItem): FocusState {
+  return {focusTarget: FOCUS_TARGETS[kind]};
+}
 
 /** Returns the path of the page where `item` is settled. */
 export function getItemPath({kind, recordId, order}: AttentionItem): string {

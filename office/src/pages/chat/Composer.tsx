@@ -9,6 +9,7 @@ import type {KeyboardEvent, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShowFailure} from '../../components/toasts';
 import {UploadButton} from '../../components/UploadButton';
+import {useInitialFocus} from '../../components/useInitialFocus';
 import {PriceRequestModal} from './PriceRequestModal';
 import {useMessageDraft} from './useMessageDraft';
 
@@ -32,6 +33,7 @@ export function Composer({userId, threadId, pricing, searchButton, onSent}: Comp
   const showFailure = useShowFailure();
   const {draft, setDraft, isSending, sendDraft} = useMessageDraft(userId, threadId);
   const [isRequestingPrice, priceRequestModal] = useDisclosure();
+  const messageRef = useInitialFocus('composer');
   const hasTooManyFiles = draft.files.length > MAX_MESSAGE_FILES;
   const hasContent = draft.text.trim() !== '' || draft.files.length > 0;
   const canSend = hasContent && !hasTooManyFiles && !isSending;
@@ -110,6 +112,7 @@ export function Composer({userId, threadId, pricing, searchButton, onSent}: Comp
       )}
       <Group gap="xs" align="flex-start" wrap="nowrap">
         <Textarea
+          ref={messageRef}
           autosize
           flex={1}
           maxRows={6}

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
 import {ConfirmModal} from '../../components/ConfirmModal';
 import {ReasonModal} from '../../components/form/ReasonModal';
+import {useInitialFocus} from '../../components/useInitialFocus';
 
 interface QuoteProps {
   params: {threadId: string; quoteId: string};
@@ -43,13 +44,22 @@ function RejectModal({params, onClose}: Pick<QuoteProps, 'params'> & {onClose: (
 
 /** An open modal outlives `isDecidable`, so that a quote superseded meanwhile is explained, not hidden. */
 export function QuoteDecision({params, price, isDecidable}: QuoteProps & {isDecidable: boolean}) {
-  const {t} = useTranslation('quotes');
+  const {t} = useTranslation(['quotes', 'attention']);
   const [openModal, setOpenModal] = useState<'approve' | 'reject'>();
+  const buttonGroupRef = useInitialFocus('quoteDecision');
   const closeModal = () => setOpenModal(undefined);
   return (
     <>
       {isDecidable && (
-        <Group grow gap="xs">
+        <Group
+          ref={buttonGroupRef}
+          role="group"
+          aria-label={t('attention:kind.quote')}
+          tabIndex={-1}
+          className="mantine-focus-auto"
+          bdrs="md"
+          grow
+          gap="xs">
           <Button variant="default" onClick={() => setOpenModal('reject')}>
             {t('reject')}
           </Button>

@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {useRouteMutation} from '../../api/hooks';
 import {TextareaField} from '../../components/form/fields';
 import {FormModal} from '../../components/form/FormModal';
+import {useInitialFocus} from '../../components/useInitialFocus';
 
 interface DecisionModalProps {
   threadId: string;
@@ -43,13 +44,22 @@ function DecisionModal({threadId, roundId, status, onClose}: DecisionModalProps)
 
 /** An open modal outlives the buttons, so that a round decided meanwhile does not discard its text. */
 export function SampleDecisionButtons({threadId, round}: {threadId: string; round: SampleRound}) {
-  const {t} = useTranslation('steps');
+  const {t} = useTranslation(['steps', 'attention']);
   const [status, setStatus] = useState<SampleDecision['status']>();
+  const buttonGroupRef = useInitialFocus('sampleDecision');
 
   return (
     <>
       {round.status === 'submitted' && (
-        <Group gap="xs">
+        <Group
+          ref={buttonGroupRef}
+          role="group"
+          aria-label={t('attention:kind.sample')}
+          tabIndex={-1}
+          className="mantine-focus-auto"
+          bdrs="md"
+          w="fit-content"
+          gap="xs">
           <Button onClick={() => setStatus('approved')}>{t('decide.approved')}</Button>
           <Button variant="default" onClick={() => setStatus('changes_requested')}>
             {t('decide.changes_requested')}
