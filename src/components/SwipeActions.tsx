@@ -19,10 +19,11 @@ interface SwipeActionsProps extends PropsWithChildren {
   actions: Action[];
   /** In a recycling list, the row closes when this changes. */
   recyclingKey?: string;
+  disabled?: boolean;
 }
 
 /** Reveals `actions` on a swipe to the left. Each must also be reachable without the gesture. */
-export function SwipeActions({actions, recyclingKey, children}: SwipeActionsProps) {
+export function SwipeActions({actions, recyclingKey, disabled, children}: SwipeActionsProps) {
   const {tones} = useTheme();
   const swipeable = useRef<Swipeable>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -30,7 +31,7 @@ export function SwipeActions({actions, recyclingKey, children}: SwipeActionsProp
   useLayoutEffect(() => {
     swipeable.current?.reset();
     setIsOpen(false);
-  }, [recyclingKey]);
+  }, [recyclingKey, disabled]);
 
   const renderActions = () => (
     <Row aria-hidden={!isOpen} align="stretch" style={[styles.actions, !isOpen && styles.closed]}>
@@ -55,6 +56,7 @@ export function SwipeActions({actions, recyclingKey, children}: SwipeActionsProp
   return (
     <Swipeable
       ref={swipeable}
+      enabled={!disabled}
       overshootRight={false}
       useNativeAnimations={Platform.OS !== 'web'}
       renderRightActions={renderActions}

@@ -61,6 +61,12 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps) 
   const focusedName = state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0]);
   const activeScreen = DESTINATIONS.find(({screen}) => screen === focusedName)?.screen ?? 'Orders';
 
+  function openDestination(screen: (typeof DESTINATIONS)[number]['screen']) {
+    navigation.closeDrawer();
+    // Batched with closeDrawer, this would replace the browser's history entry instead of pushing one.
+    requestAnimationFrame(() => openScreen(screen));
+  }
+
   return (
     <Column aria-hidden={isClosed} flex={1} gap={0} style={{paddingBottom: insets.bottom}}>
       <Column
@@ -89,10 +95,7 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps) 
               label={t(labelKey)}
               icon={icon}
               tone={screen === activeScreen ? 'primary' : undefined}
-              onPress={() => {
-                navigation.closeDrawer();
-                openScreen(screen);
-              }}
+              onPress={() => openDestination(screen)}
             />
           ),
         )}

@@ -1,6 +1,7 @@
 import {createOwner} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
 import {createChat, listUserMessages, sendMessage} from '../support/chat';
+import {createStockItem} from '../support/stock';
 
 const TAKEOVER_NOTICE = 'Seamlane is open in another tab.';
 
@@ -27,6 +28,36 @@ test('a screen opens for the first time after the network drops', async ({server
   await page.getByRole('tab', {name: 'Settings'}).click();
 
   await expect(page.getByRole('heading', {name: 'Settings', exact: true})).toBeVisible();
+});
+
+test('Back returns from a screen that the menu opened', async ({server, openApp}) => {
+  const page = await openApp(await createOwner(server), '/stock');
+  await page.getByRole('button', {name: 'Open menu'}).click();
+  await page.getByRole('button', {name: 'Performance'}).click();
+  await expect(page).toHaveURL('/performance');
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', {name: 'Stock', exact: true})).toBeVisible();
+});
+
+test('a long-pressed stock item stays selected when the touch ends', async ({server, openApp}) => {
+  const owner = await createOwner(server);
+  await createStockItem(owner, {styleNumber: 'HL-110'});
+  await createStockItem(owner, {styleNumber: 'HL-204'});
+  const page = await openApp(owner, '/stock', {hasTouch: true, isMobile: true});
+  const {x, y} = await page.getByRole('button', {name: 'HL-110'}).boundingBox();
+  const session = await page.context().newCDPSession(page);
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{x: x + 60, y: y + 60}],
+  });
+  await expect(page.getByText('1 selected')).toBeVisible();
+  await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  await page.getByRole('checkbox', {name: 'HL-204'}).tap();
+
+  await expect(page.getByText('2 selected')).toBeVisible();
 });
 
 test('a replaced tab can take the app back', async ({server, openApp}) => {

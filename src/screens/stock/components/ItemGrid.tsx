@@ -44,18 +44,20 @@ const GridCell = memo(function GridCell({onToggle, ...cardProps}: GridCellProps)
   const openItem = () => openScreen('StockItem', {itemId: item.id});
   const toggleItem = () => onToggle(item.id);
   const confirmItem = () => void confirmItems([item.id]).catch(showFailure);
+  const isSelecting = isSelected !== undefined;
+  const canConfirm = isOnline && !item.isArchived;
 
-  if (isSelected !== undefined) {
-    return <ItemCard {...cardProps} onPress={toggleItem} />;
-  }
-  if (item.isArchived || !isOnline) {
-    return <ItemCard {...cardProps} onPress={openItem} />;
-  }
+  // The card stays mounted in every mode: a remounted one treats the end of a long press as a tap.
   return (
     <SwipeActions
       recyclingKey={item.id}
+      disabled={isSelecting || !canConfirm}
       actions={[{label: t('same'), icon: 'check', tone: 'success', onPress: confirmItem}]}>
-      <ItemCard {...cardProps} onPress={openItem} onLongPress={toggleItem} />
+      <ItemCard
+        {...cardProps}
+        onPress={isSelecting ? toggleItem : openItem}
+        onLongPress={canConfirm ? toggleItem : undefined}
+      />
     </SwipeActions>
   );
 });
