@@ -86,6 +86,8 @@ export interface Services {
   clearUserData: () => Promise<unknown>;
   /** Calls `listener` with the current state and each change. Returns a function that removes it. */
   subscribeToNetwork: (listener: (hasNetwork: boolean) => void) => () => void;
+  /** Makes a browser ask before it reloads or closes the page. Returns a function that stops it. */
+  preventUnload?: () => () => void;
   pickers: Pickers;
   fileStore: FileStore;
   /** Stores images in the cache that `StoredImage` reads, so that they show offline. */

@@ -60,6 +60,20 @@ test('a long-pressed stock item stays selected when the touch ends', async ({ser
   await expect(page.getByText('2 selected')).toBeVisible();
 });
 
+test('the browser asks before it closes an editor with unsaved changes', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createOwner(server), '/stock/new');
+  await page.getByRole('textbox', {name: 'Style number'}).click();
+  await page.keyboard.type('HL-110');
+  const dialog = page.waitForEvent('dialog');
+
+  await page.close({runBeforeUnload: true});
+
+  expect((await dialog).type()).toBe('beforeunload');
+});
+
 test('a replaced tab can take the app back', async ({server, openApp}) => {
   const firstTab = await openApp(await createOwner(server));
   const secondTab = await openSecondTab(firstTab);

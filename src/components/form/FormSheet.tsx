@@ -1,6 +1,7 @@
 import type {SchemaForm} from '@seamlane/client';
 import {useState} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
+import {usePreventUnload} from '../../hooks/usePreventUnload';
 import {DiscardSheet} from '../ConfirmSheet';
 import {Sheet, type SheetProps} from '../Sheet';
 import {SheetActions} from '../SheetActions';
@@ -27,6 +28,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...sheetProps
 }: FormSheetProps<Values, Output>) {
   const {isDirty, isSubmitting} = useFormState({control: form.control});
+  usePreventUnload(isDirty);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
   const submitForm = form.createSubmitHandler(async values => {

@@ -17,6 +17,12 @@ async function loadSentry() {
   return dsn ? (await import('./sentry')).startSentry(dsn) : null;
 }
 
+function preventUnload() {
+  const listener = (event: BeforeUnloadEvent) => event.preventDefault();
+  window.addEventListener('beforeunload', listener);
+  return () => window.removeEventListener('beforeunload', listener);
+}
+
 export function createBrowserServices(): Services {
   const serverUrl = window.location.origin;
   const socket = createSocket(serverUrl);
@@ -32,6 +38,7 @@ export function createBrowserServices(): Services {
     // Images are served with `Vary: Authorization`, so the HTTP cache gives them to no other user.
     clearUserData: () => Promise.resolve(),
     subscribeToNetwork,
+    preventUnload,
     pickers,
     fileStore,
     prefetchImages,
