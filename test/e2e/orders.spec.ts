@@ -190,3 +190,16 @@ test("the orders table's filter and sort order survive a reload", async ({server
 
   await expect(office.getByRole('table').getByRole('link')).toHaveText(['Small run', 'Large run']);
 });
+
+test("the browser's Back asks before it discards a sheet's text", async ({server, openApp}) => {
+  const owner = await createOwner(server);
+  await offerOrder(await createStaff(server), [owner], {title: 'Rib tank'});
+  const page = await openApp(owner);
+  await page.getByText('Rib tank', {exact: true}).click();
+  await page.getByRole('button', {name: 'Ask', exact: true}).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Which rib?');
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', {name: 'Discard changes?'})).toBeVisible();
+});

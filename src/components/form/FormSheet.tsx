@@ -1,11 +1,11 @@
 import type {SchemaForm} from '@seamlane/client';
 import {useState} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
-import {usePreventUnload} from '../../hooks/usePreventUnload';
 import {DiscardSheet} from '../ConfirmSheet';
 import {Sheet, type SheetProps} from '../Sheet';
 import {SheetActions} from '../SheetActions';
 import {FormError} from './Field';
+import {UnsavedChangesGuard} from './UnsavedChangesGuard';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Omit<SheetProps, 'footer'> {
   form: SchemaForm<Values, Output>;
@@ -28,7 +28,6 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...sheetProps
 }: FormSheetProps<Values, Output>) {
   const {isDirty, isSubmitting} = useFormState({control: form.control});
-  usePreventUnload(isDirty);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
   const submitForm = form.createSubmitHandler(async values => {
@@ -53,6 +52,7 @@ export function FormSheet<Values extends FieldValues, Output>({
         </SheetActions>
       }>
       {children}
+      <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
       {isConfirmingDiscard && (
         <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}

@@ -1,3 +1,0 @@
-import {defineAreaTexts} from '../i18n/areaTexts';
-
-export const chatTexts = defineAreaTexts({});
