@@ -4,7 +4,6 @@ import {accountTexts} from '../accounts/texts';
 import {aiFillTexts} from '../ai-fill/texts';
 import {apiTexts} from '../api/texts';
 import {applicationTexts} from '../applications/texts';
-import {chatTexts} from '../chat/texts';
 import {fileTexts} from '../files/texts';
 import {notificationTexts} from '../notifications/texts';
 import {offerTexts} from '../offers/texts';
@@ -30,7 +29,6 @@ export const areaTexts = [
   aiFillTexts,
   apiTexts,
   applicationTexts,
-  chatTexts,
   fileTexts,
   notificationTexts,
   offerTexts,
