@@ -31,7 +31,7 @@ export function selectUnseenNotifications(database: Database, notificationIds: n
      JOIN threads ON threads.id = unseen.thread_id
      WHERE unseen.id = ANY ($1) AND unseen.read_at IS NULL AND is_toggle_enabled(users.id, 'mail')
        AND (unseen.message_seq IS NOT NULL OR (threads.offer_state = 'open' AND threads.responded_at IS NULL))
-     ORDER BY unseen.id`,
+     ORDER BY unseen.message_seq`,
     [notificationIds],
   );
 }
