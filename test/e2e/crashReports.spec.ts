@@ -142,7 +142,7 @@ test('the app reports an unhandled error without the data in its text', async ({
 }) => {
   const {owner} = await createChat(server);
   const page = await openApp(owner);
-  await page.waitForFunction('window.onerror');
+  await page.waitForFunction(() => globalThis.onerror !== null);
   page.removeAllListeners('pageerror');
 
   await page.evaluate(
