@@ -42,6 +42,18 @@ CREATE INDEX ON orders (winner_business_id, number);
 CREATE INDEX ON orders USING gin (search_text gin_trgm_ops);
 CREATE INDEX ON orders USING gin (list_characters(search_text));
 
+-- A copy of an order from before a change, for the offers that had ended by then. Its columns follow those of orders.
+CREATE TABLE order_snapshots (
+  version_id uuid PRIMARY KEY,
+  LIKE orders,
+  FOREIGN KEY (id) REFERENCES orders
+);
+CREATE INDEX ON order_snapshots USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON order_snapshots USING gin (list_characters(search_text));
+
+CREATE VIEW order_versions AS
+SELECT id AS version_id, * FROM orders UNION ALL SELECT * FROM order_snapshots;
+
 -- One order offered to one business. Everything that a supplier sees of an order belongs to a thread.
 CREATE TABLE threads (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -61,8 +73,9 @@ CREATE TABLE threads (
   accepted_at timestamptz,
   -- When the offer ended, or the accepted order was closed or cancelled.
   ended_at timestamptz,
-  -- The due date that an ended offer keeps showing after the order's has moved.
-  frozen_due_date date,
+  -- Set on an ended offer when its order changes, because later terms concern only its rivals.
+  order_snapshot_id uuid REFERENCES order_snapshots,
+  order_version_id uuid NOT NULL GENERATED ALWAYS AS (coalesce(order_snapshot_id, order_id)) STORED,
   expiry_warned_at timestamptz,
   reminded_at timestamptz,
   -- The list of the supplier's Orders tab that holds the thread, and when the thread entered it.
@@ -79,6 +92,7 @@ CREATE TABLE threads (
   CHECK ((offer_state = 'declined') = (decline_reason IS NOT NULL))
 );
 CREATE UNIQUE INDEX threads_one_winner_per_order ON threads (order_id) WHERE offer_state = 'accepted';
+CREATE INDEX ON threads (order_version_id, business_id);
 CREATE INDEX ON threads (business_id, sent_at);
 CREATE INDEX ON threads (business_id, section, listed_at, id);
 CREATE INDEX ON threads (deadline) WHERE offer_state = 'open';

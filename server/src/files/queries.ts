@@ -9,8 +9,8 @@ import type {PreparedFile} from './prepareUpload';
  * audience except `owner`.
  *
  * - `thread`: the viewers of the thread `audienceId`
- * - `order`: the viewers of any thread of the order `audienceId`
- * - `tech_pack`: the same, while their offer is live or accepted
+ * - `order`: the viewers of the threads that show the order version `audienceId`
+ * - `tech_pack`: the viewers of the live and accepted threads of the order `audienceId`
  * - `business`, `owner`: all members, or only the owner, of the business `audienceId`
  */
 export type FileHolder = {recordId: string} & (
@@ -53,9 +53,11 @@ export function selectReadableFiles(database: Database, actor: Actor, fileIds: s
          WHEN audience = 'thread' THEN EXISTS (
            SELECT FROM thread_viewers WHERE thread_id = audience_id AND user_id = $2
          )
-         WHEN audience IN ('order', 'tech_pack') THEN EXISTS (
-           SELECT FROM thread_viewers WHERE order_id = audience_id AND user_id = $2
-             AND (audience = 'order' OR offer_state = ANY($6))
+         WHEN audience = 'order' THEN EXISTS (
+           SELECT FROM thread_viewers WHERE order_version_id = audience_id AND user_id = $2
+         )
+         WHEN audience = 'tech_pack' THEN EXISTS (
+           SELECT FROM thread_viewers WHERE order_id = audience_id AND user_id = $2 AND offer_state = ANY($6)
          )
        END
      ))`,

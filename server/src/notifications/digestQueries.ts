@@ -55,7 +55,7 @@ export function selectPendingDigest(database: Database, {userId, threadId, day}:
      JOIN thread_viewers AS viewer USING (user_id, thread_id)
      LEFT JOIN thread_reads USING (user_id, thread_id)
      JOIN users ON users.id = digests.user_id
-     JOIN orders ON orders.id = viewer.order_id
+     JOIN order_versions orders ON orders.version_id = viewer.order_version_id
      WHERE (digests.user_id, digests.thread_id, digests.day) = ($1, $2, $3) AND digests.sent_at IS NULL
        AND coalesce(thread_reads.read_seq, 0) < digests.last_seq
        AND is_toggle_enabled($1, 'mail') AND is_toggle_enabled($1, 'messages')`,

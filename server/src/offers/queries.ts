@@ -48,7 +48,7 @@ export function upsertOffers(
        ON CONFLICT (order_id, business_id) DO UPDATE SET
          offer_state = 'open', sent_at = $3, deadline = $4, paused_total_s = 0, responded_at = NULL,
          decline_reason = NULL, release_reason = NULL, accepted_at = NULL, ended_at = NULL,
-         expiry_warned_at = NULL, reminded_at = NULL, frozen_due_date = NULL
+         expiry_warned_at = NULL, reminded_at = NULL, order_snapshot_id = NULL
        WHERE threads.section = 'closed'
        RETURNING id
      )

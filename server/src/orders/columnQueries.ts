@@ -1,17 +1,9 @@
 import {AGREED_PRICE} from '../quotes/queries';
 
-/** Hides what happens to an order after the thread's own offer has ended. */
-export const VISIBLE_ORDER_STATUS = `
-  CASE WHEN threads.offer_state = 'accepted' OR (threads.offer_state = 'withdrawn' AND orders.status = 'cancelled')
-    THEN orders.status ELSE 'offered' END`;
-
-/** Hides the due date's moves after the thread's own offer has ended. */
-export const VISIBLE_DUE_DATE = 'coalesce(threads.frozen_due_date, orders.due_date)';
-
 /** The columns of the contract's `orderTermsSchema`. */
 export const ORDER_TERMS_COLUMNS = `
   orders.id AS "orderId", orders.reference, orders.title, orders.kind, orders.quantity, orders.unit,
-  ${VISIBLE_DUE_DATE} AS "dueDate", orders.target_price::text AS "targetPrice", orders.currency,
+  orders.due_date AS "dueDate", orders.target_price::text AS "targetPrice", orders.currency,
   orders.price_basis AS "priceBasis", orders.picture_file_id AS "pictureFileId"`;
 
 /** The columns of `orderBriefSchema`, except `cancelReason`, which depends on the reader. */

@@ -4,7 +4,6 @@ import {
   type OfficeOrder,
   type OrderFields,
 } from '@seamlane/contract/orders';
-import {linkPhotos} from '../files/linkService';
 import {announceOrderChange} from '../offers/events';
 import type {OfficeActor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
@@ -15,16 +14,7 @@ import {applyDueDate, validateDueDate} from './dueDateService';
 import {insertOrder, selectStockItemSupplier, updateOrderFields} from './queries';
 import {getOfficeOrder} from './readService';
 import {lockOrder} from './statusService';
-
-function linkPicture(
-  transaction: Context,
-  actor: OfficeActor,
-  orderId: string,
-  fileId: string | null,
-) {
-  const holder = {recordId: orderId, audience: 'order', audienceId: orderId} as const;
-  return linkPhotos(transaction, actor, holder, fileId ? [fileId] : []);
-}
+import {freezeEndedOffers, linkPicture} from './versionService';
 
 async function insertDraft(
   transaction: Context,
@@ -97,6 +87,7 @@ export function editOrder(
   return runTransaction(context, async transaction => {
     const order = await lockOrder(transaction, orderId, isOrderUnassigned);
     validateDueDate(transaction, fields.dueDate);
+    await freezeEndedOffers(transaction, actor, orderId);
     await linkPicture(transaction, actor, orderId, fields.pictureFileId);
     if (fields.dueDate !== order.dueDate) {
       await applyDueDate(transaction, orderId, fields.dueDate);

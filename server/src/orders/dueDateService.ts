@@ -6,9 +6,10 @@ import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
 import {respreadSteps} from '../steps/planningService';
 import {recordOrderEvents} from '../threads/events';
-import {freezeDueDate, updateDueDate} from './queries';
+import {updateDueDate} from './queries';
 import {getOfficeOrder} from './readService';
 import {lockOrder} from './statusService';
+import {freezeEndedOffers} from './versionService';
 
 export function isDueDatePast({clock, settings}: Context, dueDate: string): boolean {
   return dueDate < getCalendarDate(clock.now(), settings.OFFICE_TIME_ZONE);
@@ -20,20 +21,19 @@ export function validateDueDate(context: Context, dueDate: string): void {
   }
 }
 
-/** Changes the due date for the live and accepted threads only. The caller holds the order's lock. */
+/** Changes the due date, and fits unstarted steps to it. The caller holds the order's lock. */
 export async function applyDueDate(
   transaction: Context,
   orderId: string,
   dueDate: string,
 ): Promise<void> {
-  await freezeDueDate(transaction.database, orderId);
   await updateDueDate(transaction.database, orderId, dueDate);
   await respreadSteps(transaction, orderId);
 }
 
 export function moveDueDate(
   context: Context,
-  {userId: actorId}: OfficeActor,
+  actor: OfficeActor,
   orderId: string,
   dueDate: string,
 ): Promise<OfficeOrder> {
@@ -42,9 +42,10 @@ export function moveDueDate(
     validateDueDate(transaction, dueDate);
     if (dueDate !== order.dueDate) {
       const values = {previousDate: order.dueDate, dueDate};
+      await freezeEndedOffers(transaction, actor, orderId);
       await applyDueDate(transaction, orderId, dueDate);
       await recordOrderEvents(transaction, [
-        {type: 'order.due_date_moved', orderId, actorId, values},
+        {type: 'order.due_date_moved', orderId, actorId: actor.userId, values},
       ]);
       await announceOrderChange(transaction, orderId, {code: 'order_due_date_moved', values});
     }

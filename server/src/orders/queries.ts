@@ -79,11 +79,19 @@ export function updateOrderStatus(
   );
 }
 
-/** Keeps the order's current due date on its ended offers. */
-export function freezeDueDate(database: Database, orderId: string) {
-  return database.execute(
-    `UPDATE threads SET frozen_due_date = (SELECT due_date FROM orders WHERE id = $1)
-     WHERE order_id = $1 AND section = 'closed' AND frozen_due_date IS NULL`,
+/** Copies the order for its ended threads that have no snapshot. Returns undefined when there are none. */
+export function insertOrderSnapshot(database: Database, orderId: string) {
+  return database.queryOptionalRow<{versionId: string; pictureFileId: string | null}>(
+    `WITH ended AS (SELECT id FROM threads WHERE order_version_id = $1 AND section = 'closed'),
+     snapshot AS (
+       INSERT INTO order_snapshots
+       SELECT gen_random_uuid(), * FROM orders WHERE id = $1 AND EXISTS (SELECT FROM ended)
+       RETURNING version_id, picture_file_id
+     ),
+     updated AS (
+       UPDATE threads SET order_snapshot_id = version_id FROM snapshot WHERE id IN (SELECT id FROM ended)
+     )
+     SELECT * FROM snapshot`,
     [orderId],
   );
 }

@@ -6,13 +6,13 @@ import {
 } from '@seamlane/contract/orders';
 import type {JsonStatement} from '../platform/auth/queries';
 import {buildContainsPattern, type Database} from '../platform/database/database';
+import {VISIBLE_ORDER_JOIN, VISIBLE_ORDER_STATUS} from '../threads/queries';
 import {
   buildFulfilmentColumns,
   OFFER_DETAIL_COLUMNS,
   OFFER_SUMMARY_COLUMNS,
   ORDER_BRIEF_COLUMNS,
   ORDER_TERMS_COLUMNS,
-  VISIBLE_ORDER_STATUS,
 } from './columnQueries';
 
 /** `threads` is a row of `thread_viewers`. */
@@ -38,7 +38,9 @@ function createStatementBuilder(
 ) {
   const listSql = buildSql(ACTOR_THREADS);
   const searchSql = buildSql(
-    `${ACTOR_THREADS} AND order_id IN (SELECT id FROM orders WHERE matches_pattern(search_text, ${patternParameter}))`,
+    `${ACTOR_THREADS} AND order_version_id IN (
+      SELECT version_id FROM order_versions WHERE matches_pattern(search_text, ${patternParameter})
+    )`,
   );
   return (values: unknown[], search: string): JsonStatement =>
     search === ''
@@ -64,7 +66,7 @@ const buildPageStatement = createStatementBuilder(
     SELECT json_build_object(
       'items', array_to_json(ARRAY(
         SELECT row_to_json(item) FROM page threads
-        JOIN orders ON orders.id = threads.order_id,
+        ${VISIBLE_ORDER_JOIN},
         LATERAL (SELECT ${SUMMARY_COLUMNS}, ${buildFulfilmentColumns('$5')}) item
         WHERE position <= $4 ORDER BY position
       )),
@@ -106,7 +108,7 @@ export function selectThreadDetail(
     `SELECT ${SUMMARY_COLUMNS}, ${ORDER_BRIEF_COLUMNS}, ${OFFER_DETAIL_COLUMNS},
        ${buildFulfilmentColumns('$3')},
        CASE WHEN ${VISIBLE_ORDER_STATUS} = 'cancelled' THEN orders.cancel_reason END AS cancel_reason
-     FROM thread_viewers threads JOIN orders ON orders.id = threads.order_id
+     FROM thread_viewers threads ${VISIBLE_ORDER_JOIN}
      WHERE threads.id = $1 AND threads.user_id = $2`,
     [threadId, userId, now],
   );

@@ -3,6 +3,7 @@ import {IS_THREAD_WRITABLE} from '../chat/postingQueries';
 import {ACTOR_READS_THREAD} from '../chat/queries';
 import type {JsonStatement} from '../platform/auth/queries';
 import type {Database} from '../platform/database/database';
+import {VISIBLE_ORDER_JOIN} from '../threads/queries';
 
 const TARGET_PRICE = `json_build_object(
   'unitPrice', orders.target_price::text, 'currency', orders.currency, 'priceBasis', orders.price_basis
@@ -38,7 +39,7 @@ export function buildPricingStatement(threadId: string): JsonStatement {
           FROM price_requests WHERE thread_id = threads.id ORDER BY created_at
         )
       )
-      FROM threads JOIN orders ON orders.id = threads.order_id
+      FROM threads ${VISIBLE_ORDER_JOIN}
       WHERE threads.id = $1 AND ${ACTOR_READS_THREAD}`,
     values: [threadId],
   };

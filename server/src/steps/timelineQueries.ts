@@ -1,6 +1,6 @@
 import type {Timeline} from '@seamlane/contract/steps';
-import {VISIBLE_DUE_DATE, VISIBLE_ORDER_STATUS} from '../orders/columnQueries';
 import type {Database} from '../platform/database/database';
+import {VISIBLE_ORDER_JOIN, VISIBLE_ORDER_STATUS} from '../threads/queries';
 
 const ENTRIES_JSON = `
   SELECT coalesce(json_agg(json_build_object(
@@ -48,11 +48,11 @@ const SHIPMENT_JSON = `
 export function selectTimeline(database: Database, threadId: string, now: Date) {
   return database.queryRow<Timeline>(
     `SELECT threads.offer_state, ${VISIBLE_ORDER_STATUS} AS order_status, orders.quantity, orders.unit,
-       ${VISIBLE_DUE_DATE} AS due_date, ($2::timestamptz AT TIME ZONE businesses.time_zone)::date AS today,
-       projected_ship_date, greatest(0, projected_ship_date - ${VISIBLE_DUE_DATE}) AS late_days,
+       orders.due_date, ($2::timestamptz AT TIME ZONE businesses.time_zone)::date AS today,
+       projected_ship_date, greatest(0, projected_ship_date - orders.due_date) AS late_days,
        (${STEPS_JSON}) AS steps, (${SAMPLE_ROUNDS_JSON}) AS sample_rounds, (${SHIPMENT_JSON}) AS shipment
      FROM threads
-     JOIN orders ON orders.id = threads.order_id
+     ${VISIBLE_ORDER_JOIN}
      JOIN businesses ON businesses.id = threads.business_id
      JOIN step_progress AS progress ON progress.thread_id = threads.id
      -- The projection stops on the day that the thread ends.

@@ -1,20 +1,26 @@
 import type {OrderEventType, TextValues, ThreadReference, ThreadState} from '@seamlane/contract';
 import type {Database} from '../platform/database/database';
 
+/** Hides what happens to an order after the thread's own offer has ended. */
+export const VISIBLE_ORDER_STATUS = `
+  CASE WHEN threads.offer_state = 'accepted' OR (threads.offer_state = 'withdrawn' AND orders.status = 'cancelled')
+    THEN orders.status ELSE 'offered' END`;
+
+/** Joins `orders` to `threads` without the changes made after the thread's own offer ended. */
+export const VISIBLE_ORDER_JOIN =
+  'JOIN order_versions orders ON orders.version_id = threads.order_version_id';
+
 export interface Thread extends ThreadReference, ThreadState {
   businessId: string;
   timeZone: string;
   reference: string;
-  title: string;
-  dueDate: string;
 }
 
 /** Selects a thread that `viewerId` can read, or any thread when `viewerId` is null. */
 export function selectThread(database: Database, threadId: string, viewerId: string | null) {
   return database.queryOptionalRow<Thread>(
     `SELECT threads.id AS thread_id, threads.order_id, threads.business_id, threads.offer_state,
-       orders.status AS order_status, orders.reference, orders.title, orders.due_date,
-       businesses.time_zone
+       orders.status AS order_status, orders.reference, businesses.time_zone
      FROM threads
      JOIN orders ON orders.id = threads.order_id
      JOIN businesses ON businesses.id = threads.business_id
