@@ -63,7 +63,10 @@ export const orderTexts = defineAreaTexts({
       en: 'Moved the due date from {{previousDate, calendarDate}} to {{dueDate, calendarDate}}',
       zh: '交货期由 {{previousDate, calendarDate}} 调整为 {{dueDate, calendarDate}}',
     },
-    'order.reassigned': {en: 'Made {{name}} the owner', zh: '负责人改为 {{name}}'},
+    'order.reassigned': {
+      en: 'Made {{staffOwnerName}} the owner',
+      zh: '负责人改为 {{staffOwnerName}}',
+    },
     'order.clarified': {
       en: 'Sent a clarification to all suppliers',
       zh: '已向所有供应商发送补充说明',

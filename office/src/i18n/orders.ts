@@ -139,6 +139,4 @@ export const orders = defineTexts({
   },
 
   history: {en: 'History', zh: '操作记录'},
-  earlierEntries: {en: 'Show earlier', zh: '查看更早记录'},
-  latestEntries: {en: 'Show latest', zh: '查看最新记录'},
 });

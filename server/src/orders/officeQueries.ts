@@ -111,8 +111,10 @@ export function selectOrderHistory(
   {beforeId, limit}: {beforeId: number; limit: number},
 ) {
   return database.queryRows<HistoryEntry>(
-    `SELECT order_events.id, type, text_values AS "values", order_events.created_at,
-       businesses.name AS business_name,
+    `SELECT order_events.id, type, order_events.created_at, businesses.name AS business_name,
+       text_values || jsonb_strip_nulls(jsonb_build_object(
+         'staffOwnerName', (SELECT name FROM users WHERE id = (text_values ->> 'staffOwnerId')::uuid)
+       )) AS "values",
        (SELECT json_build_object('name', name) FROM users WHERE id = actor_id) AS actor
      FROM order_events
      LEFT JOIN threads ON threads.id = order_events.thread_id

@@ -100,14 +100,14 @@ export function updateDueDate(database: Database, orderId: string, dueDate: stri
   return database.execute('UPDATE orders SET due_date = $2 WHERE id = $1', [orderId, dueDate]);
 }
 
-/** Returns the new owner, or undefined when `userId` is not a current staff account. */
-export function updateStaffOwner(database: Database, orderId: string, userId: string) {
-  return database.queryOptionalRow<{name: string}>(
+/** Returns false when `userId` is not a current staff account. */
+export async function updateStaffOwner(database: Database, orderId: string, userId: string) {
+  const rowCount = await database.execute(
     `UPDATE orders SET staff_owner_id = users.id FROM users
-     WHERE orders.id = $1 AND users.id = $2 AND users.realm = 'staff' AND users.deleted_at IS NULL
-     RETURNING users.name`,
+     WHERE orders.id = $1 AND users.id = $2 AND users.realm = 'staff' AND users.deleted_at IS NULL`,
     [orderId, userId],
   );
+  return rowCount > 0;
 }
 
 export function selectStockItemSupplier(database: Database, stockItemId: string) {

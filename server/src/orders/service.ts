@@ -17,11 +17,11 @@ export function setStaffOwner(
 ): Promise<OfficeOrder> {
   return runTransaction(context, async transaction => {
     await lockOrder(transaction, orderId);
-    const staffOwner = await updateStaffOwner(transaction.database, orderId, staffOwnerId);
-    if (!staffOwner) {
+    const isUpdated = await updateStaffOwner(transaction.database, orderId, staffOwnerId);
+    if (!isUpdated) {
       throw createFieldError('staffOwnerId', 'invalid_value');
     }
-    const values = {name: staffOwner.name};
+    const values = {staffOwnerId};
     await recordOrderEvents(transaction, [{type: 'order.reassigned', orderId, actorId, values}]);
     transaction.realtime.emit({staff: true}, 'order.updated', {orderId});
     return getOfficeOrder(transaction, orderId);

@@ -90,6 +90,23 @@ test('a removed colleague’s live orders pass to the remover', async () => {
   expect(order.staffOwner.id).toBe(staff.userId);
 });
 
+test('an order’s history names its new owner until they are removed', async () => {
+  const staff = await createStaff(server);
+  const colleague = await createStaff(server, {name: 'Sam Ortiz'});
+  const params = {orderId: (await createOrder(staff)).orderId};
+  const staffOwnerId = colleague.userId;
+  await staff.call(orderRoutes.setStaffOwner, {params, body: {staffOwnerId}});
+  const findReassignment = async () => {
+    const {items} = await staff.call(orderRoutes.listOrderHistory, {params, query: {}});
+    return items.find(entry => entry.type === 'order.reassigned');
+  };
+  expect((await findReassignment()).values).toEqual({staffOwnerId, staffOwnerName: 'Sam Ortiz'});
+
+  await sendRemoval(staff, colleague);
+
+  expect((await findReassignment()).values).toEqual({staffOwnerId});
+});
+
 test('a removed colleague’s name leaves suppliers’ notifications', async () => {
   const colleague = await createStaff(server, {name: 'Sam Ortiz'});
   const owner = await createOwner(server);

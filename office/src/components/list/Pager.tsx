@@ -2,9 +2,38 @@ import {Button, Group} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {useLocation, useSearchParams} from 'react-router';
 
+interface PageButtonsProps {
+  /** The cursor of each page after the first, up to the current one. */
+  cursors: string[];
+  nextCursor: string | null;
+  onChange: (cursors: string[]) => void;
+}
+
+export function PageButtons({cursors, nextCursor, onChange}: PageButtonsProps) {
+  const {t} = useTranslation();
+  if (cursors.length === 0 && !nextCursor) {
+    return null;
+  }
+  return (
+    <Group justify="flex-end" gap="xs">
+      <Button
+        variant="default"
+        disabled={cursors.length === 0}
+        onClick={() => onChange(cursors.slice(0, -1))}>
+        {t('previousPage')}
+      </Button>
+      <Button
+        variant="default"
+        disabled={!nextCursor}
+        onClick={() => nextCursor && onChange([...cursors, nextCursor])}>
+        {t('nextPage')}
+      </Button>
+    </Group>
+  );
+}
+
 /** Pages a keyset list through the URL's `cursor` parameter. The history entry holds the earlier cursors. */
 export function Pager({nextCursor}: {nextCursor: string | null}) {
-  const {t} = useTranslation();
   const [searchParams, setSearchParams] = useSearchParams();
   const cursor = searchParams.get('cursor');
   const {earlierCursors = []} = (useLocation().state ?? {}) as {earlierCursors?: string[]};
@@ -21,22 +50,11 @@ export function Pager({nextCursor}: {nextCursor: string | null}) {
     window.scrollTo({top: 0});
   }
 
-  if (!cursor && !nextCursor) {
-    return null;
-  }
   return (
-    <Group justify="flex-end" gap="xs">
-      <Button variant="default" disabled={!cursor} onClick={() => openPage(earlierCursors)}>
-        {t('previousPage')}
-      </Button>
-      <Button
-        variant="default"
-        disabled={!nextCursor}
-        onClick={() =>
-          openPage([...earlierCursors, cursor, nextCursor].filter(entry => entry !== null))
-        }>
-        {t('nextPage')}
-      </Button>
-    </Group>
+    <PageButtons
+      cursors={cursor ? [...earlierCursors, cursor] : []}
+      nextCursor={nextCursor}
+      onChange={openPage}
+    />
   );
 }

@@ -1,12 +1,15 @@
-import {Box, Button, ScrollArea, Stack, Text} from '@mantine/core';
+import {Box, Stack, Text} from '@mantine/core';
 import {joinDetails, useLanguage} from '@seamlane/client';
 import {formatTimestamp} from '@seamlane/contract';
 import {orderRoutes, type HistoryEntry} from '@seamlane/contract/orders';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteQuery} from '../../api/hooks';
+import {PageButtons} from '../../components/list/Pager';
 import {Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
+
+const PAGE_SIZE = 8;
 
 function HistoryRow({
   entry: {type, values, actor, businessName, createdAt},
@@ -15,11 +18,12 @@ function HistoryRow({
 }) {
   const {t} = useTranslation(['orderEvents', 'labels']);
   const language = useLanguage();
-  const actorName = actor && (actor.name ?? t('labels:role.former_member'));
+  const erasedName = t('labels:role.former_member');
+  const actorName = actor && (actor.name ?? erasedName);
   return (
     <Box pl="sm" style={{borderLeft: '2px solid var(--seamlane-divider)'}}>
       <Text size="sm" fw={500}>
-        {t(type, {...values})}
+        {t(type, {staffOwnerName: erasedName, ...values})}
       </Text>
       <Text size="xs" c="dimmed">
         {joinDetails(formatTimestamp(createdAt, language), actorName, businessName)}
@@ -30,37 +34,22 @@ function HistoryRow({
 
 export function OrderHistory({orderId}: {orderId: string}) {
   const {t} = useTranslation('orders');
-  const [cursor, setCursor] = useState<string>();
-  const query = useRouteQuery(orderRoutes.listOrderHistory, {params: {orderId}, query: {cursor}});
+  const [cursors, setCursors] = useState<string[]>([]);
+  const query = useRouteQuery(
+    orderRoutes.listOrderHistory,
+    {params: {orderId}, query: {cursor: cursors.at(-1), limit: PAGE_SIZE}},
+    {keepsPreviousData: true},
+  );
   return (
-    <Section
-      title={t('history')}
-      actions={
-        cursor && (
-          <Button variant="subtle" size="xs" onClick={() => setCursor(undefined)}>
-            {t('latestEntries')}
-          </Button>
-        )
-      }>
+    <Section title={t('history')}>
       <QueryView query={query}>
         {({items, nextCursor}) => (
-          <ScrollArea.Autosize
-            key={cursor}
-            mah={380}
-            type="auto"
-            offsetScrollbars="y"
-            viewportProps={{tabIndex: 0}}>
-            <Stack gap="sm">
-              {items.map(entry => (
-                <HistoryRow key={entry.id} entry={entry} />
-              ))}
-              {nextCursor && (
-                <Button variant="light" size="xs" onClick={() => setCursor(nextCursor)}>
-                  {t('earlierEntries')}
-                </Button>
-              )}
-            </Stack>
-          </ScrollArea.Autosize>
+          <Stack gap="sm">
+            {items.map(entry => (
+              <HistoryRow key={entry.id} entry={entry} />
+            ))}
+            <PageButtons cursors={cursors} nextCursor={nextCursor} onChange={setCursors} />
+          </Stack>
         )}
       </QueryView>
     </Section>

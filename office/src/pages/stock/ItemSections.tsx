@@ -4,8 +4,10 @@ import {formatQuantity} from '@seamlane/contract';
 import type {StockItem} from '@seamlane/contract/stock';
 import {stockRequestRoutes} from '@seamlane/contract/stock-requests';
 import {sumBy} from 'es-toolkit';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRouteQuery} from '../../api/hooks';
+import {PageButtons} from '../../components/list/Pager';
 import {Section} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {RequestTable} from './RequestTable';
@@ -61,15 +63,21 @@ export function PriceSection({item}: {item: StockItem}) {
 
 export function RequestSection({itemId}: {itemId: string}) {
   const {t} = useTranslation('stock');
-  const requestsQuery = useRouteQuery(stockRequestRoutes.listOfficeStockRequests, {
-    query: {itemId},
-  });
+  const [cursors, setCursors] = useState<string[]>([]);
+  const requestsQuery = useRouteQuery(
+    stockRequestRoutes.listOfficeStockRequests,
+    {query: {itemId, cursor: cursors.at(-1)}},
+    {keepsPreviousData: true},
+  );
   return (
     <Section title={t('requests')}>
       <QueryView query={requestsQuery}>
-        {({items}) =>
+        {({items, nextCursor}) =>
           items.length > 0 ? (
-            <RequestTable requests={items} />
+            <>
+              <RequestTable requests={items} />
+              <PageButtons cursors={cursors} nextCursor={nextCursor} onChange={setCursors} />
+            </>
           ) : (
             <Text size="sm" c="dimmed">
               {t('noRequests')}
