@@ -31,7 +31,10 @@ describe('CSV', () => {
     ['gbk', '款号,颜色,尺码,数量', '军绿'],
     ['big5', '款號,顏色,尺碼,數量', '軍綠'],
     ['win1252', 'Style,Colour,Size,Qty', 'Crème'],
-    ['win1254', 'Style,Colour,Size,Qty', 'Açık kırmızı ve ağaç yeşili çizgili'],
+    ['win1252', 'Style,Colour,Size,Qty', 'Weiß Añil Salmão'],
+    ['win1254', 'Style,Colour,Size,Qty', 'Kırmızı'],
+    ['win1254', 'Style,Colour,Size,Qty', 'Şampanya'],
+    ['win1254', 'Style,Colour,Size,Qty', 'Çağla'],
   ])('is read in %s', async (encoding, header, colour) => {
     const content = iconv.encode(`${header}\nK1,${colour},M,5\n`, encoding, {addBOM: true});
 

@@ -8,8 +8,11 @@ import {ApiError} from '../../platform/errors';
 import {matchHeader} from '../reader/headerTerms';
 import {createTextCell, enforceLimit, listFilledRows, type Cells, type Sheet} from './sheet';
 
-/** What Excel and WPS write on Chinese, Western European and Turkish systems. */
-const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'gb18030', 'big5hkscs', 'cp1252', 'cp1254'];
+/**
+ * What Excel and WPS write on Chinese, Turkish and Western European systems. cp1254 also reads
+ * cp1252, from which it differs only in Ð Ý Þ Ž, so a short Turkish file needs no guess between them.
+ */
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'gb18030', 'big5hkscs', 'cp1254'];
 /** The empty delimiter, which wins a tie, makes Papa Parse guess. */
 const DELIMITERS = ['', ',', ';', '\t', '|', '，'];
 const HEADER_SEARCH_LENGTH = 10_000;
