@@ -17,6 +17,7 @@ import type {Download} from '../platform/http/download';
 import type {Task} from '../platform/tasks/taskRunner';
 import {runInTemporaryDirectory} from '../platform/temporaryDirectory';
 import type {PdfJob, PdfSource} from './pdf/source';
+import {WARM_UP_JOB} from './pdf/warmUpJob';
 import {deletePdfsBefore, insertPdf, selectPdfKey} from './pdfQueries';
 import {selectOrder, selectVersion} from './queries';
 import {getThreadTechPack, requireTechPackThread} from './readService';
@@ -31,19 +32,32 @@ const renderPdfTask: Task<PdfJob, void> = {
   maxProcesses: 2,
 };
 
-/** Copies the images that the PDF shows from storage to `<imageDirectory>/<file id>`. */
-async function copyImages(context: Context, {order, content}: PdfSource, imageDirectory: string) {
+/**
+ * Prepares a child process while the user reads a tech pack, because a new process takes several
+ * times as long over its first PDF. It returns at once.
+ */
+export function warmUpPdfRenderer({tasks, logger}: Context): void {
+  tasks
+    .warmUp(renderPdfTask, WARM_UP_JOB)
+    .catch((error: unknown) => logger.warn({err: error}, 'PDF renderer warm-up failed'));
+}
+
+/** Copies the images that the PDF shows from storage to `directory`, and returns their paths by file id. */
+async function copyImages(context: Context, {order, content}: PdfSource, directory: string) {
   const artworkFiles = content.artwork.map(({file}) => file);
   const files = [...artworkFiles, ...content.logos.map(({file}) => file), order.picture]
     .filter(file => file !== null)
     .filter(file => file.hasPreview);
-  await Promise.all(
+  const entries = await Promise.all(
     uniqBy(files, file => file.id).map(async file => {
       // Only artwork is printed large enough to need more pixels than a thumbnail has.
       const variant = artworkFiles.includes(file) ? 'preview' : 'thumbnail';
-      await writeFile(join(imageDirectory, file.id), await readFileVariant(context, file, variant));
+      const path = join(directory, file.id);
+      await writeFile(path, await readFileVariant(context, file, variant));
+      return [file.id, path] as const;
     }),
   );
+  return new Map(entries);
 }
 
 function renderToStorage(
@@ -51,11 +65,11 @@ function renderToStorage(
   source: PdfSource,
   contentHash: string,
 ): Promise<string> {
-  return runInTemporaryDirectory(async imageDirectory => {
-    const outputPath = join(imageDirectory, 'output.pdf');
+  return runInTemporaryDirectory(async directory => {
+    const outputPath = join(directory, 'output.pdf');
     const storageKey = `tech-packs/${randomUUID()}.pdf`;
-    await copyImages(context, source, imageDirectory);
-    await context.tasks.run(renderPdfTask, {source, imageDirectory, outputPath});
+    const imagePaths = await copyImages(context, source, directory);
+    await context.tasks.run(renderPdfTask, {source, imagePaths, outputPath});
     await context.storage.write(storageKey, outputPath);
     await insertPdf(context.database, storageKey, contentHash, context.clock.now());
     return storageKey;

@@ -4,7 +4,12 @@ import {requireFound} from '../platform/errors';
 import {defineEndpoint} from '../platform/http/endpoint';
 import {defineScheduledJob} from '../platform/jobs/jobs';
 import {getDraft, saveDraft} from './draftService';
-import {deleteExpiredPdfs, downloadThreadPdf, downloadVersionPdf} from './pdfService';
+import {
+  deleteExpiredPdfs,
+  downloadThreadPdf,
+  downloadVersionPdf,
+  warmUpPdfRenderer,
+} from './pdfService';
 import {selectActiveTechPacks, selectOrdersWithDraft, selectVersion} from './queries';
 import {getTechPackStatus, getThreadTechPack, requireTechPackThread} from './readService';
 import {acknowledgeVersion, publishDraft} from './versionService';
@@ -16,7 +21,11 @@ export const techPackArea: Area = {
     })),
     defineEndpoint(techPackRoutes.getTechPack, async (context, {actor, params}) => {
       const thread = await requireTechPackThread(context, actor, params.threadId);
-      return {techPack: await getThreadTechPack(context, thread)};
+      const techPack = await getThreadTechPack(context, thread);
+      if (techPack) {
+        warmUpPdfRenderer(context);
+      }
+      return {techPack};
     }),
     defineEndpoint(techPackRoutes.acknowledgeTechPack, (context, {actor, params, body}) =>
       acknowledgeVersion(context, actor, params.threadId, body.version),
@@ -24,9 +33,13 @@ export const techPackArea: Area = {
     defineEndpoint(techPackRoutes.searchTechPacks, async ({database}, {query}) => ({
       items: await selectOrdersWithDraft(database, query.search, query.excludedOrderId),
     })),
-    defineEndpoint(techPackRoutes.getTechPackStatus, (context, {params}) =>
-      getTechPackStatus(context, params.orderId),
-    ),
+    defineEndpoint(techPackRoutes.getTechPackStatus, async (context, {params}) => {
+      const status = await getTechPackStatus(context, params.orderId);
+      if (status.versions.length > 0) {
+        warmUpPdfRenderer(context);
+      }
+      return status;
+    }),
     defineEndpoint(techPackRoutes.getTechPackDraft, (context, {params}) =>
       getDraft(context, params.orderId),
     ),

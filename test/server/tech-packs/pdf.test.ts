@@ -1,8 +1,10 @@
 import {formatCalendarDate, getCalendarDate} from '@seamlane/contract';
 import {techPackRoutes} from '@seamlane/contract/tech-packs';
 import {range} from 'es-toolkit';
-import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {beforeAll, beforeEach, expect, test, vi} from 'vitest';
 import {createOwner, createStaff} from '../../../dev/support/accounts';
+import {renderPdf} from '../../../server/src/tech-packs/pdf/renderPdf';
+import {WARM_UP_JOB} from '../../../server/src/tech-packs/pdf/warmUpJob';
 import {createAcceptedThread} from '../../support/orders';
 import {readPdfPages} from '../../support/readPdf';
 import {setUpTestServer} from '../../support/serverFixture';
@@ -52,10 +54,46 @@ test('羊毛 and İşğ can be extracted from the PDF', async () => {
   expect(text).toContain('羊毛 İşğ Łódź 羊毛 İşğ');
 });
 
-test('text beside characters that no font has is still printed', async () => {
-  const [text] = await renderPageTexts({fit: 'Boxy 루즈핏 ทรงหลวม 👕 dropped shoulder'});
+test.each([
+  ['Korean', '루즈핏 어깨선'],
+  ['Thai', 'ทรงหลวม'],
+  ['Japanese', 'ゆったりシルエット'],
+  ['traditional Chinese', '寬鬆繡花'],
+  ['Vietnamese', 'Đường may vắt sổ'],
+  ['Bengali', 'পশম'],
+  ['Devanagari', 'बटन'],
+  ['Khmer', 'កង'],
+  ['symbol', '± ½ ″ → ✓ ① ℃ ⌀ ☐ ≒'],
+  ['emoji', '✅❌'],
+])('%s text can be extracted in both font weights', async (script, sample) => {
+  const [text] = await renderPageTexts({materials: [{name: sample, specification: sample}]});
 
-  expect(text).toMatch(/Boxy .*dropped shoulder/s);
+  expect(text).toContain(`${sample} ${sample}`);
+});
+
+test.each([
+  ['Burmese', 'ကခ'],
+  ['Arabic', 'قص'],
+])('%s characters are printed as missing', async (script, sample) => {
+  const [text] = await renderPageTexts({fit: `Boxy ${sample} fit`});
+
+  expect(text).toContain('Boxy ⍰⍰ fit');
+  expect(text).toContain('⍰ stands for a character that cannot be printed');
+});
+
+test('invisible characters are not printed as missing', async () => {
+  const [text] = await renderPageTexts({fit: 'Boxy\u2060\u200e fit ✂\ufe0f'});
+
+  expect(text).not.toContain('⍰');
+});
+
+test('a cell with more lines than a page continues on the next page', async () => {
+  const lines = range(700, 780).map(String);
+
+  const texts = await renderPageTexts({trims: [{name: 'Zip', specification: lines.join('\n')}]});
+
+  expect(texts.find(text => text.includes(' 700 '))).not.toContain(' 779');
+  expect(texts.join(' ').match(/\b7\d\d\b/g)).toEqual(lines);
 });
 
 test('a letter can be extracted after an earlier PDF used only its accented form', async () => {
@@ -129,6 +167,19 @@ test('an unchanged pack is not rendered again', async () => {
 
   // Each rendering has its own creation time and document id.
   expect(await downloadPdf()).toEqual(await downloadPdf());
+});
+
+test('opening a tech pack warms up the PDF renderer', async () => {
+  await publishTechPack(staff, order.orderId);
+  const warmUp = vi.spyOn(server.context.tasks, 'warmUp');
+
+  await owner.call(techPackRoutes.getTechPack, {params: {threadId: order.threadId}});
+
+  expect(warmUp).toHaveBeenCalledWith(expect.anything(), WARM_UP_JOB);
+});
+
+test('the warm-up job renders without an error', async () => {
+  await expect(renderPdf(WARM_UP_JOB)).resolves.toBeUndefined();
 });
 
 test('an expired PDF is removed from storage', async () => {

@@ -18,6 +18,8 @@ export interface Task<Input, Output> {
 export interface TaskRunner {
   /** Rejects with the script's `ApiError`, or with another error on a timeout or crash. */
   run<Input, Output>(task: Task<Input, Output>, input: Input): Promise<Output>;
+  /** Runs `input` only when the task has no process, so that the next `run` finds one ready. */
+  warmUp<Input>(task: Task<Input, unknown>, input: Input): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -49,17 +51,27 @@ export function createTaskRunner(scripts: {
     return {pool, idleTimer};
   }
 
+  async function run<Input, Output>(task: Task<Input, Output>, input: Input) {
+    const {pool, idleTimer} = pools.get(task.script) ?? startPool(task);
+    idleTimer.refresh();
+    const outcome = (await pool
+      .exec('run', [input])
+      .timeout(task.timeoutMs)) as TaskOutcome<Output>;
+    if (!outcome.ok) {
+      throw new ApiError(outcome.code, outcome.values, outcome.fields);
+    }
+    return outcome.output;
+  }
+
   return {
-    async run<Input, Output>(task: Task<Input, Output>, input: Input) {
-      const {pool, idleTimer} = pools.get(task.script) ?? startPool(task);
-      idleTimer.refresh();
-      const outcome = (await pool
-        .exec('run', [input])
-        .timeout(task.timeoutMs)) as TaskOutcome<Output>;
-      if (!outcome.ok) {
-        throw new ApiError(outcome.code, outcome.values, outcome.fields);
+    run,
+    async warmUp(task, input) {
+      const idleTimer = pools.get(task.script)?.idleTimer;
+      if (idleTimer) {
+        idleTimer.refresh();
+      } else {
+        await run(task, input);
       }
-      return outcome.output;
     },
     async stop() {
       for (const {pool, idleTimer} of pools.values()) {

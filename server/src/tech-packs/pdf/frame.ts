@@ -1,6 +1,7 @@
 import {formatCalendarDate, formatQuantity, MARK} from '@seamlane/contract';
 import {translateLabel} from '../../platform/translator';
 import {COLORS, CONTENT_TOP, FOOTER_HEIGHT, MARGIN, type PageFlow} from './flow';
+import {hasMissingCharacters, MISSING_MARK} from './fonts';
 import type {PrintImage} from './images';
 import type {PdfSource} from './source';
 import {translate} from './texts';
@@ -80,11 +81,15 @@ export function drawPageFrames(flow: PageFlow, source: PdfSource): void {
   const {document, width} = flow;
   const {language, version} = source;
   const pageCount = document.bufferedPageRange().count;
-  const footerBox = {x: MARGIN, y: document.page.height - FOOTER_HEIGHT + 10, width};
+  const footerBox = {x: MARGIN, y: document.page.height - FOOTER_HEIGHT + 6, width};
+  const notices = [translate(language, 'checkVersion', {version})];
+  if (hasMissingCharacters(JSON.stringify(source))) {
+    notices.push(translate(language, 'missingCharacters', {mark: MISSING_MARK}));
+  }
   for (let page = 1; page <= pageCount; page++) {
     document.switchToPage(page - 1);
     drawHeader(flow, source);
-    drawText(document, translate(language, 'checkVersion', {version}), footerBox, CAPTION_STYLE);
+    drawLines(document, notices, footerBox, CAPTION_STYLE);
     drawText(document, translate(language, 'page', {page, pageCount}), footerBox, {
       ...CAPTION_STYLE,
       align: 'right',

@@ -1,5 +1,3 @@
-import {readdir} from 'node:fs/promises';
-import {join} from 'node:path';
 import sharp from 'sharp';
 import {COLORS} from './flow';
 
@@ -31,11 +29,11 @@ async function prepareImage(path: string): Promise<PrintImage> {
   return {jpeg, backdrop};
 }
 
-/** Returns the images in `imageDirectory`, keyed by file id. */
-export async function prepareImages(imageDirectory: string): Promise<Map<string, PrintImage>> {
-  const fileIds = await readdir(imageDirectory);
-  const entries = fileIds.map(
-    async fileId => [fileId, await prepareImage(join(imageDirectory, fileId))] as const,
+export async function prepareImages(
+  imagePaths: Map<string, string>,
+): Promise<Map<string, PrintImage>> {
+  const entries = [...imagePaths].map(
+    async ([fileId, path]) => [fileId, await prepareImage(path)] as const,
   );
   return new Map(await Promise.all(entries));
 }

@@ -26,7 +26,6 @@ import type {PdfJob, PdfSource} from './source';
 import {drawTableSection} from './table';
 import {translate} from './texts';
 import {drawTileSection} from './tiles';
-import {registerFonts} from './typography';
 
 interface Rendering extends PdfSource {
   flow: PageFlow;
@@ -39,8 +38,6 @@ const MAX_PORTRAIT_SIZES = 8;
 const MAX_LANDSCAPE_SIZES = 14;
 const MIN_POINT_WIDTH = 126;
 const MAX_VALUE_WIDTH = 58;
-/** Widens the space in `11 1/2`, which could be misread as `111/2`. */
-const FRACTION_SPACING = 1.5;
 const MAX_LISTED_CHANGES = 16;
 const COMPONENT_WIDTH_RATIOS = {name: 0.2, specification: 0.4, colour: 0.19, placement: 0.21};
 
@@ -90,7 +87,7 @@ function drawMeasurements(
   for (const sizes of chunk(table.sizes, Math.ceil(table.sizes.length / tableCount))) {
     const valueColumnCount = sizes.length + 1;
     const width = Math.min(MAX_VALUE_WIDTH, (flow.width - MIN_POINT_WIDTH) / valueColumnCount);
-    const valueColumn = {width, align: 'center', wordSpacing: FRACTION_SPACING} as const;
+    const valueColumn = {width, align: 'center'} as const;
     const columns = [
       {
         heading: getLabel('techPackField.point'),
@@ -185,7 +182,7 @@ function drawSections(rendering: Rendering, table: MeasurementTable): void {
   drawArtwork(rendering);
 }
 
-export async function renderPdf({source, imageDirectory, outputPath}: PdfJob): Promise<void> {
+export async function renderPdf({source, imagePaths, outputPath}: PdfJob): Promise<void> {
   const {order, version, content, baseline, language} = source;
   const table = buildMeasurementTable(content.measurements);
   const document = new PDFDocument({
@@ -199,12 +196,11 @@ export async function renderPdf({source, imageDirectory, outputPath}: PdfJob): P
       Creator: 'Seamlane',
     },
   });
-  registerFonts(document);
   const rendering: Rendering = {
     ...source,
     flow: new PageFlow(document),
     changes: baseline ? listTechPackChanges(baseline.content, content, source) : [],
-    images: await prepareImages(imageDirectory),
+    images: await prepareImages(imagePaths),
     getLabel: key => translateLabel(language, key),
   };
   drawSections(rendering, table);

@@ -14,7 +14,7 @@ export interface PdfSource extends ChangeFormat {
 
 export interface PdfJob {
   source: PdfSource;
-  /** Holds only images, each named by its file id. */
-  imageDirectory: string;
+  /** Keyed by file id. */
+  imagePaths: Map<string, string>;
   outputPath: string;
 }

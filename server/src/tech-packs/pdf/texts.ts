@@ -8,6 +8,10 @@ export const translate = createTranslator({
     en: 'Before cutting, check in Seamlane that version {{version}} is still the latest.',
     zh: '开裁前，请在 Seamlane 中确认第 {{version}} 版仍为最新版本。',
   },
+  missingCharacters: {
+    en: '{{mark}} stands for a character that cannot be printed. Read that text in Seamlane.',
+    zh: '{{mark}} 表示无法打印的字符，请在 Seamlane 中查看原文。',
+  },
   quantity: {en: 'Quantity', zh: '数量'},
   dueDate: {en: 'Due date', zh: '交货期'},
   sizes: {en: 'Sizes', zh: '尺码'},
