@@ -93,6 +93,5 @@ CREATE TABLE threads (
 );
 CREATE UNIQUE INDEX threads_one_winner_per_order ON threads (order_id) WHERE offer_state = 'accepted';
 CREATE INDEX ON threads (order_version_id, business_id);
-CREATE INDEX ON threads (business_id, sent_at);
 CREATE INDEX ON threads (business_id, section, listed_at, id);
 CREATE INDEX ON threads (deadline) WHERE offer_state = 'open';

@@ -61,7 +61,6 @@ CREATE TABLE step_progress (
   -- The ship date that follows from done and delayed steps, or the actual one once shipped.
   earliest_ship_date date NOT NULL
 );
-CREATE INDEX ON step_progress (current_step_date);
 
 -- An overdue step cannot be done before today, so it moves the ship date day by day.
 CREATE FUNCTION project_ship_date(progress step_progress, today date) RETURNS date LANGUAGE sql IMMUTABLE

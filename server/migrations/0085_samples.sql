@@ -2,6 +2,8 @@
 CREATE TABLE sample_rounds (
   id uuid PRIMARY KEY REFERENCES step_entries ON DELETE CASCADE,
   thread_id uuid NOT NULL REFERENCES threads,
+  -- Copied from the thread, for the scorecard's index.
+  business_id uuid NOT NULL,
   number integer NOT NULL CHECK (number > 0),
   status text NOT NULL DEFAULT 'submitted'
     CHECK (status IN ('submitted', 'approved', 'changes_requested', 'withdrawn')),
@@ -20,6 +22,7 @@ CREATE TABLE sample_rounds (
   CHECK (status <> 'changes_requested' OR comment <> '')
 );
 CREATE INDEX ON sample_rounds (thread_id);
+CREATE INDEX ON sample_rounds (business_id, submitted_at);
 -- A withdrawn round's number is used again.
 CREATE UNIQUE INDEX ON sample_rounds (thread_id, number) WHERE status <> 'withdrawn';
 CREATE UNIQUE INDEX sample_rounds_one_current_per_thread ON sample_rounds (thread_id)

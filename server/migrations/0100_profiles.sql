@@ -54,10 +54,11 @@ CREATE INDEX ON profile_photos (file_id);
 -- The order and the search of the supplier directory.
 CREATE INDEX businesses_directory_order ON businesses (status, lower(name), id);
 CREATE INDEX businesses_directory_search ON businesses USING gin (name gin_trgm_ops, city gin_trgm_ops);
-CREATE INDEX ON businesses USING gin (list_characters(name));
+CREATE INDEX ON businesses USING gin (list_characters(name), list_characters(city));
 CREATE INDEX ON profiles USING gin (description_en gin_trgm_ops, description_zh gin_trgm_ops, categories, services);
-CREATE INDEX ON sites USING gin (city gin_trgm_ops);
-CREATE INDEX ON certificates USING gin (name gin_trgm_ops);
+CREATE INDEX ON profiles USING gin (list_characters(description_en), list_characters(description_zh));
+CREATE INDEX ON sites USING gin (city gin_trgm_ops, list_characters(city));
+CREATE INDEX ON certificates USING gin (name gin_trgm_ops, list_characters(name));
 
 -- The contract's Profile of every business, with empty values until its first save.
 CREATE VIEW business_profiles AS

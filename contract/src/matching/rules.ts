@@ -10,7 +10,7 @@ import type {MatchReason} from './schemas';
 
 const GOOD_ON_TIME_PERCENTAGE = 80;
 
-/** Category outweighs all other reasons together. Work mode, MOQ and dispatch days outweigh the rest. */
+/** Category outweighs all later reasons together, and so does work mode. The server's candidate query relies on both. */
 const REASON_WEIGHTS: Record<MatchReason['code'], number> = {
   category_listed: 32,
   category_unlisted: -32,

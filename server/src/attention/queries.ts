@@ -5,7 +5,7 @@ import {
   type AttentionPage,
 } from '@seamlane/contract/attention';
 import type {Database} from '../platform/database/database';
-import {SELECT_ATTENTION_SOURCES, SELECT_PRODUCTION} from './sourceQueries';
+import {BUSINESS_TODAY, SELECT_ATTENTION_SOURCES} from './sourceQueries';
 
 /** `epochSeconds` is the start of the wait, or the due date for an item that has no wait. */
 type SortKey = [urgencyRank: number, epochSeconds: number, recordId: string];
@@ -17,6 +17,12 @@ interface AttentionFilter {
   limit: number;
 }
 
+/** The projected ship date of the current row of `orders`, or NULL unless it is in production. */
+const SELECT_SHIP_DATE = `
+  SELECT project_ship_date(step_progress, ${BUSINESS_TODAY})
+  FROM production_orders JOIN step_progress USING (thread_id) JOIN businesses ON businesses.id = business_id
+  WHERE order_id = orders.id`;
+
 /** Selects up to `limit + 1` items, and the count of each kind from the same snapshot. */
 export function selectAttention(database: Database, filter: AttentionFilter, now: Date) {
   const [afterRank, afterSeconds, afterRecordId] = filter.after ?? [];
@@ -24,14 +30,14 @@ export function selectAttention(database: Database, filter: AttentionFilter, now
     rows: {item: AttentionItem; sortKey: SortKey}[];
     counts: AttentionPage['counts'];
   }>(
-    `WITH production AS (${SELECT_PRODUCTION}),
-     late_orders AS MATERIALIZED (SELECT order_id, late_days FROM production WHERE late_days > 0),
-     sources (kind, record_id, order_id, business_id, waiting_since, text_values) AS (${SELECT_ATTENTION_SOURCES}),
+    `WITH sources (kind, record_id, order_id, business_id, waiting_since, text_values) AS (${SELECT_ATTENTION_SOURCES}),
      items AS (
        SELECT sources.*, array_position($3::text[], sources.kind) AS urgency_rank,
-         extract(epoch FROM coalesce(waiting_since, orders.due_date, 'epoch'))::bigint AS epoch_seconds
-       FROM sources LEFT JOIN orders ON orders.id = sources.order_id
-       WHERE $2::uuid IS NULL OR orders.id IS NULL OR orders.staff_owner_id = $2
+         extract(epoch FROM coalesce(
+           waiting_since, (SELECT due_date FROM orders WHERE id = order_id), 'epoch'
+         ))::bigint AS epoch_seconds
+       FROM sources
+       WHERE $2::uuid IS NULL OR order_id IS NULL OR (SELECT staff_owner_id FROM orders WHERE id = order_id) = $2
      ),
      page AS (
        SELECT * FROM items
@@ -52,13 +58,13 @@ export function selectAttention(database: Database, filter: AttentionFilter, now
                SELECT json_build_object(
                  'id', id, 'reference', reference, 'title', title,
                  'staffOwnerName', (SELECT name FROM users WHERE id = staff_owner_id),
-                 'lateDays', coalesce(late_days, 0)
+                 'lateDays', greatest(0, (${SELECT_SHIP_DATE}) - due_date)
                )
                FROM orders WHERE id = page.order_id
              )
            )
          )
-         FROM page LEFT JOIN late_orders USING (order_id) ORDER BY urgency_rank, epoch_seconds, record_id
+         FROM page ORDER BY urgency_rank, epoch_seconds, record_id
        )) AS rows`,
     [
       now,

@@ -1,19 +1,11 @@
 const MAX_EXCERPT_LENGTH = 160;
 
-/** One row per order in production, with its winner's progress. `$1` is the current time and `$2` the staff owner filter. */
-export const SELECT_PRODUCTION = `
-  SELECT threads.id AS thread_id, threads.order_id, threads.business_id, threads.accepted_at,
-    orders.due_date, businesses.status AS business_status, businesses.time_zone,
-    progress.current_step, progress.current_step_date, projection.ship_date,
-    progress.current_step_date < calendar.today AS is_step_overdue,
-    greatest(0, projection.ship_date - orders.due_date) AS late_days
-  FROM orders
-  JOIN threads ON threads.order_id = orders.id AND threads.offer_state = 'accepted'
-  JOIN businesses ON businesses.id = threads.business_id
-  JOIN step_progress progress ON progress.thread_id = threads.id
-  CROSS JOIN LATERAL (SELECT ($1::timestamptz AT TIME ZONE businesses.time_zone)::date AS today) calendar
-  CROSS JOIN LATERAL (SELECT project_ship_date(progress, calendar.today) AS ship_date) projection
-  WHERE orders.status IN ('accepted', 'in_progress') AND ($2::uuid IS NULL OR orders.staff_owner_id = $2)`;
+/** The calendar date of the current row of `businesses`. `$1` is the current time. */
+export const BUSINESS_TODAY = '($1::timestamptz AT TIME ZONE businesses.time_zone)::date';
+
+/** A closed supplier's order already has its own item. */
+const OPEN_SUPPLIER_ORDERS = `production_orders
+  JOIN businesses ON businesses.id = business_id AND businesses.status <> 'closed'`;
 
 const SELECT_QUESTIONS = `
   SELECT 'question', id, order_id, business_id, paused_at,
@@ -42,7 +34,7 @@ const SELECT_UNREAD_MESSAGES = `
 const SELECT_CLOSED_SUPPLIER_ORDERS = `
   SELECT 'supplier_closed', thread_id, order_id, business_id, NULL::timestamptz,
     json_build_object('dueDate', due_date)
-  FROM production WHERE business_status = 'closed'`;
+  FROM production_orders WHERE business_id IN (SELECT id FROM businesses WHERE status = 'closed')`;
 
 const SELECT_QUOTES = `
   SELECT 'quote', threads.id, threads.order_id, threads.business_id, quotes.created_at,
@@ -68,22 +60,24 @@ const SELECT_UNTAKEN_ORDERS = `
   WHERE status = 'offered'
     AND NOT EXISTS (SELECT FROM threads WHERE order_id = orders.id AND section = 'offered')`;
 
+/** The first condition bounds the index scan for every time zone. */
 const SELECT_LATE_STEPS = `
   SELECT 'late_step', thread_id, order_id, business_id, (current_step_date + 1)::timestamp AT TIME ZONE time_zone,
     json_build_object('step', 'step.' || current_step, 'date', current_step_date)
-  FROM production WHERE is_step_overdue AND business_status <> 'closed'`;
+  FROM ${OPEN_SUPPLIER_ORDERS}
+  WHERE current_step_date <= $1::timestamptz::date AND current_step_date < ${BUSINESS_TODAY}`;
 
 /** An order with an overdue step already has an item, which shows the same projection. */
 const SELECT_PROJECTED_LATE_ORDERS = `
   SELECT 'projected_late', thread_id, order_id, business_id, NULL::timestamptz,
-    json_build_object('dueDate', due_date, 'shipDate', ship_date)
-  FROM production WHERE late_days > 0 AND NOT is_step_overdue AND business_status <> 'closed'`;
+    json_build_object('dueDate', due_date, 'shipDate', earliest_ship_date)
+  FROM ${OPEN_SUPPLIER_ORDERS}
+  WHERE earliest_ship_date > due_date AND current_step_date >= ${BUSINESS_TODAY}`;
 
 const SELECT_UNACKNOWLEDGED_TECH_PACKS = `
-  SELECT 'tech_pack', thread_id, production.order_id, production.business_id, greatest(published_at, accepted_at),
-    json_build_object('version', version)
-  FROM production JOIN thread_tech_packs USING (thread_id)
-  WHERE acknowledged_version IS DISTINCT FROM version AND business_status <> 'closed'`;
+  SELECT 'tech_pack', thread_id, order_id, business_id, unacknowledged_since,
+    json_build_object('version', unacknowledged_version)
+  FROM ${OPEN_SUPPLIER_ORDERS} WHERE unacknowledged_since IS NOT NULL`;
 
 /** A shortfall can affect several orders, so it applies the staff owner filter `$2` itself. */
 const SELECT_STOCK_SHORTFALLS = `
@@ -102,7 +96,7 @@ const SELECT_APPLICATIONS = `
 
 /**
  * Yields `(kind, record_id, order_id, business_id, waiting_since, text_values)`. Each branch starts from
- * an index of open work, so order history adds no cost. Requires `SELECT_PRODUCTION` as `production`.
+ * an index of open work, so order history adds no cost.
  */
 export const SELECT_ATTENTION_SOURCES = [
   SELECT_QUESTIONS,

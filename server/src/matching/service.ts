@@ -15,7 +15,7 @@ export async function listMatches(
   search: string,
 ): Promise<MatchList> {
   const order = requireFound(await selectOrderRequirements(database, orderId));
-  const candidates = await selectCandidates(database, search, clock.now());
+  const candidates = await selectCandidates(database, order, search, clock.now());
   const matches = candidates.map(({facts, ...supplier}) => ({
     ...supplier,
     reasons: listMatchReasons(order, facts),

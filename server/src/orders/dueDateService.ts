@@ -6,6 +6,7 @@ import {runTransaction, type Context} from '../platform/context';
 import {createFieldError} from '../platform/errors';
 import {respreadSteps} from '../steps/planningService';
 import {recordOrderEvents} from '../threads/events';
+import {refreshProductionOrder} from './productionQueries';
 import {updateDueDate} from './queries';
 import {getOfficeOrder} from './readService';
 import {lockOrder} from './statusService';
@@ -29,6 +30,7 @@ export async function applyDueDate(
 ): Promise<void> {
   await updateDueDate(transaction.database, orderId, dueDate);
   await respreadSteps(transaction, orderId);
+  await refreshProductionOrder(transaction.database, orderId);
 }
 
 export function moveDueDate(

@@ -10,6 +10,7 @@ import {
   shipOrderHolds,
 } from '../stock-requests/orderHoldService';
 import {recordOrderEvents} from '../threads/events';
+import {refreshProductionOrder} from './productionQueries';
 import {
   selectOrderForUpdate,
   updateOrderStatus,
@@ -79,6 +80,7 @@ export async function transitionOrder(
     return;
   }
   await updateOrderStatus(database, {orderId, status, ...details}, clock.now());
+  await refreshProductionOrder(database, orderId);
   await updateStockHolds(transaction, orderId, previousStatus, status);
 
   const type = isShipmentUndone(previousStatus, status) ? 'order.reopened' : EVENT_TYPES[status];

@@ -32,11 +32,12 @@ export function selectSuppliers(database: Database, filter: SupplierFilter) {
          SELECT FROM work_modes WHERE business_id = businesses.id AND kind = $7
        ))
        AND ($8::text IS NULL OR businesses.id IN (
-         SELECT id FROM businesses WHERE name ILIKE $8 OR city ILIKE $8
-         UNION ALL SELECT business_id FROM sites WHERE city ILIKE $8
-         UNION ALL SELECT business_id FROM certificates WHERE name ILIKE $8
+         SELECT id FROM businesses WHERE matches_pattern(name, $8) OR matches_pattern(city, $8)
+         UNION ALL SELECT business_id FROM sites WHERE matches_pattern(city, $8)
+         UNION ALL SELECT business_id FROM certificates WHERE matches_pattern(name, $8)
          UNION ALL SELECT business_id FROM profiles
-           WHERE description_en ILIKE $8 OR description_zh ILIKE $8 OR categories && $9 OR services && $10
+           WHERE matches_pattern(description_en, $8) OR matches_pattern(description_zh, $8)
+             OR categories && $9 OR services && $10
        ))
      ORDER BY lower(businesses.name), businesses.id
      LIMIT $11`,

@@ -14,8 +14,8 @@ export function insertRound(database: Database, round: NewRound, now: Date) {
   const {id, threadId, number, courierNumber, measurements, techPackVersion} = round;
   return database.execute(
     `INSERT INTO sample_rounds
-       (id, thread_id, number, courier_number, measurements, tech_pack_version, submitted_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+       (id, thread_id, business_id, number, courier_number, measurements, tech_pack_version, submitted_at)
+     VALUES ($1, $2, (SELECT business_id FROM threads WHERE id = $2), $3, $4, $5, $6, $7)`,
     [id, threadId, number, courierNumber, JSON.stringify(measurements), techPackVersion, now],
   );
 }

@@ -43,15 +43,15 @@ export const SELECT_ON_TIME_SHIPPING = buildRatioQuery(`
 
 /** A supplier can mark Sample approval done itself, so only head office's decisions count. */
 const SELECT_FIRST_ROUND_APPROVAL = buildRatioQuery(`
-  SELECT first_round.status = 'approved' FROM threads
-  CROSS JOIN LATERAL (
-    SELECT status, decided_by FROM sample_rounds
-    WHERE thread_id = threads.id AND submitted_at >= threads.sent_at AND status <> 'withdrawn'
-    ORDER BY number LIMIT 1
-  ) first_round
-  JOIN users ON users.id = first_round.decided_by AND users.realm = 'staff'
-  WHERE business_id = businesses.id AND sent_at >= ${PERIOD_START}
-  ORDER BY sent_at DESC LIMIT ${SCORECARD_SAMPLE_SIZE}`);
+  SELECT rounds.status = 'approved' FROM sample_rounds rounds
+  JOIN threads ON threads.id = rounds.thread_id AND rounds.submitted_at >= threads.sent_at
+  JOIN users ON users.id = rounds.decided_by AND users.realm = 'staff'
+  WHERE rounds.business_id = businesses.id AND rounds.submitted_at >= ${PERIOD_START} AND NOT EXISTS (
+    SELECT FROM sample_rounds earlier
+    WHERE earlier.thread_id = threads.id AND earlier.number < rounds.number
+      AND earlier.submitted_at >= threads.sent_at AND earlier.status <> 'withdrawn'
+  )
+  ORDER BY rounds.submitted_at DESC LIMIT ${SCORECARD_SAMPLE_SIZE}`);
 
 /** `$3` is the stale cutoff. */
 const SELECT_STOCK_FRESHNESS = buildRatioQuery(`

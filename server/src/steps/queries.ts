@@ -79,11 +79,9 @@ export function claimDueSteps(database: Database, earliestHour: number, now: Dat
   return database.queryRows<{stepKind: StepKind; date: string; threadIds: string[]}>(
     `WITH due AS (
        SELECT steps.thread_id, steps.kind, progress.current_step_date AS date
-       FROM step_progress AS progress
+       FROM production_orders AS progress
        JOIN steps ON steps.thread_id = progress.thread_id AND steps.kind = progress.current_step
-       JOIN threads ON threads.id = steps.thread_id AND threads.offer_state = 'accepted'
-       JOIN orders ON orders.id = threads.order_id AND orders.status IN ('accepted', 'in_progress')
-       JOIN businesses ON businesses.id = threads.business_id
+       JOIN businesses ON businesses.id = progress.business_id
        CROSS JOIN LATERAL (SELECT $2::timestamptz AT TIME ZONE businesses.time_zone AS time) AS local
        -- The first condition bounds the index scan for every time zone.
        WHERE progress.current_step_date BETWEEN $2::date - 7 AND $2::date + 3

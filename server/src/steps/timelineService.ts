@@ -3,6 +3,7 @@ import {checkCompletion, type Step, type Timeline} from '@seamlane/contract/step
 import {uniq} from 'es-toolkit';
 import {postSystemMessages} from '../chat/postingService';
 import {linkPhotos} from '../files/linkService';
+import {refreshProductionOrder} from '../orders/productionQueries';
 import {transitionOrder} from '../orders/statusService';
 import {isOfficeActor, type Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
@@ -49,6 +50,7 @@ export function changeTimeline(
     await applyChange(change);
     await upsertProgress(database, [threadId]);
     await syncOrderStatus(change);
+    await refreshProductionOrder(database, orderId);
     await emitToThread(transaction, threadId, 'step.updated', {threadId, orderId});
     return readTimeline();
   });

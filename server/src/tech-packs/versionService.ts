@@ -3,6 +3,7 @@ import {isEqual} from 'es-toolkit';
 import {postSystemMessages} from '../chat/postingService';
 import {linkFiles} from '../files/linkService';
 import {notifyThreads} from '../notifications/notifyService';
+import {refreshProductionOrder} from '../orders/productionQueries';
 import type {Actor} from '../platform/auth/actor';
 import {runTransaction, type Context} from '../platform/context';
 import {ApiError, requireFound} from '../platform/errors';
@@ -51,6 +52,7 @@ export function publishDraft(
       {recordId: id, audience: 'tech_pack', audienceId: orderId},
       listFileIds(draft.content),
     );
+    await refreshProductionOrder(database, orderId);
     await recordOrderEvents(transaction, [
       {type: 'tech_pack.published', orderId, actorId: actor.userId, values: {version}},
     ]);
@@ -81,6 +83,7 @@ export function acknowledgeVersion(
     if (!wasInserted) {
       return;
     }
+    await refreshProductionOrder(database, orderId);
     await recordOrderEvents(transaction, [
       {type: 'tech_pack.acknowledged', orderId, threadId, actorId: actor.userId, values: {version}},
     ]);

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {addCalendarDays, getCalendarDate} from '@seamlane/contract';
-import {matchingRoutes} from '@seamlane/contract/matching';
+import {matchingRoutes, MAX_MATCHES} from '@seamlane/contract/matching';
+import {range} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {createOwner, createStaff} from '../../../dev/support/accounts';
 import {createAcceptedThread, createOrder} from '../../support/orders';
@@ -50,6 +51,17 @@ test('suppliers are ranked by category, work mode, MOQ and dispatch days', async
     'B: other work mode',
     'A: other category',
   ]);
+});
+
+test('the best match is found among more suppliers than the list holds', async () => {
+  const {createSupplier, listMatches} = await setUpOrder();
+  await Promise.all(range(MAX_MATCHES + 1).map(() => createSupplier('A: high MOQ', {moq: 1201})));
+  await createSupplier('Z: fits');
+
+  const matches = await listMatches();
+
+  expect(matches).toHaveLength(MAX_MATCHES);
+  expect(matches[0].name).toBe('Z: fits');
 });
 
 test('a match gives the reasons for and against', async () => {
