@@ -16,7 +16,8 @@ CREATE TABLE quotes (
 );
 CREATE INDEX ON quotes (thread_id);
 CREATE UNIQUE INDEX quotes_one_sent_per_thread ON quotes (thread_id) WHERE status = 'sent';
-CREATE UNIQUE INDEX quotes_one_approved_per_thread ON quotes (thread_id) WHERE status = 'approved';
+CREATE UNIQUE INDEX quotes_one_approved_per_thread ON quotes (thread_id)
+  INCLUDE (unit_price, currency, price_basis) WHERE status = 'approved';
 
 -- The request's text and its reply are messages.
 CREATE TABLE price_requests (

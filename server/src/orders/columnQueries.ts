@@ -31,8 +31,14 @@ export const OFFER_DETAIL_COLUMNS = `
     ) entry ORDER BY seq
   )) AS exchange`;
 
-/** Returns the columns of `fulfilmentSchema`. `nowParameter` is the placeholder of the current time. */
-export function buildFulfilmentColumns(nowParameter: `$${number}`): string {
+/**
+ * Returns the columns of `fulfilmentSchema`. `nowParameter` is the placeholder of the current time.
+ * With a `businessIdColumn` that is the same for every row, the business's date is looked up once.
+ */
+export function buildFulfilmentColumns(
+  nowParameter: `$${number}`,
+  businessIdColumn = 'threads.business_id',
+): string {
   return `
     ${AGREED_PRICE} AS "agreedPrice",
     (
@@ -40,7 +46,7 @@ export function buildFulfilmentColumns(nowParameter: `$${number}`): string {
         'doneStepCount', done_count, 'currentStep', current_step, 'currentStepDate', current_step_date,
         'shipDate', project_ship_date(step_progress, (
           SELECT (${nowParameter}::timestamptz AT TIME ZONE time_zone)::date
-          FROM businesses WHERE id = threads.business_id
+          FROM businesses WHERE id = ${businessIdColumn}
         ))
       )
       FROM step_progress

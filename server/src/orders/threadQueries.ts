@@ -51,30 +51,26 @@ function createStatementBuilder(
 type ThreadSortKey = [listedAt: string, threadId: string];
 const FIRST_SORT_KEY: ThreadSortKey = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
+/** Base64url JSON, as `buildPage` writes it. */
+const THREAD_CURSOR = `translate(encode(json_build_array(listed_at, threads.id)::text::bytea, 'base64'), E'+/=\\n', '-_')`;
+
 /**
- * The cursor is base64url JSON, as `buildPage` writes it. The subqueries around $1 and $4 hide their values
- * from the planner, so that it keeps one generic plan: planning takes as long as running the statement.
+ * The subqueries around $1 and $4 hide their values from the planner, so that it keeps one generic plan:
+ * planning takes as long as running the statement.
  */
 const buildPageStatement = createStatementBuilder(
   threads => `
-    WITH page AS (
+    SELECT json_build_object(
+      'items', coalesce(array_to_json(array_agg(item ORDER BY position) FILTER (WHERE position <= $4)), '[]'),
+      'nextCursor', CASE WHEN count(*) > $4 THEN min(${THREAD_CURSOR}) FILTER (WHERE position = $4) END
+    )
+    FROM (
       SELECT *, row_number() OVER (ORDER BY listed_at DESC, id DESC) AS position FROM (
         SELECT * FROM ${threads} AND section = (SELECT $1::text) AND (listed_at, id) < ($2, $3)
         ORDER BY listed_at DESC, id DESC LIMIT (SELECT $4::integer + 1)
       ) matches
-    )
-    SELECT json_build_object(
-      'items', array_to_json(ARRAY(
-        SELECT row_to_json(item) FROM page threads
-        ${VISIBLE_ORDER_JOIN},
-        LATERAL (SELECT ${SUMMARY_COLUMNS}, ${buildFulfilmentColumns('$5')}) item
-        WHERE position <= $4 ORDER BY position
-      )),
-      'nextCursor', (
-        SELECT translate(encode(json_build_array(listed_at, id)::text::bytea, 'base64'), E'+/=\\n', '-_')
-        FROM page WHERE position = $4 AND EXISTS (SELECT FROM page WHERE position > $4)
-      )
-    )`,
+    ) threads ${VISIBLE_ORDER_JOIN},
+    LATERAL (SELECT ${SUMMARY_COLUMNS}, ${buildFulfilmentColumns('$5', 'actor.business_id')}) item`,
   '$6',
 );
 
