@@ -97,7 +97,7 @@ test('the server reports a failed warehouse page without its link', async ({serv
   );
   await server.context.database.execute('DROP TABLE stock_request_lines');
 
-  await fetch(url);
+  await fetch(server.url + new URL(url).pathname);
 
   await receiver.waitForOperation('/:token');
   expect(receiver.getReceivedText() + server.getOutput()).not.toContain(url.split('/').at(-1));

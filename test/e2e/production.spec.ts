@@ -23,7 +23,14 @@ async function createFirstStaff(server) {
   const {stdout} = await promisify(execFile)(
     'npm',
     ['run', 'create:staff', '--', '--email', STAFF_EMAIL, '--name', 'Noor Haddad'],
-    {env: {PATH: process.env.PATH, npm_config_update_notifier: 'false', ...server.environment}},
+    {
+      env: {
+        PATH: process.env.PATH,
+        npm_config_update_notifier: 'false',
+        ...server.environment,
+        PUBLIC_URL: server.url,
+      },
+    },
   );
   return stdout.match(/http:\S+/)[0];
 }

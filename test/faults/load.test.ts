@@ -5,13 +5,13 @@ import {sumBy} from 'es-toolkit';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {createDeployment} from '../support/productionServer';
 import {getStockItem} from '../support/stock';
+import {startTcpProxy} from '../support/tcpProxy';
 import {RECOVERY_TIMEOUT} from './setup';
-import {startTcpProxy} from './tcpProxy';
-import {HOLD_QUANTITY, INITIAL_QUANTITY, startWorkload} from './workload';
+import {createWorkload, HOLD_QUANTITY, INITIAL_QUANTITY} from './workload';
 
 const ORDERS_BETWEEN_FAULTS = 8;
 
-let deployment, databaseProxy, smtpProxy, settings, servers, workload;
+let deployment, databaseProxy, smtpProxy, secondServerProxy, settings, servers, workload;
 
 /** Atomically points the storage path at `target`. Every write fails while that is a regular file. */
 async function linkStorage(target) {
@@ -22,7 +22,8 @@ async function linkStorage(target) {
 
 async function killAndRestartServer() {
   await servers[1].stop('SIGKILL');
-  servers[1] = await deployment.startServer(settings, servers[1].port);
+  servers[1] = await deployment.startServer(settings);
+  secondServerProxy.setTarget(servers[1].url);
 }
 
 async function terminateDatabaseSessions() {
@@ -69,11 +70,12 @@ beforeAll(async () => {
   await writeFile(join(deployment.directory, 'regular-file'), '');
   await linkStorage('files');
   servers = await Promise.all([deployment.startServer(settings), deployment.startServer(settings)]);
+  // A restarted process has a new port, and its client needs a constant address.
+  secondServerProxy = await startTcpProxy(servers[1].url);
 });
 
 beforeAll(async () => {
-  workload = await startWorkload(servers);
-  await workload.waitForOrders(ORDERS_BETWEEN_FAULTS);
+  workload = await createWorkload(servers, [servers[0].url, secondServerProxy.url]);
   const faults = [
     killAndRestartServer,
     terminateDatabaseSessions,
@@ -82,10 +84,12 @@ beforeAll(async () => {
     interruptStorage,
   ];
   for (const injectFault of faults) {
-    await injectFault();
-    await workload.waitForOrders(ORDERS_BETWEEN_FAULTS);
+    await workload.runDuring(async () => {
+      await workload.waitForOrders(ORDERS_BETWEEN_FAULTS);
+      await injectFault();
+      await workload.waitForOrders(ORDERS_BETWEEN_FAULTS);
+    });
   }
-  await workload.finish();
 });
 
 afterAll(async () => {
@@ -93,6 +97,7 @@ afterAll(async () => {
   await deployment.destroy();
   databaseProxy.stop();
   smtpProxy.stop();
+  secondServerProxy.stop();
 });
 
 test.each([

@@ -22,7 +22,8 @@ afterAll(() => deployment.destroy());
 
 function countBlockedQueries() {
   return deployment.database.execute(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    `SELECT FROM pg_locks JOIN pg_stat_activity USING (pid)
+     WHERE datname = current_database() AND relation = 'messages'::regclass AND NOT granted`,
   );
 }
 

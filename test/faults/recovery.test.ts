@@ -1,8 +1,9 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {createChat, sendMessage} from '../support/chat';
 import {connectSocket} from '../support/socketClient';
+import {startTcpProxy} from '../support/tcpProxy';
+import {waitUntil} from '../support/waitUntil';
 import {queueMail, RECOVERY_TIMEOUT, setUpDeployment} from './setup';
-import {startTcpProxy} from './tcpProxy';
 
 async function startProxiedServer(deployment) {
   const databaseProxy = await startTcpProxy(deployment.databaseUrl);
@@ -23,6 +24,19 @@ async function stallMailJob(server) {
   return email;
 }
 
+async function waitForHeartbeat({database}) {
+  const {startTime} = await database.queryRow('SELECT now() AS start_time');
+  await waitUntil(() =>
+    database.execute('SELECT FROM server_processes WHERE seen_at > $1', [startTime]),
+  );
+}
+
+/** Kills the only process and backdates its heartbeat, so that it counts as dead at once. */
+async function killServer({database}, server) {
+  await server.stop('SIGKILL');
+  await database.execute(`UPDATE server_processes SET seen_at = seen_at - interval '20 seconds'`);
+}
+
 async function getHealthStatus(server) {
   return (await fetch(`${server.url}/healthz`)).status;
 }
@@ -32,7 +46,22 @@ test('another process takes over the job of a killed worker', async () => {
   const server = await startProxiedServer(deployment);
   const email = await stallMailJob(server);
 
-  await server.stop('SIGKILL');
+  await killServer(deployment, server);
+  await deployment.startServer();
+
+  await expect.poll(() => deployment.listMailTo(email), RECOVERY_TIMEOUT).toHaveLength(1);
+});
+
+test('another process takes over from a worker that was killed after a database outage', async () => {
+  const deployment = await setUpDeployment();
+  const server = await startProxiedServer(deployment);
+  server.databaseProxy.startOutage();
+  await expect.poll(server.getOutput).toContain('Job runner restart failed');
+  server.databaseProxy.resumeForwarding();
+  const email = await stallMailJob(server);
+  await waitForHeartbeat(deployment);
+
+  await killServer(deployment, server);
   await deployment.startServer();
 
   await expect.poll(() => deployment.listMailTo(email), RECOVERY_TIMEOUT).toHaveLength(1);

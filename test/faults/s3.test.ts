@@ -1,7 +1,10 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
 import {S3} from '@aws-sdk/client-s3';
 import {fileRoutes} from '@seamlane/contract/files';
-import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {range} from 'es-toolkit';
+import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
 import {createOwner} from '../../dev/support/accounts';
 import {parseSettings} from '../../server/src/platform/settings';
 import {createS3Storage} from '../../server/src/platform/storage/s3Storage';
@@ -79,6 +82,18 @@ describe.runIf(TEST_S3_URL)('S3 storage', () => {
     await storage.remove('ab/removed');
 
     await expect(storage.read('ab/removed')).rejects.toMatchObject({name: 'NoSuchKey'});
+  });
+
+  test('60 unfinished downloads do not block an upload', async () => {
+    const storage = await createS3Storage(parseSettings(server.environment));
+    const sourcePath = join(deployment.directory, 'large');
+    await writeFile(sourcePath, randomBytes(1_000_000));
+    await storage.write('ab/large', sourcePath);
+
+    const downloads = await Promise.all(range(60).map(() => storage.read('ab/large')));
+    onTestFinished(() => downloads.forEach(download => download.destroy()));
+
+    await expect(storage.write('ab/next', import.meta.filename)).resolves.toBeUndefined();
   });
 
   test.each([{S3_BUCKET: 'seamlane-missing'}, {S3_SECRET_ACCESS_KEY: 'incorrect'}])(

@@ -21,7 +21,8 @@ export const INITIAL_QUANTITY = 10_000;
 export const HOLD_QUANTITY = 10;
 
 const CONCURRENCY = 4;
-const MAX_ORDER_COUNT = 500;
+/** A limit for the whole test would let a fast machine reach it before the last fault. */
+const MAX_ORDERS_PER_RUN = 100;
 const RETRY_TIMEOUT_MS = 60_000;
 
 /** Spreads requests over `servers` as a load balancer does, and repeats each until it has an answer. */
@@ -119,9 +120,9 @@ async function inviteColleague({sendRequest, staff, acknowledged}) {
 }
 
 /** Collects message ids as the clients do: from events, and by fetching after each connection. */
-function subscribeToMessages({sendRequest, staff, acknowledged}, server) {
+function subscribeToMessages({sendRequest, staff, acknowledged}, serverUrl) {
   const messageIds = new Set();
-  const socket = createSocket(server.url);
+  const socket = createSocket(serverUrl);
   socket.subscribe('message.created', ({message}) => messageIds.add(message.clientId));
   socket.subscribe('connect', async () => {
     for (const threadId of [...acknowledged.wonThreadIds]) {
@@ -133,8 +134,8 @@ function subscribeToMessages({sendRequest, staff, acknowledged}, server) {
   return {messageIds, close: socket.close};
 }
 
-/** Takes orders from creation to a stock hold, and every second one to shipment, until it is finished. */
-export async function startWorkload(servers) {
+/** Takes orders from creation to a stock hold, and every second one to shipment. */
+export async function createWorkload(servers, subscriberUrls) {
   const failedRoutes = [];
   const owners = [await createOwner(servers[0]), await createOwner(servers[0])];
   for (const owner of owners) {
@@ -155,10 +156,10 @@ export async function startWorkload(servers) {
     },
   };
   let orderCount = 0;
-  let isFinishing = false;
+  let orderLimit = 0;
 
   async function processOrders() {
-    while (!isFinishing && orderCount < MAX_ORDER_COUNT) {
+    while (orderCount < orderLimit) {
       const orderIndex = orderCount++;
       const winner = await awardOrder(workload);
       await shareFile(workload, winner);
@@ -170,18 +171,20 @@ export async function startWorkload(servers) {
     }
   }
 
-  const subscribers = servers.map(server => subscribeToMessages(workload, server));
-  const completion = Promise.all(range(CONCURRENCY).map(processOrders));
-
   return {
     ...workload,
-    subscribers,
-    async waitForOrders(count) {
-      const expectedCount = orderCount + count;
-      await Promise.race([
-        completion,
-        waitUntil(() => orderCount >= expectedCount, RETRY_TIMEOUT_MS),
+    subscribers: subscriberUrls.map(url => subscribeToMessages(workload, url)),
+    /** Processes orders while `operation` runs, then completes those in progress. */
+    async runDuring(operation) {
+      orderLimit = orderCount + MAX_ORDERS_PER_RUN;
+      await Promise.all([
+        ...range(CONCURRENCY).map(processOrders),
+        operation().finally(() => (orderLimit = orderCount)),
       ]);
+    },
+    async waitForOrders(count) {
+      const expectedCount = Math.min(orderCount + count, orderLimit);
+      await waitUntil(() => orderCount >= expectedCount, RETRY_TIMEOUT_MS);
     },
     /** Resolves after `count` more attempts have failed, of `route` or else of any route. */
     async waitForFailures(count, route?) {

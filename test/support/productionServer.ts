@@ -1,7 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {noop} from 'es-toolkit';
@@ -14,14 +13,7 @@ import {createTestDatabase} from './templateDatabase';
 import {waitUntil} from './waitUntil';
 
 const START_TIMEOUT_MS = 60_000;
-
-async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const {port} = listener.address();
-  await new Promise(resolve => listener.close(resolve));
-  return port;
-}
+const START_ENTRY_PATTERN = /^.*"msg":"Started"}$/m;
 
 /** Runs the command of `npm start` with only the variables of `environment`. */
 function spawnServer(environment) {
@@ -48,25 +40,27 @@ function spawnServer(environment) {
   };
 }
 
-/** Starts the built server on loopback. It rejects with the server's output when the start fails. */
-export async function startProductionServer(settings, port?) {
-  port ??= await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
+/**
+ * Starts the built server on a loopback port that the system chooses, so the links that it writes
+ * lack the port. It rejects with the server's output when the start fails.
+ */
+export async function startProductionServer(settings) {
   const environment = {
     LISTEN_HOST: '127.0.0.1',
-    PORT: port,
-    PUBLIC_URL: url,
+    PORT: 0,
+    PUBLIC_URL: 'http://127.0.0.1',
     MAIL_FROM: 'orders@seamlane.example',
     ...settings,
   };
   const server = spawnServer(environment);
-  const hasStarted = () => server.getOutput().includes('"Started"');
+  const findStartEntry = () => server.getOutput().match(START_ENTRY_PATTERN)?.[0];
 
-  await waitUntil(() => hasStarted() || !server.isRunning(), START_TIMEOUT_MS).catch(noop);
-  if (!hasStarted()) {
+  await waitUntil(() => findStartEntry() || !server.isRunning(), START_TIMEOUT_MS).catch(noop);
+  if (!findStartEntry()) {
     throw new Error(`Exit code ${await server.stop('SIGKILL')}: ${server.getOutput()}`);
   }
-  return {...server, url, port, environment};
+  const {address} = JSON.parse(findStartEntry());
+  return {...server, environment, url: address && `http://127.0.0.1:${address.port}`};
 }
 
 /** Creates an empty database, an SMTP server and a directory, which built server processes share. */
@@ -85,17 +79,14 @@ export async function createDeployment() {
     smtpUrl: mailCatcher.url,
     listMailTo: mailCatcher.listMailTo,
     /** The result can be passed wherever test support takes a `server`. */
-    async startServer(settings = {}, port?) {
-      const server = await startProductionServer(
-        {
-          DATABASE_URL: databaseUrl,
-          DATABASE_POOL_SIZE: 5,
-          SMTP_URL: mailCatcher.url,
-          STORAGE_DIRECTORY: join(directory, 'files'),
-          ...settings,
-        },
-        port,
-      );
+    async startServer(settings = {}) {
+      const server = await startProductionServer({
+        DATABASE_URL: databaseUrl,
+        DATABASE_POOL_SIZE: 5,
+        SMTP_URL: mailCatcher.url,
+        STORAGE_DIRECTORY: join(directory, 'files'),
+        ...settings,
+      });
       servers.push(server);
       return {
         ...server,

@@ -1,4 +1,5 @@
 import {EventEmitter} from 'node:events';
+import {setTimeout as delay} from 'node:timers/promises';
 import {redactErrorText} from '@seamlane/contract/crash-reports';
 import {noop} from 'es-toolkit';
 import {
@@ -14,6 +15,7 @@ import type {Context} from '../context';
 import {HIGH_PRIORITY, type JobHandler} from './jobs';
 
 export const JOB_CONCURRENCY = 4;
+const RESULT_FLUSH_TIMEOUT_MS = 2_000;
 
 export function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level: string, message) => {
@@ -30,6 +32,18 @@ function createTask(context: Context, handler: JobHandler): Task {
       throw error;
     }
   };
+}
+
+/**
+ * Resolves `RESULT_FLUSH_TIMEOUT_MS` after the last job of a stopping runner has ended. After failing
+ * to store a result, Graphile Worker 0.17 miscounts its pending batches and can wait for them forever.
+ */
+async function waitForFlushTimeout(events: WorkerEvents) {
+  await new Promise(resolve => {
+    events.once('pool:gracefulShutdown:complete', resolve);
+    events.once('pool:gracefulShutdown:error', resolve);
+  });
+  await delay(RESULT_FLUSH_TIMEOUT_MS, undefined, {ref: false});
 }
 
 /** Starts one Graphile Worker runner, which locks its jobs under `poolId`. */
@@ -62,11 +76,15 @@ export async function startRunner(context: Context, handlers: JobHandler[], pool
       ),
     ),
   });
+  const completion = Promise.race([runner.promise, waitForFlushTimeout(events)]);
   return {
     poolId,
     /** Resolves when the runner has stopped and its jobs have ended. */
-    completion: runner.promise,
-    // The library rejects only when the runner is already stopping.
-    stop: () => runner.stop().catch(noop),
+    completion,
+    stop() {
+      // The library rejects only when the runner is already stopping.
+      runner.stop().catch(noop);
+      return completion;
+    },
   };
 }

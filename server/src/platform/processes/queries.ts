@@ -9,7 +9,7 @@ export function upsertHeartbeat(
 ) {
   return database.execute(
     `INSERT INTO server_processes (id, worker_pool_id, seen_at) VALUES ($1, $2, now())
-     ON CONFLICT (id) DO UPDATE SET seen_at = now()`,
+     ON CONFLICT (id) DO UPDATE SET worker_pool_id = $2, seen_at = now()`,
     [processId, workerPoolId],
   );
 }

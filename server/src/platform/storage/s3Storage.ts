@@ -4,6 +4,9 @@ import {S3, type S3ServiceException} from '@aws-sdk/client-s3';
 import type {Settings} from '../settings';
 import type {Storage} from './storage';
 
+/** A download holds its connection until the client has read it, so 50 slow ones would use up the default. */
+const AGENT_OPTIONS = {maxSockets: Infinity};
+
 /** Rejects when the bucket does not exist or the credentials do not open it. */
 export async function createS3Storage(settings: Settings): Promise<Storage> {
   const Bucket = settings.S3_BUCKET;
@@ -17,7 +20,12 @@ export async function createS3Storage(settings: Settings): Promise<Storage> {
     },
     // Many S3-compatible stores reject the SDK's default trailing checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
-    requestHandler: {connectionTimeout: 10_000, socketTimeout: 60_000},
+    requestHandler: {
+      connectionTimeout: 10_000,
+      socketTimeout: 60_000,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
+    },
   });
   await client.headBucket({Bucket}).catch((cause: Error & Partial<S3ServiceException>) => {
     const reason = cause.$metadata?.httpStatusCode ?? cause.message;

@@ -5,10 +5,15 @@ import {noop} from 'es-toolkit';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
+function parseTarget(targetUrl: string) {
+  const {hostname, port} = new URL(targetUrl);
+  return {host: hostname, port: Number(port || DEFAULT_POSTGRES_PORT)};
+}
+
 /** Forwards loopback connections to the host of `targetUrl`, so that a test can break only those. */
 export async function startTcpProxy(targetUrl: string) {
   const url = new URL(targetUrl);
-  const target = {host: url.hostname, port: Number(url.port || DEFAULT_POSTGRES_PORT)};
+  let target = parseTarget(targetUrl);
   const connections = new Set();
   let mode = 'forward';
 
@@ -38,6 +43,9 @@ export async function startTcpProxy(targetUrl: string) {
     },
     resumeForwarding() {
       mode = 'forward';
+    },
+    setTarget(nextTargetUrl: string) {
+      target = parseTarget(nextTargetUrl);
     },
     waitForConnection: () => once(listener, 'connection'),
     stop() {
