@@ -1,11 +1,10 @@
 import type {Page} from '@seamlane/contract';
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import {useMemo, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useTheme} from '../context/themeContext';
+import {StyleSheet, View} from 'react-native';
 import {CARD_GAP, GUTTER} from '../utils/theme';
 import {QueryView, type QueryState} from './QueryView';
+import {Spinner} from './Spinner';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   /** The result of an RTK Query infinite query. */
@@ -21,8 +20,6 @@ const Separator = () => <View style={styles.separator} />;
 
 /** A virtualized list with loading and failed states, pull to refresh and paging. */
 export function PagedList<Item>({query, skeleton, ...listProps}: PagedListProps<Item>) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(
     () => query.currentData?.pages.flatMap(page => page.items),
@@ -48,15 +45,7 @@ export function PagedList<Item>({query, skeleton, ...listProps}: PagedListProps<
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           ItemSeparatorComponent={Separator}
-          ListFooterComponent={
-            query.isFetchingNextPage ? (
-              <ActivityIndicator
-                aria-label={t('loading')}
-                color={colors.primaryText}
-                style={styles.content}
-              />
-            ) : null
-          }
+          ListFooterComponent={query.isFetchingNextPage ? <Spinner style={styles.content} /> : null}
           {...listProps}
         />
       )}

@@ -74,8 +74,12 @@ export function updateRecentMessages(threadId: string, update: Partial<MessagePa
 
 /** Shows a message that the server has stored, in place of its queued copy if it has one. */
 export function receiveMessage(threadId: string, message: Message): AppThunk {
-  return dispatch => {
-    dispatch(updateRecentMessages(threadId, {items: [message]}));
+  return (dispatch, getState) => {
+    const {data: page} = chatApi.endpoints.getRecentMessages.select(threadId)(getState());
+    // The sender receives a message twice: as the acknowledgement and as an event.
+    if (!page?.items.some(({seq}) => seq === message.seq)) {
+      dispatch(updateRecentMessages(threadId, {items: [message]}));
+    }
     if (message.clientId !== null) {
       dispatch(messageDequeued(message.clientId));
     }

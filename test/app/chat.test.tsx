@@ -102,6 +102,38 @@ test('an event after a gap fetches the messages in between', async () => {
   expect(await screen.findByText('Missed')).toBeOnTheScreen();
 });
 
+test('a bubble stays mounted when its queued message is stored', async () => {
+  let acknowledgeMessage;
+  services.socket.acknowledgeWith(
+    ({clientId, body}) =>
+      new Promise(resolve => {
+        const data = buildMessage(2, body, {clientId, senderKind: 'supplier'});
+        acknowledgeMessage = () => resolve({data});
+      }),
+  );
+  await renderScreen(ChatScreen, services);
+  await typeInto('Message', 'Cutting today');
+  await pressButton('Send');
+  const queuedText = await screen.findByText('Cutting today');
+
+  await act(async () => acknowledgeMessage());
+
+  await screen.findByText('Sent');
+  expect(queuedText).toBeOnTheScreen();
+});
+
+test('a message that arrives twice changes the cache once', async () => {
+  const {store} = await renderScreen(ChatScreen, services);
+  await screen.findByText('Welcome');
+  const event = {threadId, message: buildMessage(2, 'Latest')};
+  await act(async () => services.socket.emitEvent('message.created', event));
+  const {queries} = store.getState().api;
+
+  await act(async () => services.socket.emitEvent('message.created', event));
+
+  expect(store.getState().api.queries).toBe(queries);
+});
+
 test('a refused message is sent again by Retry', async () => {
   await sendRefusedMessage();
   services.socket.acknowledgeWith(({body, clientId}) => ({

@@ -1,7 +1,10 @@
-import type {MessageOfKind} from '@seamlane/contract/chat';
+import type {Message, MessageOfKind} from '@seamlane/contract/chat';
 import type {StoredFile} from '@seamlane/contract/files';
 import type {Pricing} from '@seamlane/contract/quotes';
+import type {QueuedMessage} from '../../features/outboxSlice';
 import {createRequiredContext} from '../../utils/createRequiredContext';
+
+export type ChatEntry = Message | QueuedMessage;
 
 /** The panel holds the open sheet or viewer, because the list recycles the rows that open them. */
 export type Overlay =

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Icon, type IconName} from '../../../components/Icon';
@@ -64,7 +65,7 @@ export function UrgentSwitch({
   );
 }
 
-export function ComposerActions(urgentProps: UrgentProps) {
+export const ComposerActions = memo(function ComposerActions(urgentProps: UrgentProps) {
   const {t} = useTranslation('quotes');
   const {pricing, canQuote, openOverlay} = useChat();
   const request = pricing?.priceRequests.find(({isAnswered}) => !isAnswered);
@@ -96,7 +97,7 @@ export function ComposerActions(urgentProps: UrgentProps) {
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {gap: 8, paddingLeft: 4},

@@ -1,18 +1,18 @@
 import {getGrouping, type MessageWindow} from '@seamlane/client/chat';
-import type {Message} from '@seamlane/contract/chat';
-import {FlashList, type FlashListRef, type ListRenderItemInfo} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useImperativeHandle, useRef, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View, type NativeScrollEvent} from 'react-native';
+import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Column} from '../../../components/Layout';
-import {useTheme} from '../../../context/themeContext';
+import {Spinner} from '../../../components/Spinner';
 import type {QueuedMessage} from '../../../features/outboxSlice';
+import {createRequiredContext} from '../../../utils/createRequiredContext';
 import {GUTTER, MIN_TOUCH_SIZE} from '../../../utils/theme';
+import type {ChatEntry} from '../chatContext';
 import {MessageRow} from './MessageRow';
-import {QueuedMessageRow} from './QueuedMessageRow';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.3;
@@ -21,8 +21,6 @@ const SCROLL_BEHAVIOR = {
   autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
   animateAutoScrollToBottom: false,
 };
-
-type Entry = Message | QueuedMessage;
 
 export interface MessageListHandle {
   scrollToEnd: () => void;
@@ -39,10 +37,30 @@ export interface MessageListProps {
   onShowLatest: () => void;
 }
 
-/** A queued message keeps its key once it is stored. */
-const getEntryKey = (entry: Entry) =>
+/** Rows read this instead of props, because a new `renderItem` makes FlashList render every cell. */
+const [RowsContext, useRows] = createRequiredContext<
+  Pick<MessageListProps, 'peerReadSeq' | 'firstUnreadSeq' | 'matchedSeq'> & {entries: ChatEntry[]}
+>('RowsContext');
+
+function EntryRow({entry}: {entry: ChatEntry}) {
+  const {entries, peerReadSeq, firstUnreadSeq, matchedSeq} = useRows();
+  const isStored = 'seq' in entry;
+  return (
+    <MessageRow
+      {...getGrouping(entry, entries[entries.lastIndexOf(entry) - 1])}
+      message={entry}
+      isRead={isStored && entry.seq <= peerReadSeq}
+      isFirstUnread={isStored && entry.seq === firstUnreadSeq}
+      isHighlighted={isStored && entry.seq === matchedSeq}
+    />
+  );
+}
+
+const renderEntry = ({item}: {item: ChatEntry}) => <EntryRow entry={item} />;
+/** A queued message keeps its key and its type once it is stored. */
+const getEntryKey = (entry: ChatEntry) =>
   'seq' in entry ? (entry.clientId ?? String(entry.seq)) : entry.clientId;
-const getEntryType = (entry: Entry) => ('seq' in entry ? entry.kind : 'queued');
+const getEntryType = (entry: ChatEntry) => ('seq' in entry ? entry.kind : 'text');
 
 function isNearEnd({contentOffset, contentSize, layoutMeasurement}: NativeScrollEvent) {
   const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
@@ -58,9 +76,8 @@ export function MessageList({
   matchedSeq,
   onShowLatest,
 }: MessageListProps) {
-  const {t} = useTranslation(['chat', 'common']);
-  const {colors} = useTheme();
-  const list = useRef<FlashListRef<Entry>>(null);
+  const {t} = useTranslation('chat');
+  const list = useRef<FlashListRef<ChatEntry>>(null);
   const listHeight = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [initialIndex] = useState(() =>
@@ -70,7 +87,7 @@ export function MessageList({
   const scrollToEnd = () => void list.current?.scrollToEnd({animated: false});
   useImperativeHandle(ref, () => ({scrollToEnd}));
 
-  const entries: Entry[] = [...messages, ...queuedMessages];
+  const entries: ChatEntry[] = [...messages, ...queuedMessages];
   if (entries.length === 0) {
     return <EmptyState icon="chat-outline" message={t('empty')} />;
   }
@@ -83,47 +100,29 @@ export function MessageList({
     listHeight.current = height;
   }
 
-  function renderEntry({item: entry, index}: ListRenderItemInfo<Entry>) {
-    const grouping = getGrouping(entry, entries[index - 1]);
-    return 'seq' in entry ? (
-      <MessageRow
-        {...grouping}
-        message={entry}
-        isRead={entry.seq <= peerReadSeq}
-        isFirstUnread={entry.seq === firstUnreadSeq}
-        isHighlighted={entry.seq === matchedSeq}
-      />
-    ) : (
-      <QueuedMessageRow {...grouping} message={entry} />
-    );
-  }
-
   return (
     <Column role="region" aria-label={t('messages')} flex={1} gap={0}>
       {retryLoad && <Button variant="link" label={t('loadFailed')} onPress={retryLoad} />}
-      <FlashList
-        ref={list}
-        data={entries}
-        renderItem={renderEntry}
-        keyExtractor={getEntryKey}
-        getItemType={getEntryType}
-        initialScrollIndex={initialIndex === -1 ? undefined : Math.max(initialIndex - 1, 0)}
-        maintainVisibleContentPosition={matchedSeq === undefined ? SCROLL_BEHAVIOR : undefined}
-        onStartReached={loadOlder}
-        onStartReachedThreshold={1}
-        onEndReached={loadNewer}
-        onEndReachedThreshold={1}
-        onScroll={event => setIsAtEnd(isNearEnd(event.nativeEvent))}
-        onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {hasOlder && !retryLoad && (
-              <ActivityIndicator aria-label={t('common:loading')} color={colors.primaryText} />
-            )}
-          </View>
-        }
-        contentContainerStyle={styles.content}
-      />
+      <RowsContext value={{entries, peerReadSeq, firstUnreadSeq, matchedSeq}}>
+        <FlashList
+          ref={list}
+          data={entries}
+          renderItem={renderEntry}
+          keyExtractor={getEntryKey}
+          getItemType={getEntryType}
+          initialScrollIndex={initialIndex === -1 ? undefined : Math.max(initialIndex - 1, 0)}
+          maintainVisibleContentPosition={matchedSeq === undefined ? SCROLL_BEHAVIOR : undefined}
+          onStartReached={loadOlder}
+          onStartReachedThreshold={1}
+          onEndReached={loadNewer}
+          onEndReachedThreshold={1}
+          onScroll={event => setIsAtEnd(isNearEnd(event.nativeEvent))}
+          onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}
+          ListHeaderComponent={hasOlder && !retryLoad ? Spinner : View}
+          ListHeaderComponentStyle={styles.header}
+          contentContainerStyle={styles.content}
+        />
+      </RowsContext>
       {!isFollowing && (
         <Card style={styles.latestButton}>
           <IconButton

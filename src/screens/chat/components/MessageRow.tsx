@@ -10,17 +10,20 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/Layout';
+import {Column, Row} from '../../../components/Layout';
+import {Pill} from '../../../components/Pill';
 import {Text} from '../../../components/Text';
 import {useSession} from '../../../context/sessionContext';
 import {useTheme} from '../../../context/themeContext';
-import {applyOpacity} from '../../../utils/theme';
-import {StoredAttachments} from './Attachments';
+import {applyOpacity, GUTTER} from '../../../utils/theme';
+import type {ChatEntry} from '../chatContext';
+import {QueuedAttachments, StoredAttachments} from './Attachments';
+import {DeliveryStatus} from './DeliveryStatus';
 import {PriceCard} from './PriceCard';
-import {MessageFrame, Separator, TextBubble} from './RowParts';
+import {Separator, TextBubble} from './RowParts';
 
 interface UserMessageProps {
-  message: Message;
+  message: ChatEntry;
   startsGroup: boolean;
   /** Head office has read the message. */
   isRead: boolean;
@@ -37,47 +40,68 @@ function SystemLine({message}: {message: MessageOfKind<'system'>}) {
   );
 }
 
-function ReadMark({isRead}: {isRead: boolean}) {
+function SenderLabel({message}: {message: Message}) {
   const {t} = useTranslation('chat');
-  const tone = isRead ? 'primary' : 'neutral';
+  const name = useMessageText().describeSender(message);
   return (
-    <>
-      <Icon name={isRead ? 'check-all' : 'check'} size={14} tone={tone} />
-      <Text variant="caption" tone={tone}>
-        {t(isRead ? 'read' : 'sent')}
-      </Text>
-    </>
+    <Text variant="captionStrong" tone="neutral" numberOfLines={1}>
+      {message.senderKind === 'supplier' ? name : t('headOfficeSender', {name})}
+    </Text>
   );
 }
 
+function Receipt({message, isRead}: {message: Message; isRead: boolean}) {
+  const {t} = useTranslation('chat');
+  const tone = isRead ? 'primary' : 'neutral';
+  return (
+    <Row gap={4}>
+      <Text variant="caption" tone="neutral">
+        {formatTime(message.createdAt)}
+      </Text>
+      {message.senderKind === 'supplier' && (
+        <>
+          <Icon name={isRead ? 'check-all' : 'check'} size={14} tone={tone} />
+          <Text variant="caption" tone={tone}>
+            {t(isRead ? 'read' : 'sent')}
+          </Text>
+        </>
+      )}
+    </Row>
+  );
+}
+
+/** Renders queued and stored messages alike, so that a bubble stays mounted when it is stored. */
 function UserMessage({message, startsGroup, isRead}: UserMessageProps) {
   const {t} = useTranslation('chat');
-  const {describeKind, describeSender} = useMessageText();
   const isOwn = message.senderId === useSession().user.id;
-  const isOutgoing = message.senderKind === 'supplier';
-  const name = describeSender(message);
-  const senderLabel = isOutgoing ? name : t('headOfficeSender', {name});
-  const files = getMessageFiles(message);
+  const isStored = 'seq' in message;
+  const isOutgoing = !isStored || message.senderKind === 'supplier';
+  const files = isStored ? getMessageFiles(message) : [];
 
   return (
-    <MessageFrame
-      isOutgoing={isOutgoing}
-      isUrgent={message.urgent}
-      startsGroup={startsGroup}
-      senderLabel={isOwn ? undefined : senderLabel}>
+    <Column
+      role="article"
+      gap={4}
+      style={[
+        styles.frame,
+        isOutgoing ? styles.outgoing : styles.incoming,
+        startsGroup && styles.groupStart,
+      ]}>
+      {isStored && startsGroup && !isOwn && <SenderLabel message={message} />}
+      {message.urgent && <Pill tone="danger" icon="lightning-bolt" label={t('urgent')} />}
       {files.length > 0 && <StoredAttachments files={files} isOutgoing={isOutgoing} />}
-      {isPriceMessage(message) ? (
+      {!isStored && <QueuedAttachments attachments={message.attachments} />}
+      {isStored && isPriceMessage(message) ? (
         <PriceCard message={message} />
       ) : (
-        <TextBubble message={message} heading={describeKind(message)} isOutgoing={isOutgoing} />
+        <TextBubble message={message} isOutgoing={isOutgoing} />
       )}
-      <Row gap={4}>
-        <Text variant="caption" tone="neutral">
-          {formatTime(message.createdAt)}
-        </Text>
-        {isOutgoing && <ReadMark isRead={isRead} />}
-      </Row>
-    </MessageFrame>
+      {isStored ? (
+        <Receipt message={message} isRead={isRead} />
+      ) : (
+        <DeliveryStatus message={message} />
+      )}
+    </Column>
   );
 }
 
@@ -99,13 +123,21 @@ export const MessageRow = memo(function MessageRow({
         />
       )}
       <View style={isHighlighted && {backgroundColor: applyOpacity(tones.primary, 0.12)}}>
-        {message.kind === 'system' ? <SystemLine message={message} /> : <UserMessage {...props} />}
+        {'kind' in message && message.kind === 'system' ? (
+          <SystemLine message={message} />
+        ) : (
+          <UserMessage {...props} />
+        )}
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  frame: {paddingHorizontal: GUTTER, paddingVertical: 3},
+  groupStart: {paddingTop: 10},
+  outgoing: {alignItems: 'flex-end', paddingLeft: 52},
+  incoming: {alignItems: 'flex-start', paddingRight: 52},
   systemLine: {
     alignSelf: 'center',
     maxWidth: '84%',

@@ -1,14 +1,12 @@
 import {useMessageText} from '@seamlane/client/chat';
-import type {PropsWithChildren} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {Message} from '@seamlane/contract/chat';
 import {StyleSheet, View} from 'react-native';
-import {Column, Row} from '../../../components/Layout';
-import {Pill} from '../../../components/Pill';
+import {Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useTheme} from '../../../context/themeContext';
 import {applyOpacity, GUTTER, MIN_TOUCH_SIZE} from '../../../utils/theme';
-import {useChat} from '../chatContext';
+import {useChat, type ChatEntry} from '../chatContext';
 
 /** The line above the first message of a day and above the first unread message. */
 export function Separator({
@@ -34,50 +32,18 @@ export function Separator({
   );
 }
 
-/** Aligns the parts of one message to its sender's side. */
-export function MessageFrame({
-  isOutgoing,
-  isUrgent,
-  startsGroup,
-  senderLabel,
-  children,
-}: PropsWithChildren<{
-  isOutgoing: boolean;
-  isUrgent: boolean;
-  startsGroup: boolean;
-  senderLabel?: string;
-}>) {
-  const {t} = useTranslation('chat');
-  return (
-    <Column
-      role="article"
-      gap={4}
-      style={[
-        styles.frame,
-        isOutgoing ? styles.outgoing : styles.incoming,
-        startsGroup && styles.groupStart,
-      ]}>
-      {startsGroup && senderLabel ? (
-        <Text variant="captionStrong" tone="neutral" numberOfLines={1}>
-          {senderLabel}
-        </Text>
-      ) : null}
-      {isUrgent && <Pill tone="danger" icon="lightning-bolt" label={t('urgent')} />}
-      {children}
-    </Column>
-  );
+function KindHeading({message, isOutgoing}: {message: Message; isOutgoing: boolean}) {
+  const heading = useMessageText().describeKind(message);
+  return heading ? (
+    <Text variant="label" tone={isOutgoing ? 'onPrimary' : 'primary'}>
+      {heading}
+    </Text>
+  ) : null;
 }
 
 /** A message's text. Pressing it offers to copy it. */
-export function TextBubble({
-  message: {body, urgent, createdAt},
-  heading,
-  isOutgoing,
-}: {
-  message: {body: string; urgent: boolean; createdAt: string};
-  heading?: string;
-  isOutgoing: boolean;
-}) {
+export function TextBubble({message, isOutgoing}: {message: ChatEntry; isOutgoing: boolean}) {
+  const {body, urgent, createdAt} = message;
   const {colors} = useTheme();
   const {openOverlay} = useChat();
   if (body === '') {
@@ -91,11 +57,9 @@ export function TextBubble({
 
   return (
     <Touchable onPress={offerCopy} onLongPress={offerCopy} style={[styles.bubble, sideStyle]}>
-      {heading ? (
-        <Text variant="label" tone={isOutgoing ? 'onPrimary' : 'primary'}>
-          {heading}
-        </Text>
-      ) : null}
+      {'kind' in message && message.kind !== 'text' && (
+        <KindHeading message={message} isOutgoing={isOutgoing} />
+      )}
       <Text tone={isOutgoing ? 'onPrimary' : 'text'}>{body}</Text>
     </Touchable>
   );
@@ -104,10 +68,6 @@ export function TextBubble({
 const styles = StyleSheet.create({
   separator: {paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 4},
   line: {flex: 1, height: 1},
-  frame: {paddingHorizontal: GUTTER, paddingVertical: 3},
-  groupStart: {paddingTop: 10},
-  outgoing: {alignItems: 'flex-end', paddingLeft: 52},
-  incoming: {alignItems: 'flex-start', paddingRight: 52},
   bubble: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

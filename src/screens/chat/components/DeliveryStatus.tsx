@@ -1,7 +1,6 @@
 import {useErrorText} from '@seamlane/client';
-import type {Grouping} from '@seamlane/client/chat';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/Layout';
@@ -9,10 +8,9 @@ import {Text} from '../../../components/Text';
 import {messageRetried, type QueuedMessage} from '../../../features/outboxSlice';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {useChat} from '../chatContext';
-import {QueuedAttachments} from './Attachments';
-import {MessageFrame, Separator, TextBubble} from './RowParts';
 
-function DeliveryStatus({message}: {message: QueuedMessage}) {
+/** The progress of a queued message, or its failure with Discard and Retry. */
+export function DeliveryStatus({message}: {message: QueuedMessage}) {
   const {t} = useTranslation('chat');
   const {describeFailure} = useErrorText();
   const {openOverlay} = useChat();
@@ -50,23 +48,6 @@ function DeliveryStatus({message}: {message: QueuedMessage}) {
         />
       </Row>
     </>
-  );
-}
-
-export function QueuedMessageRow({
-  message,
-  startsDay,
-  startsGroup,
-}: Grouping & {message: QueuedMessage}) {
-  return (
-    <View>
-      {startsDay && <Separator startsDay instant={message.createdAt} />}
-      <MessageFrame isOutgoing isUrgent={message.urgent} startsGroup={startsGroup}>
-        <QueuedAttachments attachments={message.attachments} />
-        <TextBubble message={message} isOutgoing />
-        <DeliveryStatus message={message} />
-      </MessageFrame>
-    </View>
   );
 }
 
