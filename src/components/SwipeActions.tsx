@@ -8,6 +8,9 @@ import {Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+const ACTION_WIDTH = 72;
+const ACTION_GAP = 8;
+
 export interface Action {
   label: string;
   icon: IconName;
@@ -33,23 +36,28 @@ export function SwipeActions({actions, recyclingKey, disabled, children}: SwipeA
     setIsOpen(false);
   }, [recyclingKey, disabled]);
 
+  // A closed row renders only the width of its actions, which `Swipeable` measures.
   const renderActions = () => (
-    <Row aria-hidden={!isOpen} align="stretch" style={[styles.actions, !isOpen && styles.closed]}>
-      {actions.map(({label, icon, tone = 'primary', onPress}) => (
-        <Touchable
-          key={label}
-          disabled={!isOpen}
-          onPress={() => {
-            swipeable.current?.close();
-            onPress();
-          }}
-          style={[styles.action, {backgroundColor: applyOpacity(tones[tone])}]}>
-          <Icon name={icon} tone={tone} />
-          <Text variant="captionStrong" tone={tone} align="center">
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+    <Row
+      gap={ACTION_GAP}
+      align="stretch"
+      justify="flex-end"
+      style={{width: actions.length * (ACTION_WIDTH + ACTION_GAP)}}>
+      {isOpen &&
+        actions.map(({label, icon, tone = 'primary', onPress}) => (
+          <Touchable
+            key={label}
+            onPress={() => {
+              swipeable.current?.close();
+              onPress();
+            }}
+            style={[styles.action, {backgroundColor: applyOpacity(tones[tone])}]}>
+            <Icon name={icon} tone={tone} />
+            <Text variant="captionStrong" tone={tone} align="center">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
     </Row>
   );
 
@@ -68,7 +76,11 @@ export function SwipeActions({actions, recyclingKey, disabled, children}: SwipeA
 }
 
 const styles = StyleSheet.create({
-  actions: {paddingLeft: 8},
-  closed: {opacity: 0},
-  action: {width: 72, borderRadius: 12, alignItems: 'center', justifyContent: 'center', gap: 2},
+  action: {
+    width: ACTION_WIDTH,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

@@ -3,6 +3,7 @@ import {hasPermission} from '@seamlane/contract';
 import type {ScreenParams} from '../../../models/navigation';
 import {useSession} from '../../context/sessionContext';
 import {deferScreen} from '../deferScreen';
+import {STACK_PROPS} from '../stackProps';
 import {HomeTabs} from './tabs';
 
 const AiFillScreen = deferScreen('AiFillScreen');
@@ -25,7 +26,7 @@ const getThreadId = ({params}: {params: {threadId: string}}) => params.threadId;
 export function HomeStack() {
   const {role} = useSession();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Tabs" component={HomeTabs} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} getId={getThreadId} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} getId={getThreadId} />

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ScreenParams} from '../../../models/navigation';
 import {deferScreen} from '../deferScreen';
+import {STACK_PROPS} from '../stackProps';
 
 const DeleteAccountScreen = deferScreen('DeleteAccountScreen');
 const SettingsScreen = deferScreen('SettingsScreen');
@@ -9,7 +10,7 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 
 export function SettingsStack() {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ScreenParams} from '../../../models/navigation';
 import {deferScreen} from '../deferScreen';
+import {STACK_PROPS} from '../stackProps';
 
 const StockScreen = deferScreen('StockScreen');
 const StockItemScreen = deferScreen('StockItemScreen');
@@ -10,7 +11,7 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 
 export function StockStack() {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Stock" component={StockScreen} />
       <Stack.Screen name="StockItem" component={StockItemScreen} />
       <Stack.Screen name="StockRequests" component={StockRequestsScreen} />

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ScreenParams} from '../../../models/navigation';
 import {deferScreen} from '../deferScreen';
+import {STACK_PROPS} from '../stackProps';
 
 const TeamScreen = deferScreen('TeamScreen');
 const TeamMemberScreen = deferScreen('TeamMemberScreen');
@@ -9,7 +10,7 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 
 export function TeamStack() {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Team" component={TeamScreen} />
       <Stack.Screen name="TeamMember" component={TeamMemberScreen} />
     </Stack.Navigator>

@@ -1,6 +1,6 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {DrawerActions, useNavigation} from '@react-navigation/native';
-import {useContext, type PropsWithChildren, type ReactNode} from 'react';
+import {DrawerActions, useIsFocused, useNavigation} from '@react-navigation/native';
+import {useContext, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -23,6 +23,16 @@ interface ScreenProps extends PropsWithChildren {
   /** `IconButton`s with the `onPrimary` tone. */
   headerButtons?: ReactNode;
   menuActions?: Action[];
+}
+
+/** A link also mounts the screens beneath its destination, whose content would delay it. */
+function MountOnFocus({children}: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) {
+    setWasFocused(true);
+  }
+  return wasFocused ? children : null;
 }
 
 /** The frame of every signed-in screen: header, connection status, safe areas and keyboard avoidance. */
@@ -91,7 +101,7 @@ export function Screen({
       )}
       <View
         style={[styles.contentColumn, styles.body, !hasTabBar && {paddingBottom: insets.bottom}]}>
-        {children}
+        <MountOnFocus>{children}</MountOnFocus>
       </View>
     </KeyboardInsetView>
   );
