@@ -5,7 +5,11 @@ import {REHYDRATE} from 'redux-persist';
 
 export const CACHE_STORAGE_KEY = 'cache';
 
-/** `Order`, `Messages`, `Quotes`, `Steps` and `TechPack` take the thread id as their tag id. */
+/**
+ * `Order`, `Messages`, `Quotes`, `Steps` and `TechPack` take the thread id as their tag id. `Orders`
+ * stands for which threads are in which section. A list whose last request failed provides
+ * `FailedOrderList`, because RTK Query then drops the tags of its rows.
+ */
 export const TAG_TYPES = [
   'Session',
   'Account',
@@ -15,6 +19,7 @@ export const TAG_TYPES = [
   'AiDraft',
   'Orders',
   'Order',
+  'FailedOrderList',
   'Messages',
   'Quotes',
   'Steps',
@@ -26,6 +31,12 @@ export const TAG_TYPES = [
   'Todo',
   'Scorecard',
 ] as const;
+
+/**
+ * Options for a list's infinite query hook. A list is at its top when it opens or is pulled down, so
+ * it then fetches the first page and drops the rest. An invalidation still refetches every loaded page.
+ */
+export const LIST_QUERY_OPTIONS = {refetchCachedPages: false};
 
 function isCacheRehydration(
   action: Action,

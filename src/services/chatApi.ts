@@ -6,7 +6,7 @@ import type {AppThunk} from '../../store';
 import {messageDequeued} from '../features/outboxSlice';
 import {api} from './api';
 import {callRoute} from './callRoute';
-import {defineMutation, defineQuery} from './routeEndpoints';
+import {defineMutation, defineQuery, infiniteQueryOptions} from './routeEndpoints';
 
 const chatApi = api.injectEndpoints({
   endpoints: build => ({
@@ -22,7 +22,7 @@ const chatApi = api.injectEndpoints({
       {threadId: string; search: string},
       string | null
     >({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions,
       queryFn: ({queryArg: {threadId, search}, pageParam}, storeApi) =>
         callRoute(storeApi, chatRoutes.searchMessages, {
           params: {threadId},

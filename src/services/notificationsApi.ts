@@ -4,12 +4,12 @@ import {useCallback} from 'react';
 import {useServices} from '../context/servicesContext';
 import {api} from './api';
 import {callRoute} from './callRoute';
-import {defineMutation, defineQuery} from './routeEndpoints';
+import {defineMutation, defineQuery, infiniteQueryOptions} from './routeEndpoints';
 
 const notificationsApi = api.injectEndpoints({
   endpoints: build => ({
     listNotifications: build.infiniteQuery<Page<AppNotification>, void, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions,
       queryFn: ({pageParam}, storeApi) =>
         callRoute(storeApi, notificationRoutes.listNotifications, {
           query: {cursor: pageParam ?? undefined},

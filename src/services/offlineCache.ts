@@ -13,7 +13,7 @@ type Query = NonNullable<Queries[string]>;
 const CHARACTER_BUDGETS = {getTechPack: 2_500_000, getRecentMessages: 750_000, other: 1_250_000};
 /** Android reads a stored value through a 2 MB window, and a character takes up to 3 bytes. */
 const MAX_ENTRY_CHARACTERS = 600_000;
-/** RTK Query refetches every restored page of a list when its screen opens. */
+/** Keeps a long list within `MAX_ENTRY_CHARACTERS`. */
 const MAX_SAVED_PAGES = 5;
 const NON_EMPTY_SEARCH_ARGUMENT = /"search":"[^"]/;
 

@@ -10,7 +10,13 @@ import type {Dispatch} from '@reduxjs/toolkit';
 import {noop} from 'es-toolkit';
 import {api} from './api';
 import {callRoute} from './callRoute';
-import {defineMutation, defineQuery} from './routeEndpoints';
+import {defineMutation, defineQuery, infiniteQueryOptions} from './routeEndpoints';
+
+function listRowTags(pages: Page<ThreadSummary>[]) {
+  return pages
+    .flatMap(page => page.items)
+    .map(thread => ({type: 'Order', id: thread.threadId}) as const);
+}
 
 const threadsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -19,12 +25,13 @@ const threadsApi = api.injectEndpoints({
       {section: ThreadSection; search: string},
       string | null
     >({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions,
       queryFn: ({queryArg, pageParam}, storeApi) =>
         callRoute(storeApi, orderRoutes.listThreads, {
           query: {...queryArg, cursor: pageParam ?? undefined},
         }),
-      providesTags: ['Orders'],
+      providesTags: data =>
+        data ? ['Orders', ...listRowTags(data.pages)] : ['Orders', 'FailedOrderList'],
     }),
     countThreads: defineQuery(build, orderRoutes.countThreads, {providesTags: ['Orders']}),
     getThread: defineQuery(build, orderRoutes.getThread, {

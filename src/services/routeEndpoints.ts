@@ -4,7 +4,7 @@ import type {
   MutationDefinition,
   QueryDefinition,
 } from '@reduxjs/toolkit/query';
-import type {ApiFailure, Route, RouteInput, RouteOutput} from '@seamlane/contract';
+import type {ApiFailure, Page, Route, RouteInput, RouteOutput} from '@seamlane/contract';
 import type {TAG_TYPES} from './api';
 import {callRoute, type StoreApi} from './callRoute';
 
@@ -26,6 +26,11 @@ type RouteMutation<R extends Route> = MutationDefinition<
   'api'
 >;
 type EndpointArgument<R extends Route> = keyof RouteInput<R> extends never ? void : RouteInput<R>;
+
+export const infiniteQueryOptions = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
+};
 
 function createQueryFn<R extends Route>(route: R) {
   return (

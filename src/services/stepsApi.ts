@@ -29,7 +29,7 @@ const timelineChange = {
     }
   },
   invalidatesTags: (_result: unknown, _error: unknown, {params: {threadId: id}}: ThreadInput) =>
-    ['Orders', 'Todo', {type: 'Order', id}, {type: 'Steps', id}] as const,
+    ['Todo', {type: 'Order', id}, {type: 'Steps', id}] as const,
 };
 
 export const {

@@ -8,16 +8,11 @@ import {
 import {stockRequestRoutes, type StockRequest} from '@seamlane/contract/stock-requests';
 import {api} from './api';
 import {callRoute} from './callRoute';
-import {defineMutation, defineQuery} from './routeEndpoints';
+import {defineMutation, defineQuery, infiniteQueryOptions} from './routeEndpoints';
 
 const HISTORY_PAGE_SIZE = 10;
 
 type RequestFilter = RouteInput<typeof stockRequestRoutes.listStockRequests>['query'];
-
-const infiniteQueryOptions = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
-};
 
 const stockApi = api.injectEndpoints({
   endpoints: build => ({

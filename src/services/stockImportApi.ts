@@ -10,7 +10,7 @@ import type {LocalFile} from '../../models/services';
 import type {AppThunk} from '../../store';
 import {api} from './api';
 import {callRoute} from './callRoute';
-import {defineMutation} from './routeEndpoints';
+import {defineMutation, infiniteQueryOptions} from './routeEndpoints';
 
 interface EntryListArgument {
   importId: string;
@@ -27,7 +27,7 @@ const stockImportApi = api.injectEndpoints({
       EntryListArgument,
       string | null
     >({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions,
       queryFn: ({queryArg: {importId, outcome}, pageParam}, storeApi) =>
         callRoute(storeApi, stockSheetRoutes.listStockImportEntries, {
           params: {importId},

@@ -2,7 +2,7 @@ import type {Page} from '@seamlane/contract';
 import {teamRoutes, type AssignableThread} from '@seamlane/contract/team';
 import {api} from './api';
 import {callRoute} from './callRoute';
-import {defineMutation, defineQuery} from './routeEndpoints';
+import {defineMutation, defineQuery, infiniteQueryOptions} from './routeEndpoints';
 
 const teamQueries = api.injectEndpoints({
   endpoints: build => ({
@@ -14,7 +14,7 @@ const teamQueries = api.injectEndpoints({
       {memberId: string},
       string | null
     >({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions,
       queryFn: ({queryArg, pageParam}, storeApi) =>
         callRoute(storeApi, teamRoutes.listAssignableThreads, {
           params: queryArg,

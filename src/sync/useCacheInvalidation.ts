@@ -7,6 +7,11 @@ type Tags = Parameters<typeof api.util.invalidateTags>[0];
 
 const BATCH_WINDOW_MS = 300;
 
+/** The tags of a change that leaves a thread in its section. Lists without that thread stay cached. */
+function listOrderTags(threadId: string): Tags {
+  return [{type: 'Order', id: threadId}, 'FailedOrderList'];
+}
+
 /** Refetches what a socket event changed, and everything on screen after a reconnection. */
 export function useCacheInvalidation(): void {
   const dispatch = useAppDispatch();
@@ -38,20 +43,16 @@ export function useCacheInvalidation(): void {
     ),
   );
   useSocketEvent('step.updated', ({threadId: id}) =>
-    invalidateTags('Orders', 'Todo', 'Scorecard', {type: 'Order', id}, {type: 'Steps', id}),
+    invalidateTags(...listOrderTags(id), 'Todo', 'Scorecard', {type: 'Steps', id}),
   );
   useSocketEvent('quote.updated', ({threadId: id}) =>
-    invalidateTags('Orders', 'Todo', 'Scorecard', {type: 'Order', id}, {type: 'Quotes', id}),
+    invalidateTags(...listOrderTags(id), 'Todo', 'Scorecard', {type: 'Quotes', id}),
   );
   useSocketEvent('techPack.updated', ({threadId: id}) =>
     invalidateTags('Todo', {type: 'Order', id}, {type: 'TechPack', id}),
   );
-  useSocketEvent('message.created', ({threadId: id}) =>
-    batchInvalidation('Orders', {type: 'Order', id}),
-  );
-  useSocketEvent('thread.read', ({threadId: id}) =>
-    batchInvalidation('Orders', {type: 'Order', id}),
-  );
+  useSocketEvent('message.created', ({threadId: id}) => batchInvalidation(...listOrderTags(id)));
+  useSocketEvent('thread.read', ({threadId: id}) => batchInvalidation(...listOrderTags(id)));
   useSocketEvent('stock.updated', () => invalidateTags('Stock', 'Scorecard'));
   useSocketEvent('stockRequest.updated', () => invalidateTags('StockRequests', 'Stock', 'Todo'));
 }

@@ -7,6 +7,7 @@ import {OfferDetailScreen} from '../../src/screens/orders/offerDetail.screen';
 import {OrderDetailScreen} from '../../src/screens/orders/orderDetail.screen';
 import {OrdersScreen} from '../../src/screens/orders/orders.screen';
 import {api} from '../../src/services/api';
+import {useCacheInvalidation} from '../../src/sync/useCacheInvalidation';
 import {createFakeServices} from '../support/fakeServices';
 import {buildSession, renderScreen} from '../support/renderScreen';
 
@@ -152,4 +153,64 @@ test('an order that the server refuses has no composer', async () => {
   await refetchQueries();
 
   await waitFor(() => expect(screen.queryByRole('button', {name: 'Send'})).toBeNull());
+});
+
+describe('a list of two pages', () => {
+  const firstThread = buildThread();
+  const secondThread = buildThread({title: 'Zip hoodie'});
+  let services;
+
+  const countListRequests = () => services.apiClient.listInputs(orderRoutes.listThreads).length;
+
+  function LiveOrdersScreen() {
+    useCacheInvalidation();
+    return <OrdersScreen />;
+  }
+
+  function respondWithPages(unreadCount) {
+    services.apiClient.respondWith(orderRoutes.listThreads, ({query}) =>
+      query.cursor
+        ? {items: [{...secondThread, unreadCount}], nextCursor: null}
+        : {items: [firstThread], nextCursor: 'second'},
+    );
+  }
+
+  function emitEvent(name, threadId) {
+    return act(async () => {
+      services.socket.emitEvent(name, {threadId});
+      await jest.advanceTimersByTimeAsync(1000);
+    });
+  }
+
+  beforeEach(async () => {
+    services = createFakeServices();
+    respondWithPages(0);
+    await renderScreen(LiveOrdersScreen, services);
+    fireEvent(await screen.findByText('Crew tee'), 'endReached');
+    await screen.findByText('Zip hoodie');
+  });
+
+  test('is not refetched for a message on an order that it does not hold', async () => {
+    await emitEvent('message.created', randomUUID());
+
+    expect(countListRequests()).toBe(2);
+  });
+
+  test('shows a message on an order of its second page as unread', async () => {
+    respondWithPages(1);
+
+    await emitEvent('message.created', secondThread.threadId);
+
+    expect(await screen.findByRole('img', {name: /unread/i})).toBeOnTheScreen();
+  });
+
+  test('still follows messages after a refetch has failed', async () => {
+    services.apiClient.failWith(orderRoutes.listThreads, 'server_unreachable');
+    await emitEvent('offer.updated', randomUUID());
+    respondWithPages(1);
+
+    await emitEvent('message.created', secondThread.threadId);
+
+    expect(await screen.findByRole('img', {name: /unread/i})).toBeOnTheScreen();
+  });
 });

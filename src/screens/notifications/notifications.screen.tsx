@@ -6,6 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {useIsOnline} from '../../context/connectivityContext';
 import {useShowFailure} from '../../hooks/useShowFailure';
+import {LIST_QUERY_OPTIONS} from '../../services/api';
 import {
   useGetUnreadNotificationsQuery,
   useListNotificationsInfiniteQuery,
@@ -19,7 +20,7 @@ export function NotificationsScreen() {
   const linkTo = useLinkTo();
   const showFailure = useShowFailure();
   const isOnline = useIsOnline();
-  const query = useListNotificationsInfiniteQuery();
+  const query = useListNotificationsInfiniteQuery(undefined, LIST_QUERY_OPTIONS);
   const unreadCount = useGetUnreadNotificationsQuery().data?.unreadCount ?? 0;
   const [readNotifications] = useReadNotificationsMutation();
 

@@ -13,6 +13,7 @@ import {showToast} from '../../components/Toast';
 import {usePermission} from '../../context/sessionContext';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useOpenScreen} from '../../hooks/useOpenScreen';
+import {LIST_QUERY_OPTIONS} from '../../services/api';
 import {useGetStockSummaryQuery, useListStockItemsInfiniteQuery} from '../../services/stockApi';
 import {Screen} from '../layout/Screen';
 import {useStockExport} from '../stockImport/useStockExport';
@@ -28,7 +29,7 @@ export function StockScreen() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<StockFilter>('all');
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const itemsQuery = useListStockItemsInfiniteQuery({search, filter});
+  const itemsQuery = useListStockItemsInfiniteQuery({search, filter}, LIST_QUERY_OPTIONS);
   const {itemCounts, openRequestCount = 0} = useGetStockSummaryQuery().data ?? {};
   useHardwareBack(selectedIds !== null, () => setSelectedIds(null));
 

@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {FILTERED_LIST_STYLE, ListFilters} from '../../components/ListFilters';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {PagedList} from '../../components/PagedList';
+import {LIST_QUERY_OPTIONS} from '../../services/api';
 import {useGetStockSummaryQuery, useListStockRequestsInfiniteQuery} from '../../services/stockApi';
 import {Screen} from '../layout/Screen';
 import {RequestCard} from './components/RequestCard';
@@ -18,7 +19,10 @@ export function StockRequestsScreen() {
   const [section, setSection] = useState<RequestSection>('open');
   // The screen owns the sheet, so that it stays open when a live update removes its card.
   const [sheet, setSheet] = useState<{kind: RequestSheetKind; request: StockRequest} | null>(null);
-  const requestsQuery = useListStockRequestsInfiniteQuery(REQUEST_SECTION_FILTERS[section]);
+  const requestsQuery = useListStockRequestsInfiniteQuery(
+    REQUEST_SECTION_FILTERS[section],
+    LIST_QUERY_OPTIONS,
+  );
   const openRequestCount = useGetStockSummaryQuery().data?.openRequestCount;
 
   return (

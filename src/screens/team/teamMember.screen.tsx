@@ -4,6 +4,7 @@ import type {ScreenProps} from '../../../models/navigation';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {QueryView} from '../../components/QueryView';
+import {LIST_QUERY_OPTIONS} from '../../services/api';
 import {useListAssignableThreadsInfiniteQuery, useListMembersQuery} from '../../services/teamApi';
 import {Screen} from '../layout/Screen';
 import {AssignableThreadRow} from './components/AssignableThreadRow';
@@ -11,7 +12,7 @@ import {MemberSummary} from './components/MemberSummary';
 
 function MemberDetails({member}: {member: Member}) {
   const {t} = useTranslation('team');
-  const threads = useListAssignableThreadsInfiniteQuery({memberId: member.id});
+  const threads = useListAssignableThreadsInfiniteQuery({memberId: member.id}, LIST_QUERY_OPTIONS);
 
   return (
     <PagedList

@@ -12,6 +12,7 @@ import {FILTERED_LIST_STYLE, ListFilters} from '../../../components/ListFilters'
 import {PagedList} from '../../../components/PagedList';
 import {SearchBar} from '../../../components/SearchBar';
 import {useSession} from '../../../context/sessionContext';
+import {LIST_QUERY_OPTIONS} from '../../../services/api';
 import {useCountThreadsQuery, useListThreadsInfiniteQuery} from '../../../services/ordersApi';
 import {OrdersSkeleton} from '../skeleton';
 import {OrderCard} from './OrderCard';
@@ -25,7 +26,7 @@ export function OrderList() {
   const {role} = useSession();
   const [section, setSection] = useState<ThreadSection>('offered');
   const [search, setSearch] = useState('');
-  const threadsQuery = useListThreadsInfiniteQuery({section, search});
+  const threadsQuery = useListThreadsInfiniteQuery({section, search}, LIST_QUERY_OPTIONS);
   const {data: counts} = useCountThreadsQuery({query: {search}});
 
   const suggestsActive = section === 'offered' && Boolean(counts?.active);
@@ -56,7 +57,7 @@ export function OrderList() {
         />
       </ListFilters>
       <PagedList
-        key={section}
+        key={`${section} ${search}`}
         query={threadsQuery}
         skeleton={<OrdersSkeleton />}
         keyExtractor={getThreadId}

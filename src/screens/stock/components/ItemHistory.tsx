@@ -10,6 +10,7 @@ import {Column, Divider, Row} from '../../../components/Layout';
 import {QueryView} from '../../../components/QueryView';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {Text} from '../../../components/Text';
+import {LIST_QUERY_OPTIONS} from '../../../services/api';
 import {useListStockHistoryInfiniteQuery} from '../../../services/stockApi';
 
 const REASON_ICONS: Record<LedgerReason, IconName> = {
@@ -57,7 +58,7 @@ function HistoryRow({entry, unit}: {entry: LedgerEntry; unit: Unit}) {
 
 export function ItemHistory({item}: {item: StockItem}) {
   const {t} = useTranslation('stock');
-  const historyQuery = useListStockHistoryInfiniteQuery({itemId: item.id});
+  const historyQuery = useListStockHistoryInfiniteQuery({itemId: item.id}, LIST_QUERY_OPTIONS);
   return (
     <>
       <SectionTitle title={t('history')} />
