@@ -71,4 +71,19 @@ export function PriceFields(props: PriceFieldsProps) {
   );
 }
 
+/** The lead time of the enclosing `FormProvider`. */
+export function LeadTimeField() {
+  const {t} = useTranslation('quotes');
+  const {control} = useFormContext<{leadDays: string}>();
+  return (
+    <TextField
+      control={control}
+      name="leadDays"
+      kind="integer"
+      label={t('leadTime')}
+      suffix={t('days')}
+    />
+  );
+}
+
 const styles = StyleSheet.create({preview: {borderRadius: 12, padding: 12}});

@@ -16,7 +16,7 @@ import {FieldRow} from '../../../components/form/Field';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
 import {useReplyToPriceRequestMutation, useSendQuoteMutation} from '../../../services/quotesApi';
-import {PriceFields} from './PriceFields';
+import {LeadTimeField, PriceFields} from './PriceFields';
 
 const quoteFormSchema = quoteInputSchema.omit({clientId: true});
 const priceReplyFormSchema = priceReplyInputSchema.omit({clientId: true});
@@ -78,25 +78,19 @@ export function QuoteSheet({
       onClose={onClose}>
       <FormProvider {...form}>
         <PriceFields pricing={pricing} quantity={pricing.quantity} />
-      </FormProvider>
-      <FieldRow>
-        <TextField control={control} name="moq" kind="integer" label={t('moq')} suffix={unit} />
+        <FieldRow>
+          <TextField control={control} name="moq" kind="integer" label={t('moq')} suffix={unit} />
+          <LeadTimeField />
+        </FieldRow>
         <TextField
           control={control}
-          name="leadDays"
-          kind="integer"
-          label={t('leadTime')}
-          suffix={t('days')}
+          name="terms"
+          kind="multiline"
+          label={t('terms')}
+          placeholder={t('termsExample')}
         />
-      </FieldRow>
-      <TextField
-        control={control}
-        name="terms"
-        kind="multiline"
-        label={t('terms')}
-        placeholder={t('termsExample')}
-      />
-      <EarlierQuoteNotice pricing={pricing} />
+        <EarlierQuoteNotice pricing={pricing} />
+      </FormProvider>
     </FormSheet>
   );
 }
@@ -134,15 +128,9 @@ export function PriceReplySheet({
       onClose={onClose}>
       <FormProvider {...form}>
         <PriceFields pricing={pricing} quantity={quantity} />
+        <LeadTimeField />
+        <TextField control={control} name="note" kind="multiline" label={t('note')} />
       </FormProvider>
-      <TextField
-        control={control}
-        name="leadDays"
-        kind="integer"
-        label={t('leadTime')}
-        suffix={t('days')}
-      />
-      <TextField control={control} name="note" kind="multiline" label={t('note')} />
     </FormSheet>
   );
 }
