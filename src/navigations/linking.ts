@@ -1,4 +1,9 @@
-import {getStateFromPath, type LinkingOptions, type ParamListBase} from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import {APP_PATHS, buildAppPath, type ScreenName} from '@seamlane/contract';
 import {pick} from 'es-toolkit';
 
@@ -49,7 +54,25 @@ export const SIGNED_IN_LINKS = {
   },
 } as LinkingConfig;
 
-/** Returns the signed-in navigation state that shows `screen`. */
-export function getScreenState(screen: ScreenName) {
-  return getStateFromPath(buildAppPath(screen), SIGNED_IN_LINKS);
+/** The screen that the tabs show beneath each of these. It is Orders beneath any other. */
+const PARENT_SCREENS: Record<string, ScreenName> = {
+  NewStockItem: 'Stock',
+  StockImport: 'Stock',
+  EditStockItem: 'StockItem',
+};
+
+/** Returns the signed-in navigation state that shows `path`. */
+export function getPathState(path: string) {
+  const state = getStateFromPath(path, SIGNED_IN_LINKS);
+  const route = state && findFocusedRoute(state);
+  const parentScreen = route && PARENT_SCREENS[route.name];
+  if (!parentScreen) {
+    return state;
+  }
+  const parentPath = buildAppPath(parentScreen, route.params as Record<string, string>);
+  const parentRoutes =
+    getStateFromPath(parentPath, SIGNED_IN_LINKS)?.routes[0]?.state?.routes ?? [];
+  return {routes: [{name: 'Home', state: {index: 1, routes: [...parentRoutes, route]}}]};
 }
+
+export const getScreenState = (screen: ScreenName) => getPathState(buildAppPath(screen));

@@ -8,7 +8,13 @@ import {useTheme} from '../context/themeContext';
 import {SessionSync} from '../sync/SessionSync';
 import {AuthStack} from './auth/stack';
 import {preloadScreens} from './deferScreen';
-import {getScreenState, SIGNED_IN_LINKS, SIGNED_OUT_LINKS, URL_SCHEME} from './linking';
+import {
+  getPathState,
+  getScreenState,
+  SIGNED_IN_LINKS,
+  SIGNED_OUT_LINKS,
+  URL_SCHEME,
+} from './linking';
 import {RootDrawer} from './rootDrawer';
 import {usePendingLink} from './usePendingLink';
 
@@ -46,6 +52,7 @@ export function RootNavigator() {
   const linking = {
     prefixes,
     config: session ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS,
+    getStateFromPath: session ? getPathState : undefined,
     // A phone reports the launch link until the app is closed, so a later session would open it again.
     getInitialURL: session?.token === launchToken ? undefined : () => null,
   };

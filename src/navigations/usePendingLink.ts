@@ -1,7 +1,6 @@
-import {getStateFromPath} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Linking} from 'react-native';
-import {SIGNED_IN_LINKS} from './linking';
+import {getPathState} from './linking';
 
 /** Holds the destination of a link that was opened while signed out, until sign-in. */
 export function usePendingLink(isSignedIn: boolean, prefixes: string[]) {
@@ -23,5 +22,5 @@ export function usePendingLink(isSignedIn: boolean, prefixes: string[]) {
   }, [isSignedIn]);
 
   const prefix = prefixes.find(candidate => url?.startsWith(candidate));
-  return url && prefix ? getStateFromPath(url.slice(prefix.length), SIGNED_IN_LINKS) : undefined;
+  return url && prefix ? getPathState(url.slice(prefix.length)) : undefined;
 }
