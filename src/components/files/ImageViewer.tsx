@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {fitContainer, ResumableZoom} from 'react-native-zoom-toolkit';
+import {fitContainer} from 'react-native-zoom-toolkit';
 import {useTheme} from '../../context/themeContext';
 import {useDownload} from '../../hooks/useDownload';
 import {MIN_TOUCH_SIZE, THEMES} from '../../utils/theme';
@@ -13,6 +13,7 @@ import {Row} from '../Layout';
 import {ModalLayer} from '../ModalLayer';
 import {Text} from '../Text';
 import {StoredImage} from './StoredImage';
+import {ZoomView} from './ZoomView';
 
 interface ImageViewerProps {
   files: StoredFile[];
@@ -66,14 +67,11 @@ export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
           />
         </Row>
         <View style={styles.fill}>
-          <ResumableZoom
-            key={file.id}
-            maxScale={6}
-            onSwipe={direction => swipeActions[direction]()}>
+          <ZoomView key={file.id} onSwipe={direction => swipeActions[direction]()}>
             <View style={[imageSize, {backgroundColor: THEMES.light.colors.chip}]}>
               <StoredImage fileId={file.id} variant="preview" label={file.name} style={imageSize} />
             </View>
-          </ResumableZoom>
+          </ZoomView>
         </View>
         <Row justify="center" style={styles.pager}>
           {files.length > 1 && (

@@ -68,8 +68,9 @@ export function ItemCard({item, today, isSelected, ...pressHandlers}: ItemCardPr
   return (
     <Touchable
       {...pressHandlers}
-      role={isSelectable ? 'checkbox' : 'button'}
-      aria-checked={isSelected}
+      // In a browser, another `role` would replace the element during the long press and lose `touchend`.
+      aria-pressed={isSelected}
+      accessibilityState={{selected: isSelected}}
       style={[styles.card, {backgroundColor: colors.card, borderColor, boxShadow: cardShadow}]}>
       <View>
         <ItemPhoto fileId={item.photos[0]?.id} style={styles.photo} />
