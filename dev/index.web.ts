@@ -1,14 +1,9 @@
 import {mountWebApp} from '../src/mountWebApp';
 import {createBrowserServices} from '../src/services/browser';
-import {createLocalPushService} from './support/localPushService';
+import {createDevPushService} from './support/devPushService';
 
 const services = createBrowserServices();
-const localPush = createLocalPushService();
-
-// The server's own pushes still arrive, beside the test events.
-services.push.onMessage(localPush.emitMessage);
-services.push.onOpen(localPush.emitOpen);
-void services.push.register();
+const localPush = createDevPushService(services.push);
 
 // In the browser's console: localPush.emitMessage(), or localPush.emitOpen({path: '/stock'}).
 Object.assign(window, {localPush});

@@ -1,3 +1,4 @@
+import {SENTRY_DSN, SERVER_URL} from '@env';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createApiClient, createSocket} from '@seamlane/client';
 import {Image} from 'expo-image';
@@ -25,7 +26,11 @@ function clearUserData() {
   ]);
 }
 
-export function createPhoneServices(serverUrl: string, sentryDsn?: string): Services {
+export function createPhoneServices(): Services {
+  if (!SERVER_URL) {
+    throw new Error('SERVER_URL was not set when the app was built. See .env.example.');
+  }
+  const serverUrl = SERVER_URL.replace(/\/$/, '');
   const socket = createSocket(serverUrl);
   return {
     serverUrl,
@@ -42,7 +47,9 @@ export function createPhoneServices(serverUrl: string, sentryDsn?: string): Serv
     fileStore,
     prefetchImages: (urls, headers) => Image.prefetch(urls, {headers, cachePolicy: 'disk'}),
     share,
-    crashReporter: createCrashReporter(Promise.resolve(sentryDsn ? startSentry(sentryDsn) : null)),
+    crashReporter: createCrashReporter(
+      Promise.resolve(SENTRY_DSN ? startSentry(SENTRY_DSN) : null),
+    ),
     DatePicker,
     locale: {languageTag: getLocales()[0]?.languageTag ?? 'en', timeZone: getTimeZone()},
   };

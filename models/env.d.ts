@@ -1,0 +1,5 @@
+/** react-native-dotenv compiles these in from `.env`. */
+declare module '@env' {
+  export const SERVER_URL: string | undefined;
+  export const SENTRY_DSN: string | undefined;
+}
