@@ -1,85 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {summarizeFindings} from '../../../dev/support/summarizeFindings';
-import {createPageText} from '../../../server/src/ai-fill/extraction/documentText';
-import {extractReading} from '../../../server/src/ai-fill/extraction/extractReading';
-
-const LICENCE = '营业执照\n法定代表人 沈立群\n注册资本 壹佰万元\n';
-const CERTIFICATE = 'GRS Certificate\nCertificate No. 1204\n';
-
-function extractValues(...pageTexts) {
-  return summarizeFindings(extractReading(pageTexts.map(createPageText)).findings);
-}
-
-describe('legal name', () => {
-  test.each([
-    ['名 称 绍兴芦岸纺织有限公司\n类 型 其他有限责任公司', '绍兴芦岸纺织有限公司'],
-    ['类型 一人有限责任公司\n名\t称绍兴芦岸纺织有限公司', '绍兴芦岸纺织有限公司'],
-    ['字号名称 海珠区阿芳服装加工厂', '海珠区阿芳服装加工厂'],
-    ['名称 义乌市朵米服饰商行 组成形式 个人经营', '义乌市朵米服饰商行'],
-    ['名称 普宁市流沙东好又多内衣店', '普宁市流沙东好又多内衣店'],
-    ['名称 浙江芦岸纺织服装进出口集团股份有\n限公司', '浙江芦岸纺织服装进出口集团股份有限公司'],
-    ['名称 芦岸(上海)服饰有限公司松江分公司', '芦岸（上海）服饰有限公司松江分公司'],
-    ['欢迎来到杭州致远服饰有限公司！', '杭州致远服饰有限公司'],
-    ['本厂是宁波云杉制衣有限公司的生产基地', '宁波云杉制衣有限公司'],
-    ['致：上海远汀贸易有限公司\n苏州青禾丝绸有限公司 报价单', '苏州青禾丝绸有限公司'],
-    ['方圆恒准认证集团有限公司\n兹证明青岛岱川针织有限公司', '青岛岱川针织有限公司'],
-    ['Issued by Northmark Ltd.\nFuzhou Reed Garments Co.,Ltd.', 'Fuzhou Reed Garments Co., Ltd.'],
-    [
-      'Northmark Asia Ltd.\nThis is to certify that\nReed (Xiamen) Import & Export Co., Ltd.',
-      'Reed (Xiamen) Import & Export Co., Ltd.',
-    ],
-    ['Welcome to Tirupur Loom Exports Pvt. Ltd.', 'Tirupur Loom Exports Pvt. Ltd.'],
-    [
-      'Founded in 2005, Saigon Needle Company Limited makes shirts.',
-      'Saigon Needle Company Limited',
-    ],
-    ['Malhas do Ave, Lda.', 'Malhas do Ave, Lda.'],
-    ['Halden Textile Institute\nReed Garments Ltd.', 'Reed Garments Ltd.'],
-    ['Shantou Mingfa Garment Factory', 'Shantou Mingfa Garment Factory'],
-    ['Price List - Fuzhou Reed Garments Co., Ltd.', 'Fuzhou Reed Garments Co., Ltd.'],
-    ['我们是一家专业的服装加工厂。', null],
-    ['Summer Stock Limited Offer', null],
-  ])('%j gives %s', (text, expected) => {
-    expect(extractValues(text).legalName).toBe(expected);
-  });
-});
-
-describe('city', () => {
-  test.each([
-    ['上海青禾服饰有限公司\n地址：浙江省嘉兴市南京路8号', '嘉兴'],
-    ['地址：中山大道西100号（广州）', '广州'],
-    ['地址：广东省中山市沙溪镇', '中山'],
-    ['地址：福建省泉州市晋江市英林镇', '泉州'],
-    ['晋江市海帆服装有限公司\n地址：福建省泉州市晋江市英林镇', '晋江'],
-    ['地址：江西省于都县工业园', '于都'],
-    ['地址：北京市朝阳区安定路3号', '北京'],
-    ['地址：吉林省辽源市袜业园', '辽源'],
-    ['Address: 8 Nanjing East Road, Baoshan District, Shanghai', 'Shanghai'],
-    ["Our factory is located in Xi'an, Shaanxi.", "Xi'an"],
-    ['ADDRESS: HUMEN TOWN, DONGGUAN CITY, GUANGDONG', 'Dongguan'],
-    ['Address: 14 Avinashi Road, Tirupur 641602, Tamil Nadu, India', 'Tirupur'],
-    ['Address: Lot 5, Tan Binh, Ho Chi Minh City, Viet Nam', 'Ho Chi Minh City'],
-    ['We are based in Porto, Portugal.', 'Porto'],
-    ['Prices are FOB Shanghai.', null],
-    [`${CERTIFICATE}Reed Garments Ltd.\nIssued by Halden Institute, Shanghai`, null],
-  ])('%j gives %s', (text, expected) => {
-    expect(extractValues(text).city).toBe(expected);
-  });
-});
-
-describe('sites', () => {
-  test.each([
-    ['总部位于宁波，在安徽阜阳设有分厂。', ['总部 宁波', '分厂 阜阳']],
-    [
-      'Factory 1: Humen, Dongguan\nFactory 2: Ganzhou, Jiangxi',
-      ['Factory 1 Dongguan', 'Factory 2 Ganzhou'],
-    ],
-    ['We have factories in Ningbo and Anqing.', ['Factory Ningbo', 'Factory Anqing']],
-    ['工厂位于福建省泉州市。', []],
-  ])('%j gives %j', (text, expected) => {
-    expect(extractValues(text).sites.map(({name, city}) => `${name} ${city}`)).toEqual(expected);
-  });
-});
+import {CERTIFICATE, extractValues, LICENCE} from './extractValues';
 
 describe('categories', () => {
   test.each([
@@ -98,6 +18,11 @@ describe('categories', () => {
     ['We supply denim fabric for jeans and jackets.', ['fabric']],
     ['Products: hang tags, poly bags', ['trims', 'packaging']],
     ['Services: fabric sourcing, custom packaging', []],
+    ['Linen shirt dress\tDenim blue', ['dresses']],
+    ['Resin shirt button\nMetal zipper for jackets', ['trims']],
+    ['品类：☑ 外套 ☐ 毛衣 ☐ 牛仔 ☑ 童装', ['outerwear', 'kidswear']],
+    [`${CERTIFICATE}Products: shirts\nWorkers are given gloves.`, ['shirts']],
+    [`${LICENCE}经营范围 服装制造，箱包销售，面料纺织加工`, ['fabric']],
     ['专业服装加工，选用优质面料。', []],
     [`${LICENCE}经营范围 服装制造；服装辅料销售；箱包销售`, []],
     [`${LICENCE}经营范围 面料纺织加工；服装辅料制造`, ['fabric', 'trims']],
@@ -111,6 +36,7 @@ describe('services', () => {
     ['提供0EM/ODM、丝网印花、水洗', ['oem', 'odm', 'washing', 'printing']],
     ['绣花：无\n印花：有', ['printing']],
     ['Screen printing is available. Embroidery is not offered.', ['printing']],
+    ['绣花\t无\t印花\t有', ['printing']],
     ['现货印花T恤', []],
     ['本产品可水洗', []],
   ])('%j gives %j', (text, expected) => {
@@ -164,6 +90,15 @@ describe('work modes', () => {
     ],
     ['Wholesale price list\nItem MOQ Price\nCap 100 $1.20\nHat 50 $1.50', ['ready_stock 50 null']],
     ['Lead time is 30 days from order confirmation.', ['custom null 30']],
+    ['500 pcs\nminimum order\n45 days\nlead time', ['custom 500 45']],
+    ['Q: What is your MOQ?\nA: Usually 80 pieces.', ['custom 80 null']],
+    ['MOQ\t1500\nLead time (days)\t75', ['custom 1500 75']],
+    ['打样周期\t5天\t大货周期\t18天', ['custom null 18']],
+    ['沟通（1天）→ 大货生产（25天）→ 包装（2天）', ['custom null 25']],
+    [
+      'Blanks\tBlanks + your logo\nMinimum\t10 pcs\t50 pcs',
+      ['ready_stock 10 null', 'branded_ready_stock 50 null'],
+    ],
     ['MOQ\n300 pcs\nLead time\n25 days', ['custom 300 25']],
     [
       'Custom production since 1998. Capacity: from 200,000 pcs per month. We reply within 24 hours.',
@@ -193,6 +128,7 @@ describe('certificates', () => {
     ['Expiry date (DD/MM/YYYY): 06/05/2027', '2027-05-06'],
     ['Valid until 07/07/2027', '2027-07-07'],
     ['本证书于2027年10月31日前有效', '2027-10-31'],
+    ['Issue date\tExpiry date\tNext audit\n15.02.2026\t14.02.2027\t20.08.2027', '2027-02-14'],
     ['Valid from 2026-05-01', null],
     ['Date of issue: 2026-05-01', null],
     ['Valid until 31.02.2027', null],
@@ -226,11 +162,23 @@ describe('certificates', () => {
     ]);
   });
 
+  test("a brochure's table gives each certificate its expiry", () => {
+    const {certificates} = extractValues(
+      'About us\nWe hold GOTS.\nStandard\tExpiry\tIssued\nGOTS\t2027-03-14\t2026-03-15\nSedex\tN/A\t2026-01-20',
+    );
+
+    expect(certificates).toMatchObject([
+      {name: 'GOTS', expiresOn: '2027-03-14'},
+      {name: 'SMETA', expiresOn: null},
+    ]);
+  });
+
   test.each([
     ['已通过ISO9001/14001认证', ['ISO 9001', 'ISO 14001']],
     ['尚未取得GOTS认证，已通过BSCI验厂', ['BSCI']],
     ['We hold OEKO-TEX and are working towards GOTS.', ['OEKO-TEX']],
     ['About us\nOur GRS certificate is valid until 2027-04-30.', ['GRS']],
+    ['Our yarn comes from RWS certified spinners.', []],
     ['We wrap each garment in tissue.', []],
   ])('the brochure text %j mentions %j', (text, expected) => {
     expect(extractValues(text).certificates).toMatchObject(
@@ -248,11 +196,11 @@ describe('description', () => {
     });
   });
 
-  test('an unrelated document proposes nothing', () => {
-    const menu = createPageText(
-      'Lunch menu\nChicken wrap 12.00\nDelivery in 30 minutes\nOpen 7 days a week',
-    );
+  test('a table below the introduction is not part of it', () => {
+    const introduction = 'Reed makes yoga wear for brands in Europe and Australia.';
 
-    expect(extractReading([menu]).findings).toEqual([]);
+    expect(extractValues(`About us\n${introduction}\nType\tMaker, trader`).description).toEqual({
+      en: introduction,
+    });
   });
 });

@@ -41,8 +41,12 @@ const EXPIRY_LABEL = compileKeywords(
 );
 /** Labels of dates that can follow the expiry date on its line. */
 const OTHER_DATE_LABEL = compileKeywords(
-  '下次|再认证|监督审核|(发证|颁证|签发)日期',
-  'next|recertification|surveillance|issued?',
+  '下次|再认证|监督审核|(发证|颁证|签发|审核)日期',
+  'next|recertification|surveillance|issued?|audit date|previous',
+);
+/** In "yarn from RWS certified spinners", the certificate is another business's. */
+const OTHER_HOLDER = compileKeywords(
+  '^ (certified|approved) (spinners?|mills|suppliers|partners?|farms?)|^认证的?(供应商|合作)',
 );
 const START_ONLY_LABEL = /from$/i;
 
@@ -51,6 +55,23 @@ function findStandards(text: string) {
     findOccurrences(text, pattern).map(occurrence => ({...occurrence, name})),
   );
   return sortBy(mentions, ['index']);
+}
+
+/** Returns the rows of tables that have an expiry column, each ending in that column's header and cell. */
+function listExpiryRows(rows: string[]): string[] {
+  let headers: string[] = [];
+  return rows.flatMap(row => {
+    const cells = row.split('\t');
+    if (cells.length > 1 && EXPIRY_LABEL.test(row) && !/\d/.test(row)) {
+      headers = cells;
+    } else if (cells.length === headers.length) {
+      const index = headers.findLastIndex(header => EXPIRY_LABEL.test(header));
+      return [...cells.toSpliced(index, 1), `${headers[index]} ${cells[index]}`].join('\t');
+    } else {
+      headers = [];
+    }
+    return [];
+  });
 }
 
 /** Finds the latest date that an expiry label introduces, beside it or on the line below. */
@@ -111,22 +132,36 @@ export function findCertifiedStandards(lines: string[]) {
 /** Reads a document that is a certificate or an audit summary. */
 export function extractCertificates(text: DocumentText): Finding<'certificates'>[] {
   const fullText = text.byRow.join('\n');
-  const expiry = findExpiry(text.byRow, fullText) ?? findExpiry(text.paragraphs, fullText);
+  const expiry =
+    findExpiry(listExpiryRows(text.byRow), fullText) ??
+    findExpiry(text.byRow, fullText) ??
+    findExpiry(text.paragraphs, fullText);
   return findCertifiedStandards(text.byRow).map(({name, line}) =>
     buildFinding(name, expiry?.readings ?? [], expiry?.quote ?? line, true),
   );
 }
 
+function findMentions(sentence: string, documentText: string): Finding<'certificates'>[] {
+  return findStandards(sentence).flatMap((mention, index, mentions) => {
+    const nextMention = mentions.slice(index).find(({name}) => name !== mention.name);
+    const expiry = findExpiry([sentence.slice(mention.index, nextMention?.index)], documentText);
+    return isNegated(mention) || OTHER_HOLDER.test(mention.after)
+      ? []
+      : buildFinding(mention.name, expiry?.readings ?? [], sentence, false);
+  });
+}
+
 /** Finds the certificates that a brochure says the supplier holds. */
-export function extractCertificateMentions({paragraphs}: DocumentText): Finding<'certificates'>[] {
+export function extractCertificateMentions({
+  byRow,
+  paragraphs,
+}: DocumentText): Finding<'certificates'>[] {
   const fullText = paragraphs.join('\n');
-  return paragraphs.flatMap(splitSentences).flatMap(sentence =>
-    findStandards(sentence).flatMap((mention, index, mentions) => {
-      const nextMention = mentions.slice(index).find(({name}) => name !== mention.name);
-      const expiry = findExpiry([sentence.slice(mention.index, nextMention?.index)], fullText);
-      return isNegated(mention)
-        ? []
-        : buildFinding(mention.name, expiry?.readings ?? [], sentence, false);
-    }),
+  const datedRows = byRow.filter(row => row.includes('\t') && EXPIRY_LABEL.test(row));
+  const sentences = [...listExpiryRows(byRow), ...paragraphs.flatMap(splitSentences), ...datedRows];
+  // Of several mentions of one standard, the first is proposed.
+  return sortBy(
+    sentences.flatMap(sentence => findMentions(sentence, fullText)),
+    [({value}) => value.expiresOn === null && value.ambiguousDates.length === 0],
   );
 }

@@ -67,6 +67,41 @@ const WORLD_CITIES = Object.entries(
     provinces: cities.map(city => foldLatin(city.province ?? '')),
   }));
 
+/** Addresses in these apparel-exporting countries often omit the country. */
+const EXPORTING_COUNTRY_CODES = [
+  'BD',
+  'EG',
+  'ID',
+  'IN',
+  'KH',
+  'KR',
+  'LK',
+  'MA',
+  'MM',
+  'NP',
+  'PK',
+  'PT',
+  'TH',
+  'TR',
+  'TW',
+  'VN',
+];
+const MIN_EXPORTING_CITY_POPULATION = 100_000;
+/** Garment centres and usual spellings that city-timezones lacks. */
+const GARMENT_CENTRES =
+  'Gazipur,Savar,Chattogram,Tirupur,Erode,Noida,Gurgaon,Bangalore,Sialkot,Yangon,Ha Noi,Hai Phong,Ho Chi Minh,Guimaraes,Barcelos';
+const EXPORTING_CITIES = [
+  ...GARMENT_CENTRES.split(','),
+  ...cityTimezones.cityMapping
+    .filter(
+      ({iso2, pop}) =>
+        EXPORTING_COUNTRY_CODES.includes(iso2) && pop >= MIN_EXPORTING_CITY_POPULATION,
+    )
+    .map(city => city.city_ascii)
+    .filter(Boolean),
+];
+const HONG_KONG = compileKeywords('hong kong|kowloon');
+
 /** Returns the index of the first Chinese province, city or district in `text`, or -1. */
 export function findChinesePlaceIndex(text: string): number {
   return text.search(CHINESE_PLACE);
@@ -88,25 +123,43 @@ function findRomanizedMentions(text: string): CityMention[] {
   });
 }
 
-/** Many cities share a name with a common word, so a city outside China counts only beside its country. */
+/** Splits an address at its punctuation, and drops house numbers and postal codes. */
+function splitAddress(address: string): string[] {
+  return address.split(/[,/:(\t]| in | - /).map(part => part.replace(/[\d.-]+/g, ' ').trim());
+}
+
+function findListedCity(parts: string[], names: string[]): string | undefined {
+  const namesByKey = new Map(names.map(name => [foldLatin(name), name]));
+  return parts
+    .map(foldLatin)
+    .map(part => namesByKey.get(part) ?? namesByKey.get(part.replace(/ city$/, '')))
+    .find(Boolean);
+}
+
+function findExportingMentions(text: string): CityMention[] {
+  const isHongKong = findOccurrences(text, HONG_KONG).some(
+    ({after}) => !NON_CITY_SUFFIX.test(after),
+  );
+  const name = isHongKong ? 'Hong Kong' : findListedCity(splitAddress(text), EXPORTING_CITIES);
+  return name ? [{name, rank: 2}] : [];
+}
+
+/** Many cities share a name with a common word, so any other city counts only beside its country. */
 function findWorldMentions(text: string): CityMention[] {
   const plainText = deburr(text)
     .replace(/turkiye/i, 'Turkey')
     .replace(/viet nam/i, 'Vietnam');
   return WORLD_CITIES.flatMap(({country, names, provinces}) => {
     const address = findOccurrences(plainText, country).at(-1)?.before;
-    if (address === undefined || !/[,\d/-] ?$/.test(address)) {
+    if (address === undefined || !/[,\d/)-] ?$/.test(address)) {
       return [];
     }
-    const parts = address.split(/[,/:]| in /).map(part => part.replace(/[\d-]+/g, ' ').trim());
-    const listedCity = parts
-      .flatMap(part => names.filter(name => foldLatin(name) === foldLatin(part)))
-      .at(0);
+    const parts = splitAddress(address);
     const lastPlace = parts.findLast(
       part =>
         /^[A-Z][A-Za-z]+( [A-Z][A-Za-z]+)?$/.test(part) && !provinces.includes(foldLatin(part)),
     );
-    const name = listedCity ?? lastPlace;
+    const name = findListedCity(parts, names) ?? lastPlace;
     return name ? {name, rank: 2} : [];
   });
 }
@@ -116,9 +169,12 @@ function findWorldMentions(text: string): CityMention[] {
  * the one in `legalName` wins.
  */
 export function findCity(address: string, legalName = ''): string | undefined {
-  const mentions = [findChineseMentions, findRomanizedMentions, findWorldMentions].flatMap(
-    findMentions => findMentions(address),
-  );
+  const mentions = [
+    findChineseMentions,
+    findRomanizedMentions,
+    findExportingMentions,
+    findWorldMentions,
+  ].flatMap(findMentions => findMentions(address));
   const isRegisteredCountyCity = ({name}: CityMention) =>
     foldLatin(legalName).startsWith(foldLatin(name)) &&
     (COUNTY_CITIES.includes(name) || ROMANIZED_COUNTY_CITIES.has(foldLatin(name)));

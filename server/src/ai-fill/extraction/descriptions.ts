@@ -12,7 +12,8 @@ const ABOUT_HEADING = new RegExp(
   'iu',
 );
 const INTRODUCTION = compileKeywords(
-  '(成立|创立|创建|始建|创办)于|是一家|专业从事',
+  '(成立|创立|创建|始建|创办)于|年(建厂|成立|创立)|是一家|专业从事|深耕',
+  'for (over |more than )?\\w{1,8} (years|decades|generations)|years of experience',
   '(founded|established) in|since \\d{4}|we are an?',
   'is an? [^.]{0,60}(manufacturer|factory|supplier|mill|maker|wholesaler)',
 );

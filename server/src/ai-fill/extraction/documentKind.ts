@@ -1,11 +1,20 @@
 import type {DocumentKind} from '@seamlane/contract/ai-fill';
 import {findCertifiedStandards} from './certificates';
 import type {DocumentText} from './documentText';
-import {compileKeywords} from './keywords';
+import {compileKeywords, countDistinctMatches} from './keywords';
 
 const MIN_LICENCE_MARKERS = 3;
 const MIN_CERTIFICATE_MARKERS = 2;
 const TITLE_LINE_COUNT = 3;
+/** A registration prints its authority and number above its title. */
+const LETTERHEAD_LINE_COUNT = 7;
+
+/** The title of a registration outside China, which shares few fields with the others. */
+const REGISTRATION_TITLE = compileKeywords(
+  'certificate of (incorporation|activity|business registration)$|^(e )?trade licen[cs]e$',
+  '(business|enterprise|company|branch|udyam) registration certificate$|^form gst reg',
+  '^importer exporter code$',
+);
 
 /** Each marker is one printed field, in its various wordings. */
 const LICENCE_MARKERS = [
@@ -48,7 +57,7 @@ const CERTIFICATE_MARKERS = [
 
 const SALES_MARKER = compileKeywords(
   '起订|起批|[司业厂]简介|关于我们|主营|报价单|价格表|价目表|合作方式|我们|本厂|我司',
-  'moq|minimum order|about us|price list|lead time',
+  'moq|oem|minimum order|about us|price list|lead time',
   'our (products|services|factory|certificat\\w+)|we (are|make|offer|produce|hold)',
   'company profile',
 );
@@ -60,9 +69,13 @@ export function classifyDocument({byRow}: DocumentText): DocumentKind {
   const hasStandardInTitle = findCertifiedStandards(byRow.slice(0, TITLE_LINE_COUNT)).length > 0;
   const certificateMarkerCount = countMarkers(CERTIFICATE_MARKERS) + (hasStandardInTitle ? 1 : 0);
   // A brochure can quote a few fields of a licence or a certificate.
-  const extraMarkerCount = SALES_MARKER.test(text) ? 2 : 0;
+  const extraMarkerCount = 2 * countDistinctMatches(text, SALES_MARKER);
+  const hasRegistrationTitle = byRow
+    .slice(0, LETTERHEAD_LINE_COUNT)
+    .some(row => REGISTRATION_TITLE.test(row));
 
   if (
+    hasRegistrationTitle ||
     licenceMarkerCount >= Math.max(MIN_LICENCE_MARKERS + extraMarkerCount, certificateMarkerCount)
   ) {
     return 'licence';

@@ -1,4 +1,5 @@
 import {buildKeywordSource, hasChinese} from './keywords';
+import {removeDeniedOptions} from './negation';
 
 /** The lines of a page in two reading orders, since a page can hold both tables and columns. */
 export interface PageText {
@@ -9,7 +10,7 @@ export interface PageText {
 }
 
 export interface DocumentText extends PageText {
-  /** `byColumn`, with wrapped lines joined. */
+  /** `byColumn`, with wrapped lines joined and without the options that a form denies. */
   paragraphs: string[];
 }
 
@@ -19,8 +20,8 @@ const MIN_WRAPPED_CHINESE_LENGTH = 12;
 const MIN_WRAPPED_ENGLISH_LENGTH = 25;
 
 export const ABOUT_HEADINGS = [
-  '(公司|企业|工厂|本厂|品牌)(简介|介绍|概况)|关于我们|简介',
-  'about( us| (the|our) (company|factory|mill))?|who we are|our story|introduction|overview',
+  '(公司|企业|工厂|本厂|品牌)(简介|介绍|概况|档案)|关于我们|简介',
+  'about( us| (the|our) (company|factory|mill))?|who we are|our story|introduction|overview|profile',
   '(company|factory|corporate) (profile|introduction|overview)',
 ];
 
@@ -40,9 +41,14 @@ const HEADING = new RegExp(`^(?:\\P{L}{0,6}${HEADING_SOURCE}){1,2}\\P{L}{0,3}$`,
 const ITEM_START = /^(?:[•·●■◆▪✓*-]|\d{1,2}[.、)](?!\d)|[^，。,.:：]{1,24}[:：])/u;
 const SENTENCE_END = /[。！？；.!?;:：]$/;
 const SENTENCE_BOUNDARY =
-  /(?<=[。！？；;])|(?<=[a-z\d)]{2}[.!?])(?<!\b(?:Min|Approx)\.) ?(?=[A-Z])/;
-/** The gap in a justified label such as "名 称". */
-const LETTER_SPACING = /(?<=(?:^|\s)\p{Script=Han})\s(?=\p{Script=Han})/gu;
+  /(?<=[。！？；;→])|(?<=[a-z\d)]{2}[.!?])(?<!\b(?:Min|Approx)\.) ?(?=[A-Z])/;
+/** The gap in a justified label such as "名 称", but not the one after a form's answer "有" or "无". */
+const CHINESE_LETTER_SPACING =
+  /(?<=(?:^|\s)\p{Script=Han})(?: |(?<![有无是否])\t)(?=\p{Script=Han})/gu;
+const LATIN_LETTER_SPACING = /(?<=(?:^|\s)[A-Z]) (?=[A-Z](?:\s|$))/g;
+/** A text layer can hold these radicals in place of the characters that they resemble. NFKC leaves them. */
+const RADICALS = '⺠⻁⻄⻅⻆⻉⻋⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻨⻩⻬⻮⻰';
+const RADICAL_CHARACTERS = '民虎西见角贝车长门青韦页风飞食马骨鬼鱼鸟麦黄齐齿龙';
 /** OCR reads "100" as "1oo". */
 const MISREAD_ZEROS = /(?<=\d)[oO]+(?=\d|[^a-zA-Z]|$)/g;
 const CONTINUED_ENGLISH = /(?:[,&]|\b(?:and|or|of|in|to|for|with|the|an?|from|is|are|by|until))$/;
@@ -53,9 +59,9 @@ export function isHeading(line: string): boolean {
   return HEADING.test(line);
 }
 
-/** Returns whether `line` starts with a bullet, a number or a label. */
+/** Returns whether `line` is a table row, or starts with a bullet, a number or a label. */
 export function isListItem(line: string): boolean {
-  return ITEM_START.test(line);
+  return ITEM_START.test(line) || line.includes('\t');
 }
 
 /** Folds full-width letters and digits but not Chinese punctuation, and closes up letter-spaced labels. */
@@ -66,7 +72,9 @@ function normalizeLine(line: string): string {
     .replace(/[^，；：！？（）]+/g, text => text.normalize('NFKC'))
     .replace(/[‐-―−]/g, '-')
     .replace(/ {2,}/g, ' ')
-    .replace(LETTER_SPACING, '')
+    .replace(/\p{Radical}/gu, radical => RADICAL_CHARACTERS[RADICALS.indexOf(radical)] ?? radical)
+    .replace(CHINESE_LETTER_SPACING, '')
+    .replace(LATIN_LETTER_SPACING, '')
     .replace(MISREAD_ZEROS, letters => '0'.repeat(letters.length))
     .trim();
 }
@@ -103,7 +111,7 @@ function joinWrappedLines(lines: string[]): string[] {
   return paragraphs;
 }
 
-/** Wraps a PDF text layer, which is already in reading order. */
+/** Wraps text that is already in reading order. */
 export function createPageText(text: string): PageText {
   const lines = text.split(/[\r\n]+/).filter(line => line.trim() !== '');
   return {byRow: lines, byColumn: lines};
@@ -112,11 +120,8 @@ export function createPageText(text: string): PageText {
 export function createDocumentText(pages: PageText[]): DocumentText {
   const normalizeLines = (lines: string[]) => lines.slice(0, MAX_PAGE_LINES).map(normalizeLine);
   const byColumn = pages.flatMap(page => normalizeLines(page.byColumn));
-  return {
-    byRow: pages.flatMap(page => normalizeLines(page.byRow)),
-    byColumn,
-    paragraphs: joinWrappedLines(byColumn),
-  };
+  const byRow = pages.flatMap(page => normalizeLines(page.byRow));
+  return {byRow, byColumn, paragraphs: joinWrappedLines(removeDeniedOptions(byColumn, byRow))};
 }
 
 export function splitSentences(paragraph: string): string[] {

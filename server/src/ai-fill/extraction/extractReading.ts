@@ -18,6 +18,7 @@ import {createDocumentText, type DocumentText, type PageText} from './documentTe
 import {extractLegalName} from './legalName';
 import {extractCity, extractSites} from './locations';
 import {extractOfferings, MATERIAL_CATEGORIES} from './offerings';
+import {isSupplierDocument} from './relevance';
 import {extractWorkModes} from './workModes';
 
 const MAX_QUOTE_LENGTH = 240;
@@ -75,6 +76,9 @@ function extractSalesFindings(text: DocumentText, offerings: Finding[]): Finding
 
 function extractSection({documentKind, pages}: Section): Reading {
   const text = createDocumentText(pages);
+  if (!isSupplierDocument(text, documentKind)) {
+    return {documentKind: 'other', findings: []};
+  }
   const legalName = extractLegalName(text);
   const offerings = extractOfferings(text, documentKind);
   const findings = [

@@ -34,6 +34,10 @@ export function findOccurrences(text: string, pattern: RegExp): Occurrence[] {
   }));
 }
 
+export function countDistinctMatches(text: string, pattern: RegExp): number {
+  return new Set(findOccurrences(text, pattern).map(match => match.text.toLowerCase())).size;
+}
+
 /** Replaces each match of `pattern` with spaces, which keeps the indexes of the remaining text. */
 export function maskMatches(text: string, pattern: RegExp): string {
   return text.replace(new RegExp(pattern, `${pattern.flags}g`), match => ' '.repeat(match.length));

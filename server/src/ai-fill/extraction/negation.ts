@@ -20,13 +20,28 @@ const TRAILING_NEGATION = compileKeywords(
   '已(停产|过期|失效)|^[:：\\s]+(无|否|暂无)。?$',
   '(申请|办理|审核|筹备)中|正在(申请|办理|审核)',
   "(is|are)( currently)?( not|n['’]t| no longer)|not (available|offered|provided|accepted|supported|yet)|unavailable",
-  '^[:\\s-]+(no|none|n/a)\\.?$|in progress|pending|planned|under way|expired|discontinued',
+  '^[:\\s-]+(no|none|n/a)\\.?$|in progress|pending|planned|under way|expired|lapsed|withdrawn|discontinued',
 );
 
 /** A negation reaches across an enumeration, which Chinese separates with 、 and English with commas. */
 const LEADING_SCOPE_END =
   /[。；;，.!?()（）\t]|(?<=\p{Script=Han}),|但|只|仅|\b(?:but|however|only|instead)\b|, ?(?:and |so )?(?:we|our)\b/iu;
 const TRAILING_SCOPE_END = /[。；;，,.!?]|但|\b(?:but|however|we)\b/i;
+
+const DENIED_CELL = /(?<=^|\t)[^\t]+(?=\t(?:无|否|没有|no|none|nil|n\/a|[×✗✘])(?:\t|$))/gi;
+const CHECKED_BOX = /[☑☒■√✓✔]/;
+const UNCHECKED_OPTION = /[☐□][^☑☒■√✓✔]*/g;
+
+/** Removes from `lines` the cells that `rows` answer with "No", and the unchecked options of a checklist. */
+export function removeDeniedOptions(lines: string[], rows: string[]): string[] {
+  const deniedCells = new Set(rows.flatMap(row => row.match(DENIED_CELL) ?? []));
+  return lines.map(line =>
+    (CHECKED_BOX.test(line) ? line.replace(UNCHECKED_OPTION, '') : line)
+      .split('\t')
+      .filter(cell => !deniedCells.has(cell))
+      .join('\t'),
+  );
+}
 
 /** Returns whether the sentence denies the occurrence, or states it only as a plan. */
 export function isNegated({before, after}: Pick<Occurrence, 'before' | 'after'>): boolean {

@@ -17,10 +17,17 @@ const COLUMN_HEADERS = {
 const NUMERIC_CELL =
   /(?<=^|\s)(?:US)?[$¥€£]?\d[\d,.]*(?: ?[-~] ?\d[\d,.]*)?(?<unit> ?(?:[件套条双顶个米码元天周克]|公斤|小时|pcs|pairs|sets|kg|gsm|cm|[mg]|(?:working )?days?|weeks?|hours)\S{0,4})?(?=\s|$)/i;
 const HEADER_UNIT = /^[^\s(（]{0,3} ?[(（]([^)）]+)[)）]/;
+const LABEL_UNIT = /[(（](天|周|(?:working )?days|weeks)[)）]([:：\s]+\d+(?: ?[-~] ?\d+)?)$/i;
 
+const TERM_LABEL = `(?:${MOQ_LABEL}|${COLUMN_HEADERS.dispatchDays.source})`;
+const LONE_LABEL = `[^\\d\\n]{0,12}${TERM_LABEL}[^\\d\\n]{0,6}`;
 const STACKED_LABEL = new RegExp(
-  `^([^\\d\\n]{0,12}(?:${MOQ_LABEL}|${COLUMN_HEADERS.dispatchDays.source})[^\\d\\n]{0,6})\\n(?=\\d)`,
+  `^(?<upperLabel>${LONE_LABEL})\\n(?<lowerValue>\\d.*)|^(?<upperValue>\\d[\\d,.~-]* ?\\p{L}{1,6})\\n(?<lowerLabel>${LONE_LABEL})$`,
   'gimu',
+);
+const QUESTION = new RegExp(
+  `(?<question>${TERM_LABEL}[^\\d\\n.。?？]{0,30})[?？]\\s*(?:(?:a\\d*|re|答)[:：.] ?)?`,
+  'giu',
 );
 
 interface Column {
@@ -77,9 +84,18 @@ function labelRow(row: string, header: {columns: Column[]; cellCount: number}): 
   }, row);
 }
 
-/** Joins a label that stands alone, such as "MOQ", with the value on the line below it. */
+/** Rewrites "Lead time (days): 45" as "Lead time: 45 days". */
+export function moveLabelUnit(line: string): string {
+  return line.replace(LABEL_UNIT, '$2 $1');
+}
+
+/** Joins a lone label such as "MOQ" with the value below or above it, and a question with its answer. */
 export function joinStackedLabels(lines: string[]): string[] {
-  return lines.join('\n').replace(STACKED_LABEL, '$1 ').split('\n');
+  return lines
+    .join('\n')
+    .replace(QUESTION, '$<question>: ')
+    .replace(STACKED_LABEL, '$<upperLabel>$<lowerLabel> $<lowerValue>$<upperValue>')
+    .split('\n');
 }
 
 /** Rewrites a table that has one column per work mode, so that each value follows its mode and its label. */

@@ -63,10 +63,12 @@ const compilePattern = (source: string) => new RegExp(source, 'iu');
 const LABELLED_QUANTITIES = [
   // 50件起批
   `${RANGE} ?${QUANTITY_UNIT}?(?:/[款色]|/款/色)? ?(?:即?可)?起(?![订定批]数?量)`,
+  // 50件即可下单
+  `${RANGE} ?${QUANTITY_UNIT}(?:即可|就能|就可以)(?:下单|做|生产|定制)`,
   // 起订量为300件, MOQ: 300
   `${MOQ_LABEL}[^\\d，,;；。$¥€£]{0,36}?${RANGE}(?! ?(?:[-~]|${TIME_UNIT}|[元色款]|colou?rs?|styles?|usd|rmb)) ?${QUANTITY_UNIT}?`,
   // from 50 pcs
-  `${buildKeywordSource('from|start(s|ing)? at|as (low|few|little) as|at least')} ?${RANGE} ?${QUANTITY_UNIT}`,
+  `${buildKeywordSource('from|start(s|ing)? at|as (low|few|little) as|at least|最少|至少')} ?${RANGE} ?${QUANTITY_UNIT}`,
   // 100 pcs per style minimum
   `${RANGE} ?${QUANTITY_UNIT}(?: per \\w+)? ?${buildKeywordSource('minimum|min|moq|or more|and up|以上')}`,
 ].map(compilePattern);
@@ -97,15 +99,17 @@ const DAYS_PER_UNIT = [
 /** Subjects whose quantities and times are not the terms of an order. */
 const OTHER_SUBJECT = compileKeywords(
   '打样|打[版板]|出样|样[品衣板]|[翻返补]单|产能|[月日年]产|全年|账期|月结|付款|结算',
-  '退换|退货|有效|回复|响应|在线|海运|空运|运输',
+  '退换|退货|包换|可退|有效|回复|响应|在线|海运|空运|运输',
   'sampl(es?|ing)|protos?|lab dips?|strike offs?|re orders?|repeats?|capacity|output',
   '(per|a) (month|day|year)|monthly|payment|net|credit|returns?|valid(ity)?',
-  'repl(y|ies)|respon(d|se)|quot(es?|ations?)|by (sea|air)|transit',
+  'repl(y|ies)|respon(d|se)|quot(es?|ations?)|by (sea|air|express|courier|dhl|fedex|ups)|transit|reports?',
 );
 /** In "25 days after sample approval", the sample is only the starting point. */
 const STARTING_POINT =
   /(?:after|from|upon|of|following) (?:\w+ ){0,3}(?:samples?|payment)|(?:确认样[品衣板]?|样[品衣板]?确认|付款)后/gi;
 const STOCK_LEVEL_LABEL = /库存量?[:：\s]*$/;
+/** A form's row of two labels, each with its value. */
+const TWO_FIELD_ROW = /^[^\t]+\t[^\t]+\t[^\t\d]+\t[^\t]+$/;
 const CLAUSE_END = /[，;；。\t|()（）]|,(?!\d{3})| and | \/ /;
 
 function parseNumber(text: string): number {
@@ -122,9 +126,14 @@ function parseNumber(text: string): number {
 
 /** Returns the words of the clause that belong to this number rather than to a neighbouring one. */
 function getOwnClause({before, text, after}: Occurrence): string {
-  const leadingText = before.split(CLAUSE_END).at(-1)?.split(/\d/).at(-1) ?? '';
+  const leadingText = before.trimEnd().split(CLAUSE_END).at(-1)?.split(/\d/).at(-1) ?? '';
   const trailingText = after.split(CLAUSE_END)[0] ?? '';
   return `${leadingText}${text}${/\d/.test(trailingText) ? '' : trailingText}`;
+}
+
+function hasOtherSubjectLabel(sentence: string): boolean {
+  const label = /^\D*?(?=[:：\t])/.exec(sentence)?.[0] ?? '';
+  return OTHER_SUBJECT.test(label) && !TWO_FIELD_ROW.test(sentence);
 }
 
 function isOrderTerm(occurrence: Occurrence): boolean {
@@ -166,8 +175,7 @@ function findQuantities(sentence: string): Term[] {
 /** Finds the terms of a sentence, in order. `modeCount` is the number of work modes that it names. */
 export function findTerms(sentence: string, modeCount: number): Term[] {
   const namesWorkMode = modeCount > 0;
-  const [label = '', ...values] = sentence.split(/[:：\t]/);
-  if (!namesWorkMode && values.length > 0 && OTHER_SUBJECT.test(label) && !/\d/.test(label)) {
+  if (!namesWorkMode && hasOtherSubjectLabel(sentence)) {
     return [];
   }
   const quantities = findQuantities(sentence);

@@ -35,7 +35,7 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
     '运动(服|装|套装|短?裤|内衣|文胸|背心)|瑜伽(服|裤|套装)|健身[服裤]|骑行[服裤]',
     '球[服衣]|速干衣|鲨鱼裤',
     '(active|sports|gym|yoga|fitness) wear|yoga (pants|sets?)|leggings|sports bras?',
-    'track suits?|cycling jerseys?',
+    'track suits?|cycling jerseys?|(team|sports?|soccer|football|basketball) uniforms',
   ),
   swimwear: compileKeywords(
     '泳[装衣裤]|比基尼|沙滩裤',
@@ -55,9 +55,9 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
   ),
   workwear: compileKeywords(
     '工作服|工装(?!裤|风|外套|夹克)|制服(?!务|装)|校服|职业装|劳保服|工服',
-    'work wear|uniforms|coveralls?|scrubs',
+    'work wear|(?<!(team|sports?|soccer|ball) )uniforms|coveralls?|scrubs',
   ),
-  socks: compileKeywords('袜(?!业|机|厂)', 'socks|hosiery|stockings'),
+  socks: compileKeywords('袜(?!业|机|厂)', 'socks?|hosiery|stockings'),
   headwear: compileKeywords(
     '帽子|(棒球|渔夫|鸭舌|针织|毛线|遮阳|贝雷|网)帽',
     'caps|(baseball|trucker|dad) cap|hats?|beanies?|headwear|snapbacks?',
@@ -73,12 +73,12 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
   ),
   fabric: compileKeywords('面料|布料|坯布|汗布|(卫衣|牛仔|针织|梭织|罗纹|珠地|毛圈)布', 'fabrics?'),
   trims: compileKeywords(
-    '辅料|拉链|[纽钮]扣|织唛|印唛|洗水唛|吊牌|织带|花边|松紧带',
+    '辅料|拉链(?!袋)|[纽钮]扣|织唛|印唛|洗水唛|吊牌|织带|花边|松紧带',
     'trims|trimmings|zippers?|buttons|(woven|care|printed) labels?|hang tags?|webbing',
-    'drawcords?',
+    'drawcords?|(resin|metal|shell|horn|snap|shirt|jeans) button',
   ),
   packaging: compileKeywords(
-    '包装(袋|盒|材料|制品)|纸[箱盒袋]|胶袋|快递袋|礼盒',
+    '包装(袋|盒|材料|制品)|纸[箱盒袋]|胶袋|拉链袋|快递袋|礼盒',
     'packaging|(poly|paper|mailer|mailing) bags?|mailers',
     '(gift|paper|shipping) box(es)?|cartons',
   ),
@@ -96,7 +96,7 @@ export const SERVICE_KEYWORDS: Record<Service, RegExp> = {
   ),
   sampling: compileKeywords(
     '打样|样[衣品](制作|开发)',
-    'sampling|sample (making|development)|prototyping',
+    'sampling|sample (making|development|room)|prototyping|(proto|salesman|fit) samples',
   ),
   fabric_sourcing: compileKeywords(
     '面辅?料(采购|代采|寻源)|代[购采]面料|找布',
@@ -115,7 +115,7 @@ export const SERVICE_KEYWORDS: Record<Service, RegExp> = {
   embroidery: compileKeywords('绣花|刺绣|电绣|加绣', 'embroidery'),
   private_label: compileKeywords(
     '贴牌|[换改]标|换唛',
-    '(private|white) label(s|l?ing)?|relabell?ing',
+    '(private|white|buyer) label(s|l?ing)?|relabell?ing',
   ),
   custom_packaging: compileKeywords(
     '定制包装|包装定制',

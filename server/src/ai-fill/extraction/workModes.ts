@@ -1,12 +1,18 @@
 import type {WorkModeKind} from '@seamlane/contract';
 import type {Finding} from '@seamlane/contract/ai-fill';
 import {groupBy, maxBy, minBy, sortBy, sumBy, uniq, uniqBy} from 'es-toolkit';
+import {maskNames} from './companyNames';
 import {isHeading, splitSentences, type DocumentText} from './documentText';
 import {compileKeywords, findOccurrences, maskMatches, type Occurrence} from './keywords';
-import {maskNames} from './legalName';
 import {isNegated} from './negation';
 import {findTerms, type Term} from './terms';
-import {isTableHeader, joinStackedLabels, labelModeColumns, labelTableRows} from './termTables';
+import {
+  isTableHeader,
+  joinStackedLabels,
+  labelModeColumns,
+  labelTableRows,
+  moveLabelUnit,
+} from './termTables';
 
 /** In matching order: a phrase that one mode matches is hidden from the modes after it. */
 const MODE_KEYWORDS: [WorkModeKind, RegExp][] = [
@@ -14,7 +20,7 @@ const MODE_KEYWORDS: [WorkModeKind, RegExp][] = [
     'branded_ready_stock',
     compileKeywords(
       '(现货|库存款?|空白款)[^\\d，。；,;:：\\t、]{0,4}?(贴牌|[换改贴]标|印[标字花]|绣[标字花]|加印|logo|定制)(定制)?',
-      '(贴牌|品牌|换标)现货|轻定制|logo 定制|(加印?|印) logo',
+      '(贴牌|品牌|换标)现货|贴牌(?=起订)|轻定制|logo 定制|(加印?|印) logo',
       '^\\P{L}*(贴牌|private label)(?=[:：\\t])',
       '(branded|customi[sz]ed|private label|relabell?ed|printed) (ready )?(stock|blanks)',
       '((ready|in) )?(stock|blanks?)( \\w+){0,2} (with|\\+) (\\w+ ){0,3}(logos?|labels?|brand(ing)?|prints?)',
@@ -98,7 +104,7 @@ function assignTerms(lines: string[], defaultKind: WorkModeKind): AssignedTerm[]
   const assignedTerms: AssignedTerm[] = [];
   const labelledLines = labelTableRows(
     labelModeColumns(lines, row =>
-      uniqBy(findModes(row), mode => mode.kind).map(mode => mode.text),
+      uniqBy(row.split('\t').flatMap(findModes), mode => mode.kind).map(mode => mode.text),
     ),
   );
   let sectionKind: WorkModeKind | undefined;
@@ -158,7 +164,7 @@ export function extractWorkModes(
   defaultKind: WorkModeKind,
 ): Finding<'workModes'>[] {
   const readings = [joinStackedLabels(text.paragraphs), text.byRow].map(lines =>
-    buildFindings(assignTerms(lines, defaultKind)),
+    buildFindings(assignTerms(lines.map(moveLabelUnit), defaultKind)),
   );
   const countValues = ({value}: Finding<'workModes'>) =>
     Object.values(value).filter(part => part !== null).length;

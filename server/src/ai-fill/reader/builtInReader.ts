@@ -1,11 +1,12 @@
 import type {Reading} from '@seamlane/contract/ai-fill';
 import {sumBy} from 'es-toolkit';
 import {ApiError} from '../../platform/errors';
-import {createPageText, type PageText} from '../extraction/documentText';
+import type {PageText} from '../extraction/documentText';
 import {extractReading} from '../extraction/extractReading';
 import type {DocumentReader, SourceDocument, SourcePage} from './documentReader';
 import {arrangeText} from './layout';
 import {recognizeText} from './ocr';
+import {arrangeTextLayer} from './textLayer';
 
 /** A shorter text layer is a scanner app's watermark or a page number. */
 const MIN_TEXT_LAYER_LETTERS = 40;
@@ -30,22 +31,26 @@ function isUsableTextLayer(textLayer: string): boolean {
   );
 }
 
-async function transcribePage({textLayer, image}: SourcePage): Promise<PageTranscript> {
+async function transcribePage(
+  bytes: Buffer,
+  pageIndex: number,
+  {textLayer, image}: SourcePage,
+): Promise<PageTranscript> {
   if (!isUsableTextLayer(textLayer)) {
     const {textBoxes, lineCount} = await recognizeText(image);
     // Text in a font that is not embedded renders blank.
-    if (lineCount + textBoxes.length > 0) {
+    if (lineCount + textBoxes.length > 0 || textLayer === '') {
       return {...arrangeText(textBoxes), lineCount};
     }
   }
-  const pageText = createPageText(textLayer);
+  const pageText = await arrangeTextLayer(bytes, pageIndex, textLayer);
   return {...pageText, lineCount: pageText.byRow.length};
 }
 
-async function transcribeDocument({pages}: SourceDocument): Promise<PageTranscript[]> {
+async function transcribeDocument({bytes, pages}: SourceDocument): Promise<PageTranscript[]> {
   const transcripts = [];
-  for (const page of pages) {
-    transcripts.push(await transcribePage(page));
+  for (const [pageIndex, page] of pages.entries()) {
+    transcripts.push(await transcribePage(bytes, pageIndex, page));
   }
   return transcripts;
 }

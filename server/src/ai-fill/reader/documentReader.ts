@@ -9,6 +9,7 @@ export interface SourcePage {
 
 export interface SourceDocument {
   format: 'image' | 'pdf';
+  bytes: Buffer;
   /** The first `MAX_READ_PAGES` of the document's `pageCount` pages. */
   pages: SourcePage[];
   pageCount: number;

@@ -32,7 +32,7 @@ async function openPdf(bytes: Buffer): Promise<SourceDocument> {
     for (const index of range(Math.min(pageCount, MAX_READ_PAGES))) {
       pages.push(await renderPdfPage(pdf.getPage(index)));
     }
-    return {format: 'pdf', pages, pageCount};
+    return {format: 'pdf', bytes, pages, pageCount};
   } finally {
     pdf.destroy();
   }
@@ -45,7 +45,12 @@ async function openPhoto(bytes: Buffer): Promise<SourceDocument> {
     .flatten({background: 'white'})
     .raw()
     .toBuffer({resolveWithObject: true});
-  return {format: 'image', pages: [{textLayer: '', image: sharp(data, {raw: info})}], pageCount: 1};
+  return {
+    format: 'image',
+    bytes,
+    pages: [{textLayer: '', image: sharp(data, {raw: info})}],
+    pageCount: 1,
+  };
 }
 
 /** Decodes an image or a PDF, judged by its content. */
