@@ -14,8 +14,8 @@ export const SHEET_LIMITS = {
 };
 
 /**
- * What a column holds. A `sizeQuantity` column holds the quantities of the size in its header, and
- * a `rowTotal` column holds the sum of those.
+ * What a column holds. A `sizeQuantity` column holds the quantities of the size in its header, a
+ * `colourQuantity` column those of the colour in its header, and a `rowTotal` column their sum.
  */
 export const COLUMN_ROLES = [
   'style',
@@ -24,6 +24,7 @@ export const COLUMN_ROLES = [
   'size',
   'quantity',
   'sizeQuantity',
+  'colourQuantity',
   'rowTotal',
   'price',
   'currency',
@@ -34,7 +35,10 @@ export const COLUMN_ROLES = [
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
-const REPEATABLE_ROLES: ColumnRole[] = ['sizeQuantity', 'ignored'];
+/** A table takes its quantities from exactly one of these. */
+export const QUANTITY_ROLES: ColumnRole[] = ['quantity', 'sizeQuantity', 'colourQuantity'];
+
+const REPEATABLE_ROLES: ColumnRole[] = ['sizeQuantity', 'colourQuantity', 'ignored'];
 
 /** Returns why a table whose columns have `roles` cannot be read, or undefined when it can. */
 export function findMappingError(roles: ColumnRole[]): CodedError | undefined {
@@ -47,12 +51,15 @@ export function findMappingError(roles: ColumnRole[]): CodedError | undefined {
   if (!roles.includes('style')) {
     return {code: 'sheet_style_column_missing'};
   }
-  if (!roles.includes('sizeQuantity')) {
-    return roles.includes('quantity') ? undefined : {code: 'sheet_quantity_column_missing'};
+  const quantityRoleCount = QUANTITY_ROLES.filter(role => roles.includes(role)).length;
+  if (quantityRoleCount === 0) {
+    return {code: 'sheet_quantity_column_missing'};
   }
-  return roles.includes('quantity') || roles.includes('size')
-    ? {code: 'sheet_layouts_mixed'}
-    : undefined;
+  const isMixed =
+    quantityRoleCount > 1 ||
+    (roles.includes('sizeQuantity') && roles.includes('size')) ||
+    (roles.includes('colourQuantity') && roles.includes('colour'));
+  return isMixed ? {code: 'sheet_layouts_mixed'} : undefined;
 }
 
 /** Returns a spreadsheet's name for the column at the zero-based `index`: A, B, …, AA. */

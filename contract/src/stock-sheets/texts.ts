@@ -49,8 +49,13 @@ export const stockSheetTexts = defineAreaTexts({
     },
     sheet_layouts_mixed: {
       status: 422,
-      en: 'Use either “Size” and “Quantity” columns or one column for each size, not both.',
-      zh: '“尺码 + 数量”两列与“每个尺码一列”只能选用一种。',
+      en: 'With one column for each size, skip “Size” and “Quantity”. With one for each colour, skip “Colour” and “Quantity”.',
+      zh: '每个尺码一列时，请将“尺码”和“数量”列设为不导入；每种颜色一列时，请将“颜色”和“数量”列设为不导入。',
+    },
+    sheet_movements_only: {
+      status: 422,
+      en: 'This table lists stock coming in and going out. Import one that lists the stock on hand.',
+      zh: '此表是出入库记录，请导入现有库存表。',
     },
     sheet_style_missing: {
       status: 422,
@@ -109,8 +114,8 @@ export const stockSheetTexts = defineAreaTexts({
     },
     sheet_total_mismatch: {
       status: 422,
-      en: 'The sizes add up to {{sum, quantity}}, but the total says “{{value}}”. Correct the row, or skip the total column.',
-      zh: '各尺码相加为 {{sum, quantity}}，但合计为“{{value}}”。请修正此行，或将合计列设为不导入。',
+      en: 'The quantities add up to {{sum, quantity}}, but the total says “{{value}}”. Correct the row, or skip the total column.',
+      zh: '各数量相加为 {{sum, quantity}}，但合计为“{{value}}”。请修正此行，或将合计列设为不导入。',
     },
     sheet_price_invalid: {
       status: 422,
@@ -156,7 +161,8 @@ export const stockSheetTexts = defineAreaTexts({
     'columnRole.size': {en: 'Size', zh: '尺码'},
     'columnRole.quantity': {en: 'Quantity', zh: '数量'},
     'columnRole.sizeQuantity': {en: 'Quantity of this size', zh: '此尺码的数量'},
-    'columnRole.rowTotal': {en: 'Total of the sizes', zh: '各尺码合计'},
+    'columnRole.colourQuantity': {en: 'Quantity of this colour', zh: '此颜色的数量'},
+    'columnRole.rowTotal': {en: 'Total of the row', zh: '本行合计'},
     'columnRole.price': {en: 'Unit price', zh: '单价'},
     'columnRole.currency': {en: 'Currency', zh: '币种'},
     'columnRole.unit': {en: 'Unit', zh: '单位'},

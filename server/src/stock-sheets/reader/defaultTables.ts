@@ -1,13 +1,14 @@
+import {QUANTITY_ROLES} from '@seamlane/contract/stock-sheets';
 import {compact, maxBy, partition} from 'es-toolkit';
 import {listStyles, type Table} from './tables';
 
 function isVisibleStock({sheet, roles}: Table): boolean {
-  const hasQuantities = roles.includes('quantity') || roles.includes('sizeQuantity');
+  const hasQuantities = roles.some(role => QUANTITY_ROLES.includes(role));
   return !sheet.isHidden && roles.includes('style') && hasQuantities;
 }
 
 function hasVariants({roles}: Table): boolean {
-  return roles.some(role => ['colour', 'size', 'sizeQuantity'].includes(role));
+  return roles.some(role => ['colour', 'size', 'sizeQuantity', 'colourQuantity'].includes(role));
 }
 
 /**

@@ -7,7 +7,7 @@ import {
 } from '@seamlane/contract';
 import {itemNameSchema, styleNumberSchema, variantLabelSchema} from '@seamlane/contract/stock';
 import type {ColumnRole} from '@seamlane/contract/stock-sheets';
-import {sumBy} from 'es-toolkit';
+import {compact, inRange, sumBy} from 'es-toolkit';
 import type {Cell} from '../formats/sheet';
 import {
   abbreviateText,
@@ -52,6 +52,22 @@ export function readHeaderDefaults({columns, roles}: Table) {
   return {currency: findCurrency(getHeader('price')), unit: findUnit(unitText)};
 }
 
+const TITLE_SEARCH_ROWS = 6;
+const UNIT_NOTE = /(?:[单單]位|\bunits?) ?[:：] ?(\p{L}+)/iu;
+const PACK_UNIT_NAME = /^(doz(ens?)?|cartons?|ctns?|box(es)?|packs?|[打箱手包]|[万萬千].)$/i;
+
+/** Returns the unit that a title such as `单位：米` states, or a row of units below the header. */
+export function findTableUnitCell({sheet, roles, rows: [firstRow]}: Table): Cell | undefined {
+  const titleUnits = sheet.rows
+    .filter(({rowNumber}) => inRange((firstRow?.rowNumber ?? 0) - rowNumber, 1, TITLE_SEARCH_ROWS))
+    .flatMap(({cells}) => cells.map(cell => UNIT_NOTE.exec(cell?.text ?? '')?.[1]));
+  const unitRowText = firstRow?.cells[roles.indexOf('quantity')]?.text.replace(/[()（）]/g, '');
+  const text = compact([...titleUnits, unitRowText]).findLast(
+    unit => findUnit(unit) ?? PACK_UNIT_NAME.test(unit),
+  );
+  return text === undefined ? undefined : {text};
+}
+
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 
 function checkRowShape(table: Table, {cells, byRole}: TableRow) {
@@ -85,7 +101,7 @@ function readRowDetails(cells: CellsByRole) {
 function checkRowTotal(totalCell: Cell | undefined, entries: SheetEntry[]) {
   const isComparable =
     totalCell && !totalCell.errorCode && !totalCell.isMerged && !isPlaceholder(totalCell);
-  if (!isComparable || entries.some(entry => entry.fault || !entry.source?.sizeHeader)) {
+  if (!isComparable || entries.some(entry => entry.fault || !entry.source?.gridHeader)) {
     return;
   }
   const sum = sumBy(entries, entry => entry.qty ?? 0);
@@ -98,7 +114,7 @@ function createFaultyEntry(
   table: Table,
   row: TableRow,
   error: unknown,
-  sizeCell = row.byRole.size,
+  {colour, size}: CellsByRole = row.byRole,
 ): SheetEntry {
   if (!(error instanceof CellError)) {
     throw error;
@@ -107,8 +123,8 @@ function createFaultyEntry(
     sheetName: table.sheet.name,
     rowNumber: row.rowNumber,
     style: abbreviateText(row.byRole.style?.text ?? ''),
-    colour: abbreviateText(row.byRole.colour?.text ?? ''),
-    size: abbreviateText(sizeCell?.text ?? ''),
+    colour: abbreviateText(colour?.text ?? ''),
+    size: abbreviateText(size?.text ?? ''),
     fault: error.fault,
   };
 }
@@ -116,21 +132,21 @@ function createFaultyEntry(
 function readQuantities(table: Table, row: TableRow): SheetEntry[] {
   const details = readRowDetails(row.byRole);
   return row.quantityCells.map(source => {
-    const sizeCell = source.sizeHeader ?? row.byRole.size;
+    const {colour = row.byRole.colour, size = row.byRole.size} = source.gridHeader ?? {};
     try {
       const {qty, unit = details.unit} = readQuantity(source.cell);
-      const size = capitalizeLetterSize(readText(sizeCell, variantLabelSchema));
       return {
         sheetName: table.sheet.name,
         rowNumber: row.rowNumber,
         ...details,
-        size,
+        colour: details.colour || readText(colour, variantLabelSchema),
+        size: capitalizeLetterSize(readText(size, variantLabelSchema)),
         qty,
         unit,
         source,
       };
     } catch (error) {
-      return createFaultyEntry(table, row, error, sizeCell);
+      return createFaultyEntry(table, row, error, {colour, size});
     }
   });
 }

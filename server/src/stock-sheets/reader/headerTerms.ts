@@ -7,6 +7,9 @@ export interface HeaderMatch {
   rank: number;
 }
 
+const COMBINED_VARIANT =
+  /^(colou?r(and)?size|variant)$|^([颜顏]色[及和]?([规規]格|尺[码碼])|[销銷]售[属屬]性)$/;
+
 /** Each pattern matches a whole header in lower case, without spaces, punctuation or brackets. */
 const HEADER_PATTERNS: [ColumnRole, ...RegExp[]][] = [
   [
@@ -29,9 +32,18 @@ const HEADER_PATTERNS: [ColumnRole, ...RegExp[]][] = [
   ],
   ['name', /^(product|item|style)?(description|desc|title)$/, /^(商品|[产產货貨]品|款式|描述)$/],
   ['name', /^(product|item)s?$/],
-  ['colour', /^colou?r(s|name|way)?$/, /^[颜顏]色(名[称稱]|分[类類])?$|^(花色|色名)$/],
+  [
+    'colour',
+    /^colou?r(s|name|way|desc|description)?$/,
+    /^[颜顏]色(名[称稱]|分[类類])?$|^(花色|色名|配色)$/,
+  ],
   ['colour', /^(colou?r(code|no)|col|clr|shade)$/, /^色[号號]$|^[颜顏]色[编編代][号號码碼]$/],
-  ['size', /^(sizes?(name)?|sz)$/, /^(尺[码碼寸](名[称稱])?|[码碼][数數]|[号號]型)$/],
+  ['colour', COMBINED_VARIANT],
+  [
+    'size',
+    /^(sizes?(name|desc|description)?|sz)$/,
+    /^(尺[码碼寸](名[称稱])?|[码碼][数數]|[号號]型)$/,
+  ],
   ['size', /^(spec|specification|size(code|range))$/, /^[规規]格(型[号號])?$/],
   [
     'quantity',
@@ -40,7 +52,7 @@ const HEADER_PATTERNS: [ColumnRole, ...RegExp[]][] = [
   ],
   [
     'quantity',
-    /^(stock|inventory|balance)?(qty|qnty|quantity)$|^(in)?stock$|^(inventory|balance|soh)$/,
+    /^(stock|inventory|balance)?(qty|qnty|quantity)$|^(in)?stock$|^(inventory|balance|[sq]oh)$/,
     /^(qty|quantity|units|pcs)instock$|^(stock|inventory)(level|count|balance)$|^readystock$/,
     /^剩[余餘]([数數]量|[库庫]存)?$|^在[库庫][数數]?量?$/,
     /^[数數]量$|^([库庫]存|[现現][货貨]|[盘盤][点點])[数數]?量?$/,
@@ -67,6 +79,9 @@ const BRACKETED_TEXT = /[([【].*?[)\]】]/g;
 const UNIT_SUFFIX = /[\s/,_-](usd|cny|rmb|eur|gbp|pcs|件)$/;
 /** A quantity or price by the pack is not one by the piece. */
 const PACK_UNIT = /doz|carton|ctn|box|pack|100|[打箱手万萬]|包(?![邮郵])|千(?!克)/;
+/** Words that make a header such as `Qty (sold)` something other than the stock on hand. */
+const OTHER_QUANTITY =
+  /sold|order|reserved|transit|opening|value|已售|在途|期初|[入出][库庫]|起[订訂]|金[额額]|元/;
 
 /** Returns the Chinese and the English term of a header such as `款号 Style`, up to its first slash. */
 function listTerms(header: string): string[] {
@@ -87,9 +102,33 @@ export function matchHeader(header: string): HeaderMatch | undefined {
     patterns.some(pattern => terms.some(term => pattern.test(term))),
   );
   const role = HEADER_PATTERNS[rank]?.[0];
-  return !role || (['quantity', 'price'].includes(role) && PACK_UNIT.test(text))
-    ? undefined
-    : {role, rank};
+  const isExcluded =
+    (role === 'price' && PACK_UNIT.test(text)) ||
+    (role === 'quantity' && (PACK_UNIT.test(text) || OTHER_QUANTITY.test(text)));
+  return role && !isExcluded ? {role, rank} : undefined;
+}
+
+/** Matches a header such as `Colour/Size` or `颜色及规格`, whose cells hold both. */
+export function isCombinedVariantHeader(header: string): boolean {
+  return COMBINED_VARIANT.test(header.toLowerCase().replace(/\P{L}/gu, ''));
+}
+
+const PACK_HEADER =
+  /\b(cartons?|ctns?|box(es)?|packs?)\b|[箱手包][数數]|每[件箱手包][数數]|箱[规規]|\/[箱手包]/i;
+
+/** Matches a header that counts packs, or the pieces in one. */
+export function isPackHeader(header: string): boolean {
+  return PACK_HEADER.test(header);
+}
+
+const COLOUR_NAMES = [
+  /^\p{Script=Han}{0,3}([黑白灰红紅蓝藍绿綠黄黃紫粉棕青橙咖杏]|卡其|[^颜顏配花特]色)(?!\p{Script=Han})/u,
+  /\b(black|white|gr[ae]y|red|blue|green|yellow|purple|pink|brown|orange|navy|beige|khaki)$/i,
+  /\b(cream|ivory|ecru|natural|oatmeal|sand|camel|olive|charcoal|burgundy|maroon|wine|royal)$/i,
+];
+
+export function isColourName(text: string): boolean {
+  return COLOUR_NAMES.some(pattern => pattern.test(text));
 }
 
 const LETTER_SIZE = '(X{0,6}[SL]|M|\\d{1,2}X[SL]?)';

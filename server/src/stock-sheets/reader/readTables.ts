@@ -1,18 +1,31 @@
 import {findMappingError} from '@seamlane/contract/stock-sheets';
 import {ApiError} from '../../platform/errors';
 import {enforceLimit} from '../formats/sheet';
-import {readHeaderDefaults, readRowEntries, type SheetEntry} from './entries';
+import {splitCombinedVariant} from './combinedVariants';
+import {findTableUnitCell, readHeaderDefaults, readRowEntries, type SheetEntry} from './entries';
+import {isCombinedVariantHeader} from './headerTerms';
 import {inheritCells} from './inheritance';
+import {listStockRows} from './movements';
 import {reconcileEntries} from './reconcileEntries';
 import {createRunningTotals} from './runningTotals';
 import {isNoteRow, isTotalRow, isUnlabelledRow, mapRow, type CellsByRole} from './tableRow';
 import {isExportedRow, type Table} from './tables';
 
+function hasCombinedVariants({columns, roles}: Table): boolean {
+  return (
+    isCombinedVariantHeader(columns[roles.indexOf('colour')]?.header ?? '') &&
+    !roles.includes('size') &&
+    !roles.includes('sizeQuantity')
+  );
+}
+
 function* readTableEntries(table: Table): Generator<SheetEntry> {
   const runningTotals = createRunningTotals();
+  const isCombined = hasCombinedVariants(table);
+  const unitCell = readHeaderDefaults(table).unit ? undefined : findTableUnitCell(table);
   let previousCells: CellsByRole = {};
 
-  for (const sheetRow of table.rows) {
+  for (const sheetRow of listStockRows(table)) {
     const row = mapRow(table, sheetRow);
     if (isExportedRow(table, row)) {
       yield* readRowEntries(table, row);
@@ -20,7 +33,11 @@ function* readTableEntries(table: Table): Generator<SheetEntry> {
       runningTotals.startSection();
     } else if (!isNoteRow(row)) {
       const byRole = isUnlabelledRow(row) ? row.byRole : inheritCells(row.byRole, previousCells);
-      const entries = readRowEntries(table, {...row, byRole});
+      byRole.unit ??= unitCell;
+      const entries = readRowEntries(table, {
+        ...row,
+        byRole: isCombined ? splitCombinedVariant(byRole) : byRole,
+      });
       runningTotals.addEntries(entries);
       previousCells = byRole;
       yield* entries;

@@ -34,7 +34,13 @@ export function isExportedRow({roles}: Table, {cells}: SheetRow): boolean {
 /** Matches a second naming of the sizes, such as `160 165 170` directly below `S M L`. */
 function isSizeAliasRow(table: Table, {cells}: SheetRow): boolean {
   const hasTitle = cells[table.roles.indexOf('style')] !== undefined;
-  return table.rows.length === 0 && !hasTitle && readRestatedSizes(table, cells) !== undefined;
+  const hasSeveralSizes = listDistinctCells(cells).length > 1;
+  return (
+    table.rows.length === 0 &&
+    !hasTitle &&
+    hasSeveralSizes &&
+    readRestatedSizes(table, cells) !== undefined
+  );
 }
 
 function findHeadedTables(sheet: Sheet): Table[] {
