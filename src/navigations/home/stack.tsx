@@ -3,7 +3,7 @@ import {hasPermission} from '@seamlane/contract';
 import type {ScreenParams} from '../../../models/navigation';
 import {useSession} from '../../context/sessionContext';
 import {deferScreen} from '../deferScreen';
-import {STACK_PROPS} from '../stackProps';
+import {STACK_PROPS} from '../navigatorProps';
 import {HomeTabs} from './tabs';
 
 const AiFillScreen = deferScreen('AiFillScreen');

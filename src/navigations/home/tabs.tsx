@@ -11,6 +11,7 @@ import {useTheme} from '../../context/themeContext';
 import {OrdersScreen} from '../../screens/orders/orders.screen';
 import {applyOpacity, FONT_FAMILY, MAX_CONTENT_WIDTH} from '../../utils/theme';
 import {SettingsStack} from '../settings/stack';
+import {screenLayout} from '../navigatorProps';
 import {StockStack} from '../stock/stack';
 import {TeamStack} from '../team/stack';
 
@@ -43,6 +44,7 @@ export function HomeTabs() {
 
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primaryText,

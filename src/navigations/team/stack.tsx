@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ScreenParams} from '../../../models/navigation';
 import {deferScreen} from '../deferScreen';
-import {STACK_PROPS} from '../stackProps';
+import {STACK_PROPS} from '../navigatorProps';
 
 const TeamScreen = deferScreen('TeamScreen');
 const TeamMemberScreen = deferScreen('TeamMemberScreen');
