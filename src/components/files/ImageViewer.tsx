@@ -24,7 +24,7 @@ interface ImageViewerProps {
 /** A full-screen viewer with pinch and double-tap zoom. It is open while it is mounted. */
 export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const backgroundColor = useTheme().colors.shadow;
   const {top, bottom} = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const {downloadFile, isDownloading} = useDownload();
@@ -37,7 +37,7 @@ export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
   const moveIndex = (offset: number) => setIndex((index + offset + files.length) % files.length);
   const imageSize = fitContainer((file.width ?? 1) / (file.height ?? 1), {
     width,
-    height: height - top - bottom - 2 * MIN_TOUCH_SIZE,
+    height: height - 2 * (Math.max(top, bottom) + MIN_TOUCH_SIZE),
   });
   const swipeActions = {
     left: () => moveIndex(1),
@@ -48,12 +48,16 @@ export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
 
   return (
     <ModalLayer label={file.name} onRequestClose={onClose}>
-      <GestureHandlerRootView
-        style={[
-          styles.fill,
-          {backgroundColor: colors.shadow, paddingTop: top, paddingBottom: bottom},
-        ]}>
-        <Row justify="space-between">
+      <GestureHandlerRootView style={[styles.root, {backgroundColor}]}>
+        {/* It fills the window, because a browser reports a pinch's centre in window coordinates. */}
+        <View style={StyleSheet.absoluteFill}>
+          <ZoomView key={file.id} onSwipe={direction => swipeActions[direction]()}>
+            <View style={[imageSize, {backgroundColor: THEMES.light.colors.chip}]}>
+              <StoredImage fileId={file.id} variant="preview" label={file.name} style={imageSize} />
+            </View>
+          </ZoomView>
+        </View>
+        <Row justify="space-between" style={{backgroundColor, paddingTop: top}}>
           <IconButton icon="close" tone="onPrimary" label={t('close')} onPress={onClose} />
           <Text variant="smallStrong" tone="onPrimary" numberOfLines={1}>
             {file.name}
@@ -66,14 +70,9 @@ export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
             onPress={() => downloadFile(file)}
           />
         </Row>
-        <View style={styles.fill}>
-          <ZoomView key={file.id} onSwipe={direction => swipeActions[direction]()}>
-            <View style={[imageSize, {backgroundColor: THEMES.light.colors.chip}]}>
-              <StoredImage fileId={file.id} variant="preview" label={file.name} style={imageSize} />
-            </View>
-          </ZoomView>
-        </View>
-        <Row justify="center" style={styles.pager}>
+        <Row
+          justify="center"
+          style={{backgroundColor, height: MIN_TOUCH_SIZE + bottom, paddingBottom: bottom}}>
           {files.length > 1 && (
             <>
               <IconButton
@@ -98,6 +97,5 @@ export function ImageViewer({files, initialIndex, onClose}: ImageViewerProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1, overflow: 'hidden'},
-  pager: {height: MIN_TOUCH_SIZE},
+  root: {flex: 1, justifyContent: 'space-between', overflow: 'hidden'},
 });

@@ -32,6 +32,8 @@ export function StoredImage({
       source={source}
       recyclingKey={fileId}
       cachePolicy="memory-disk"
+      // A browser's own image drag would cancel a pan in the viewer.
+      draggable={false}
       accessibilityLabel={label}
       {...imageProps}
     />

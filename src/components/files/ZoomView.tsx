@@ -26,7 +26,12 @@ export function ZoomView({
   }
 
   return (
-    <ResumableZoom ref={zoom} maxScale={MAX_PINCH_SCALE} tapsEnabled={false} onSwipe={onSwipe}>
+    <ResumableZoom
+      ref={zoom}
+      extendGestures
+      maxScale={MAX_PINCH_SCALE}
+      tapsEnabled={false}
+      onSwipe={onSwipe}>
       <GestureDetector gesture={Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(toggleZoom)}>
         <View collapsable={false}>{children}</View>
       </GestureDetector>
