@@ -11,6 +11,7 @@ import type {ApiResult} from './apiClient';
 
 export interface SocketListeners extends ServerEventListeners {
   connect: () => void;
+  connect_error: () => void;
   disconnect: () => void;
 }
 

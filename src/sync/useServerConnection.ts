@@ -18,6 +18,7 @@ export function useServerConnection(): void {
     pollingInterval: connectivity === 'unreachable' ? REACHABILITY_POLL_MS : 0,
   });
 
+  useSocketEvent('connect_error', () => void refetch());
   useSocketEvent('disconnect', () => void refetch());
 
   useEffect(() => {

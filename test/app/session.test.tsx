@@ -7,12 +7,18 @@ import {signedIn} from '../../src/features/authSlice';
 import {signOut} from '../../src/features/signOut';
 import {callRoute} from '../../src/services/callRoute';
 import {useGetSessionQuery} from '../../src/services/sessionApi';
+import {useServerConnection} from '../../src/sync/useServerConnection';
 import {createFakeServices} from '../support/fakeServices';
 import {buildSession, renderScreen} from '../support/renderScreen';
 
 function RoleName() {
   useGetSessionQuery();
   return <Text>{useSession().role}</Text>;
+}
+
+function ConnectedScreen() {
+  useServerConnection();
+  return null;
 }
 
 const listMembers = (dispatch, getState, extra) =>
@@ -63,6 +69,18 @@ test("signing out deletes the user's images, downloads and notifications", async
   await act(async () => store.dispatch(signOut()));
 
   expect(services.clearUserData).toHaveBeenCalled();
+});
+
+test('a token that the socket refuses returns the app to Sign in', async () => {
+  const services = createFakeServices();
+  const session = buildSession();
+  services.apiClient.respondWith(sessionRoutes.getSession, session);
+  await renderScreen(ConnectedScreen, services, {session});
+  services.apiClient.failWith(sessionRoutes.getSession, 'unauthenticated');
+
+  await act(async () => services.socket.emitEvent('connect_error'));
+
+  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
 });
 
 test('a 403 refetches the session', async () => {
