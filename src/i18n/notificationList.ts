@@ -20,6 +20,7 @@ export const notificationList = defineTexts({
   'hint.production': {en: 'Steps, samples, tech packs', zh: '步骤到期、样品和工艺单'},
   'hint.stock': {en: 'Checks and holds', zh: '库存确认和留货请求'},
   'hint.business': {en: 'Reviews and certificates', zh: '审核结果和证书到期'},
+  reloadSettings: {en: 'Reload these settings', zh: '重新加载通知设置'},
   allowPush: {en: 'Allow on this device', zh: '在此设备上开启通知'},
   allowPushHint: {en: 'Permission is needed', zh: '此设备尚未允许通知'},
   pushDenied: {

@@ -32,6 +32,8 @@ const timelineChange = {
     ['Todo', {type: 'Order', id}, {type: 'Steps', id}] as const,
 };
 
+export const usePrefetchTimeline = () => timelineApi.usePrefetch('getTimeline');
+
 export const {
   useGetTimelineQuery,
   useCompleteStepMutation,

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {offerRoutes} from '@seamlane/contract/offers';
 import {orderRoutes} from '@seamlane/contract/orders';
+import {stepRoutes} from '@seamlane/contract/steps';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {addHours} from 'date-fns';
 import {OfferDetailScreen} from '../../src/screens/orders/offerDetail.screen';
@@ -82,6 +83,39 @@ test('the list stays visible during a slow refetch', async () => {
 
   expect(apiClient.listInputs(orderRoutes.listThreads)).toHaveLength(2);
   expect(screen.getByText('Crew tee')).toBeOnTheScreen();
+});
+
+test("opening an order's chat also fetches its steps for offline use", async () => {
+  const {apiClient} = await renderWithOffer(OrderDetailScreen);
+
+  await waitFor(() => expect(apiClient.listInputs(stepRoutes.getTimeline)).toHaveLength(1));
+});
+
+async function renderWithCounts(counts) {
+  const services = createFakeServices();
+  services.apiClient.respondWith(orderRoutes.countThreads, counts);
+  const {store} = await renderScreen(OrdersScreen, services);
+  await screen.findByText(String(counts.active));
+  return {apiClient: services.apiClient, store};
+}
+
+test.each([
+  ['Offered', 1],
+  ['Active', 0],
+])('Orders opens on %s with %i offers and 2 active orders', async (section, offered) => {
+  await renderWithCounts({offered, active: 2, closed: 0});
+
+  expect(screen.getByRole('tab', {selected: true})).toHaveTextContent(section, {exact: false});
+});
+
+test('a new offer does not switch the open section', async () => {
+  const {apiClient, store} = await renderWithCounts({offered: 0, active: 2, closed: 0});
+  apiClient.respondWith(orderRoutes.countThreads, {offered: 1, active: 2, closed: 0});
+
+  await act(async () => store.dispatch(api.util.invalidateTags(['Orders'])));
+
+  await screen.findByText('1');
+  expect(screen.getByRole('tab', {selected: true})).toHaveTextContent(/Active/);
 });
 
 test('a business under review sees an empty state', async () => {

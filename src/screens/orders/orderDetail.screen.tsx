@@ -1,6 +1,6 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import {isThreadWritable} from '@seamlane/contract';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenParams, ScreenProps} from '../../../models/navigation';
 import {IconButton} from '../../components/Button';
@@ -8,6 +8,7 @@ import {isRefusal, RefusedState} from '../../components/QueryView';
 import {usePermission} from '../../context/sessionContext';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useGetThreadQuery} from '../../services/ordersApi';
+import {usePrefetchTimeline} from '../../services/stepsApi';
 import {ChatPanel} from '../chat/ChatPanel';
 import {Screen} from '../layout/Screen';
 import {StepsPanel} from '../steps/StepsPanel';
@@ -24,6 +25,7 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
   const {t} = useTranslation('orders');
   const navigation = useNavigation<NavigationProp<ScreenParams, 'OrderDetail'>>();
   const {currentData: thread, error} = useGetThreadQuery({params: {threadId}});
+  const prefetchTimeline = usePrefetchTimeline();
   const canAssign =
     usePermission('team.manage') && thread !== undefined && isThreadWritable(thread);
   const [isAssigning, setIsAssigning] = useState(false);
@@ -33,6 +35,9 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
   const Panel = PANELS[selectedTab];
   // On a small phone, the summary, the tabs and the keyboard would leave the messages no height.
   const isTypingMessage = isKeyboardVisible && selectedTab === 'chat';
+
+  // The steps of an order that has been opened can then be read offline.
+  useEffect(() => void prefetchTimeline({params: {threadId}}), [prefetchTimeline, threadId]);
 
   if (isRefusal(error)) {
     return (

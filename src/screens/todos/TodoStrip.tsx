@@ -17,6 +17,7 @@ export function TodoStrip() {
   if (!data || data.items.length === 0) {
     return null;
   }
+  const isSingle = data.items.length === 1;
   return (
     <ScrollView
       horizontal
@@ -25,12 +26,13 @@ export function TodoStrip() {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.content}>
+      contentContainerStyle={[styles.content, isSingle && styles.singleContent]}>
       {data.items.map(todo => (
         <TodoCard
           key={'threadId' in todo ? `${todo.kind}:${todo.threadId}` : todo.kind}
           todo={todo}
           today={today}
+          style={isSingle ? styles.singleCard : styles.card}
         />
       ))}
     </ScrollView>
@@ -41,4 +43,7 @@ const styles = StyleSheet.create({
   // The negative margin offsets the padding that keeps the cards' shadows from being clipped.
   strip: {flexGrow: 0, flexShrink: 0, marginBottom: -CARD_GAP},
   content: {paddingHorizontal: GUTTER, paddingVertical: CARD_GAP, gap: 8},
+  card: {maxWidth: 270},
+  singleContent: {width: '100%'},
+  singleCard: {flex: 1},
 });

@@ -51,7 +51,7 @@ export function NotificationSettings() {
         <LinkRow
           icon="cloud-alert-outline"
           tone="warning"
-          title={t('common:tryAgain')}
+          title={t('reloadSettings')}
           hint={describeFailure(error)}
           onPress={refetch}
         />

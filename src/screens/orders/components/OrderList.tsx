@@ -21,13 +21,24 @@ const getThreadId = (thread: ThreadSummary) => thread.threadId;
 const renderCard = ({item}: {item: ThreadSummary}) => <OrderCard thread={item} />;
 const formatCount = (count = 0) => (count < MAX_THREAD_COUNT ? count : `${MAX_THREAD_COUNT - 1}+`);
 
+/** Starts on Offered, or on Active when only that has orders. The first fetched counts decide. */
+function useSection(counts: Record<ThreadSection, number> | undefined, fetchTime = 0) {
+  const [mountTime] = useState(Date.now);
+  const [section, setSection] = useState<ThreadSection>();
+  const initialSection = counts?.offered === 0 && counts.active > 0 ? 'active' : 'offered';
+  if (!section && fetchTime >= mountTime) {
+    setSection(initialSection);
+  }
+  return [section ?? initialSection, setSection] as const;
+}
+
 export function OrderList() {
   const {t} = useTranslation(['orders', 'common']);
   const {role} = useSession();
-  const [section, setSection] = useState<ThreadSection>('offered');
   const [search, setSearch] = useState('');
+  const {data: counts, fulfilledTimeStamp} = useCountThreadsQuery({query: {search}});
+  const [section, setSection] = useSection(counts, fulfilledTimeStamp);
   const threadsQuery = useListThreadsInfiniteQuery({section, search}, LIST_QUERY_OPTIONS);
-  const {data: counts} = useCountThreadsQuery({query: {search}});
 
   const suggestsActive = section === 'offered' && Boolean(counts?.active);
   const emptyState = search ? (

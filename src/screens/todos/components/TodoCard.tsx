@@ -1,7 +1,7 @@
 import {countCalendarDays, formatTime, type StepKind} from '@seamlane/contract';
 import type {Todo, TodoKind} from '@seamlane/contract/attention';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type ViewStyle} from 'react-native';
 import {Card} from '../../../components/Card';
 import {IconTile, type IconName} from '../../../components/Icon';
 import {Column} from '../../../components/Layout';
@@ -20,7 +20,7 @@ const APPEARANCES: Record<TodoKind, {icon: IconName; tone: Tone}> = {
 
 const ORDER_TABS = {price_request: 'chat', tech_pack: 'tech-pack', step: 'steps'} as const;
 
-export function TodoCard({todo, today}: {todo: Todo; today: string}) {
+export function TodoCard({todo, today, style}: {todo: Todo; today: string; style: ViewStyle}) {
   const {t} = useTranslation(['todos', 'labels']);
   const openScreen = useOpenScreen();
   const {icon, tone} = APPEARANCES[todo.kind];
@@ -65,7 +65,7 @@ export function TodoCard({todo, today}: {todo: Todo; today: string}) {
   }
 
   return (
-    <Card onPress={openTodo} style={styles.card}>
+    <Card onPress={openTodo} style={[styles.card, style]}>
       <IconTile name={icon} tone={isOverdue ? 'danger' : tone} size={36} />
       <Column gap={0} style={styles.texts}>
         <Text variant="name" numberOfLines={2}>
@@ -83,7 +83,6 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: 270,
     borderRadius: 16,
     gap: 10,
     padding: 10,
