@@ -37,6 +37,10 @@ export async function startTcpProxy(targetUrl: string) {
   return {
     url: url.href,
     startOutage,
+    /** Open connections keep working, as when a server is at its connection limit. */
+    refuseNewConnections() {
+      mode = 'refuse';
+    },
     /** New connections are accepted and never answered. */
     stallConnections() {
       mode = 'stall';

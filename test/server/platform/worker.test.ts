@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import {expect, onTestFinished, test} from 'vitest';
+import {beforeEach, expect, onTestFinished, test, vi} from 'vitest';
 import {defineJob} from '../../../server/src/platform/jobs/jobs';
 import {startWorker} from '../../../server/src/platform/jobs/worker';
 import {createLogger} from '../../../server/src/platform/logger';
@@ -11,46 +11,65 @@ const server = setUpTestServer();
 const blockingJob = defineJob('blocking', 1);
 const laterJob = defineJob('later');
 
-async function startProxiedWorker(handlers) {
+let databaseProxy;
+
+beforeEach(async () => {
+  databaseProxy = await startTcpProxy(server.context.settings.DATABASE_URL);
+  return databaseProxy.stop;
+});
+
+async function startProxiedWorker() {
   const {context} = server;
-  const databaseProxy = await startTcpProxy(context.settings.DATABASE_URL);
-  onTestFinished(databaseProxy.stop);
   const logLines = [];
+  const blockedJobs = [];
+  const runLaterJob = vi.fn();
   const worker = await startWorker(
     {
       ...context,
       settings: {...context.settings, DATABASE_URL: databaseProxy.url},
-      logger: createLogger('warn', {destination: {write: line => logLines.push(line)}}),
+      logger: createLogger('debug', {destination: {write: line => logLines.push(line)}}),
     },
-    handlers,
+    [
+      blockingJob.createHandler(
+        () => new Promise((resolve, reject) => blockedJobs.push({resolve, reject})),
+      ),
+      laterJob.createHandler(runLaterJob),
+    ],
   );
   onTestFinished(worker.stop);
   return {
-    databaseProxy,
-    countLostResults: () => logLines.filter(line => line.includes('Failed to complete')).length,
+    blockedJobs,
+    runLaterJob,
+    countLogLines: text => logLines.filter(line => line.includes(text)).length,
   };
 }
 
 test('a worker runs jobs again after an outage that lost several results', async () => {
-  const runningJobs = [];
-  let hasLaterJobRun = false;
-  const {databaseProxy, countLostResults} = await startProxiedWorker([
-    blockingJob.createHandler(
-      () => new Promise((resolve, reject) => runningJobs.push({resolve, reject})),
-    ),
-    laterJob.createHandler(async () => (hasLaterJobRun = true)),
-  ]);
+  const {blockedJobs, runLaterJob, countLogLines} = await startProxiedWorker();
   await Promise.all(range(3).map(() => blockingJob.enqueue(server.context, {})));
-  await waitUntil(() => runningJobs.length === 3);
+  await waitUntil(() => blockedJobs.length === 3);
 
   databaseProxy.startOutage();
   for (const index of range(2)) {
-    runningJobs[index].resolve();
-    await waitUntil(() => countLostResults() > index);
+    blockedJobs[index].resolve();
+    await waitUntil(() => countLogLines('Failed to complete') > index);
   }
-  runningJobs[2].reject(new Error('The database is unreachable'));
+  blockedJobs[2].reject(new Error('The database is unreachable'));
   databaseProxy.resumeForwarding();
   await laterJob.enqueue(server.context, {});
 
-  await expect.poll(() => hasLaterJobRun).toBe(true);
+  await expect.poll(() => runLaterJob).toHaveBeenCalled();
+});
+
+test('a worker runs jobs after the database refused some connections at its start', async () => {
+  const [{runLaterJob, countLogLines}] = await Promise.all([
+    startProxiedWorker(),
+    databaseProxy.waitForConnection().then(databaseProxy.refuseNewConnections),
+  ]);
+  await waitUntil(() => countLogLines('Failed to acquire job'));
+
+  databaseProxy.resumeForwarding();
+  await laterJob.enqueue(server.context, {});
+
+  await expect.poll(() => runLaterJob).toHaveBeenCalled();
 });

@@ -77,14 +77,18 @@ export async function startRunner(context: Context, handlers: JobHandler[], pool
     ),
   });
   const completion = Promise.race([runner.promise, waitForFlushTimeout(events)]);
+  function stopRunner() {
+    // The library rejects only when the runner is already stopping.
+    runner.stop().catch(noop);
+    return completion;
+  }
+  // A runner caches the failure of its first fetch, and would never fetch a job again.
+  events.once('worker:getJob:error', () => void stopRunner());
+
   return {
     poolId,
     /** Resolves when the runner has stopped and its jobs have ended. */
     completion,
-    stop() {
-      // The library rejects only when the runner is already stopping.
-      runner.stop().catch(noop);
-      return completion;
-    },
+    stop: stopRunner,
   };
 }

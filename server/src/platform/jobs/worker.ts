@@ -5,13 +5,13 @@ import type {JobHandler} from './jobs';
 import {unlockJobs} from './queries';
 import {JOB_CONCURRENCY, startRunner} from './runner';
 
-const RESTART_DELAY_MS = 1_000;
+const RESTART_INTERVAL_MS = 1_000;
 
 /**
  * Runs queued and scheduled jobs until the returned worker is stopped.
  *
  * A lost connection can leave a job locked that no handler runs, and a runner stops itself when it
- * cannot store a result. In both cases its jobs are unlocked and a new runner takes over.
+ * cannot fetch a job or store a result. Its jobs are then unlocked and a new runner takes over.
  */
 export async function startWorker(context: Context, handlers: JobHandler[]) {
   const {settings, database, logger} = context;
@@ -24,7 +24,6 @@ export async function startWorker(context: Context, handlers: JobHandler[]) {
       runner = await startRunner(context, handlers, pool);
     } catch (error) {
       logger.warn({err: error}, 'Job runner restart failed');
-      await delay(RESTART_DELAY_MS);
     }
   }
 
@@ -33,6 +32,7 @@ export async function startWorker(context: Context, handlers: JobHandler[]) {
       await runner?.completion;
       if (!isStopping) {
         await restartRunner();
+        await delay(RESTART_INTERVAL_MS);
       }
     }
     await runner?.stop();
