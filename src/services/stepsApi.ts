@@ -24,8 +24,13 @@ const timelineChange = {
   ) {
     const result = await lifecycle.queryFulfilled.catch(() => undefined);
     if (result) {
-      const {updateQueryData} = timelineApi.util;
-      lifecycle.dispatch(updateQueryData('getTimeline', {params: {threadId}}, () => result.data));
+      lifecycle.dispatch(
+        timelineApi.util.upsertQueryEntries(
+          [{endpointName: 'getTimeline', arg: {params: {threadId}}, value: result.data}],
+          // The refetch after the previous change can still be in flight, with an older timeline.
+          {ignoreEarlierFetches: true, keepRequestState: true},
+        ),
+      );
     }
   },
   invalidatesTags: (_result: unknown, _error: unknown, {params: {threadId: id}}: ThreadInput) =>

@@ -36,6 +36,13 @@ function buildTimeline(overrides = {}) {
   };
 }
 
+function buildTimelineWithDoneSteps(doneCount) {
+  const steps = buildTimeline().steps.map((step, index) =>
+    index < doneCount ? {...step, status: 'done', doneDate: '2030-03-01'} : step,
+  );
+  return buildTimeline({steps});
+}
+
 async function renderPanel(timeline = buildTimeline()) {
   const services = createFakeServices();
   services.apiClient.respondWith(stepRoutes.getTimeline, timeline);
@@ -80,6 +87,24 @@ test('a lost offer shows its steps without actions', async () => {
   await renderPanel(buildTimeline({offerState: 'lost'}));
 
   expect(screen.queryAllByRole('button')).toEqual([]);
+});
+
+test('a step stays done when an earlier refetch answers late', async () => {
+  const {services} = await renderPanel(buildTimelineWithDoneSteps(1));
+  const {apiClient} = services;
+  const releaseEarlierRefetch = apiClient.delayResponses(stepRoutes.getTimeline);
+  apiClient.respondWith(stepRoutes.getTimeline, buildTimelineWithDoneSteps(2));
+  for (const doneCount of [2, 3]) {
+    apiClient.respondWith(stepRoutes.completeStep, buildTimelineWithDoneSteps(doneCount));
+    await userEvent.press(screen.getAllByRole('button', {name: 'Mark done'})[0]);
+  }
+  // The next refetch would correct the screen.
+  apiClient.delayResponses(stepRoutes.getTimeline);
+
+  releaseEarlierRefetch();
+  await act(() => jest.runOnlyPendingTimersAsync());
+
+  expect(within(screen.getByTestId('step-bulk_production')).getByText('Done')).toBeOnTheScreen();
 });
 
 test('a delay that the server refuses keeps its reason', async () => {

@@ -65,10 +65,6 @@ async function listTargets(sample) {
 
 async function expectNoViolations(page, description) {
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
-  // Text has less contrast while it fades in.
-  await page.waitForFunction(() =>
-    document.getAnimations().every(animation => animation.playState !== 'running'),
-  );
   expect.soft(await listSeriousViolations(page), description).toEqual([]);
 }
 
@@ -95,15 +91,14 @@ test('accessibility: no screen of the app or warehouse page has a serious violat
   const sample = await loadSampleData(server);
   const targets = await listTargets(sample);
 
-  async function checkTheme(colorScheme) {
+  for (const colorScheme of ['light', 'dark']) {
     for (const email of new Set(targets.map(target => target.email))) {
       const user = email && (await sample.signIn(email));
       const page = await openApp(user, 'about:blank', {colorScheme, viewport: TALL_VIEWPORT});
       for (const target of targets.filter(candidate => candidate.email === email)) {
         await checkPage(page, target, colorScheme);
       }
+      await page.close();
     }
   }
-
-  await Promise.all(['light', 'dark'].map(checkTheme));
 });

@@ -91,6 +91,7 @@ test('a message queued in one tab is delivered once by the next', async ({server
   await firstTab.reload();
   await firstTab.getByRole('textbox', {name: 'Message', exact: true}).fill('Queued');
   await firstTab.getByRole('button', {name: 'Send', exact: true}).click();
+  await firstTab.waitForFunction(() => localStorage.getItem('persist:outbox')?.includes('Queued'));
 
   await openSecondTab(firstTab);
 

@@ -91,7 +91,9 @@ test('queued photos survive a restart without the server', async ({server, openA
   );
   await expect(page.getByRole('button', {name: 'Remove back.jpg'})).toBeVisible();
   await sendText(page, 'First sample');
-  await page.waitForFunction(() => localStorage.getItem('persist:outbox').includes('First sample'));
+  await page.waitForFunction(() =>
+    localStorage.getItem('persist:outbox')?.includes('First sample'),
+  );
 
   await page.reload();
   await expect(getMessage(page, 'First sample')).toContainText('Sending');
@@ -188,6 +190,7 @@ test.describe('in a chat of 10,000 messages', () => {
         timeout: 500,
       });
     }).toPass();
+    await expect.poll(() => heldRoutes).toHaveLength(1);
     await oldestMessage.hover();
     const {y: expectedY} = await oldestMessage.boundingBox();
 

@@ -18,12 +18,18 @@ const THROW_ON_SIGNAL_OPTION = `--import=data:text/javascript,${encodeURICompone
 /** Accepts Sentry envelopes on loopback. An envelope has one JSON document on each line. */
 async function startReceiver() {
   const lines = [];
-  const listener = createServer(async (request, response) => {
+
+  async function receiveEnvelope(request, response) {
     const isCompressed = request.headers['content-encoding'] === 'gzip';
     const envelope = await text(isCompressed ? request.pipe(createGunzip()) : request);
     lines.push(JSON.stringify(request.headers), ...envelope.trim().split('\n'));
     response.setHeader('Access-Control-Allow-Origin', '*').end('{}');
-  }).listen(0, '127.0.0.1');
+  }
+
+  // A sender that the teardown stops aborts its request.
+  const listener = createServer((request, response) =>
+    receiveEnvelope(request, response).catch(() => response.destroy()),
+  ).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const listEvents = () => lines.map(line => JSON.parse(line)).filter(item => item.exception);
 

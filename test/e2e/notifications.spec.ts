@@ -2,9 +2,8 @@ import {notificationRoutes} from '@seamlane/contract/notifications';
 import {createOwner, createStaff} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
 import {offerOrder} from '../support/orders';
+import {waitForSocket} from '../support/pageTraffic';
 import {waitUntil} from '../support/waitUntil';
-
-const SOCKET_IO_CONNECT_PACKET = '40';
 
 const countUnread = async user =>
   (await user.call(notificationRoutes.getUnreadNotifications)).unreadCount;
@@ -55,15 +54,8 @@ test('a hidden tab raises a system notification that opens its screen', async ({
   const [staff, owner] = await Promise.all([createStaff(server), createOwner(server)]);
   const page = await openApp(owner, 'about:blank');
   await page.addInitScript(simulateHiddenTab);
-  const connected = page
-    .waitForEvent('websocket')
-    .then(socket =>
-      socket.waitForEvent('framereceived', frame =>
-        frame.payload.startsWith(SOCKET_IO_CONNECT_PACKET),
-      ),
-    );
   await page.goto('/');
-  await connected;
+  await waitForSocket(page);
   await waitUntil(() => server.context.database.execute('SELECT FROM devices'));
 
   const {threadIds} = await offerOrder(staff, [owner]);

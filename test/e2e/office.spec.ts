@@ -4,6 +4,8 @@ import {sessionRoutes} from '@seamlane/contract/sessions';
 import {createOwner, createStaff} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
 import {createAcceptedThread, createOrder, offerOrder, sendOffers} from '../support/orders';
+import {waitForSocket} from '../support/pageTraffic';
+import {waitUntil} from '../support/waitUntil';
 
 /** Offers an order to two suppliers, of which the first asks a question. */
 async function createAskedOffer(server) {
@@ -38,6 +40,28 @@ test('the back office shows a notice for as long as its connection is lost', asy
 
   restoreConnection();
   await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a change during the first request of a page is shown', async ({server, openOffice}) => {
+  const [staff, owner] = [await createStaff(server), await createOwner(server)];
+  const page = await openOffice(staff, '/staff');
+  await waitForSocket(page);
+  const heldRequests = [];
+  await page.route(
+    '**/api/office/orders?*',
+    async route => heldRequests.push({route, response: await route.fetch()}),
+    {times: 1},
+  );
+  await page.getByRole('link', {name: 'Orders'}).click();
+  const {route, response} = await waitUntil(() => heldRequests[0]);
+
+  await Promise.all([
+    page.waitForRequest('**/api/office/session'),
+    offerOrder(staff, [owner], {title: 'Pocket tee'}),
+  ]);
+  await route.fulfill({response});
+
+  await expect(page.getByRole('link', {name: 'Pocket tee'})).toBeVisible();
 });
 
 test('a half-typed answer survives a rival accepting the order', async ({server, openOffice}) => {

@@ -1,5 +1,4 @@
 import {stockRoutes} from '@seamlane/contract/stock';
-import {chunk} from 'es-toolkit';
 import {generatePath} from 'react-router';
 import {STYLES} from '../../dev/sampleData/styles';
 import {PAGE_PATHS} from '../../office/src/paths';
@@ -8,8 +7,6 @@ import {expect, test} from '../support/browserFixtures';
 import {loadSampleData} from '../support/sampleData';
 
 const CONTEXT_OPTIONS = {reducedMotion: 'reduce'};
-/** The batches run concurrently. */
-const PAGES_PER_BATCH = 5;
 
 /** The tabs whose content differs in kind from their page's first tab. */
 const OTHER_TABS = {[PAGE_PATHS.order]: ['Steps'], [PAGE_PATHS.stock]: ['Awaiting answer']};
@@ -40,6 +37,7 @@ async function expectAccessibleDialog(page, buttonName) {
   await expect(page.getByRole('dialog')).toBeVisible();
   await expectNoViolations(page, buttonName);
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 async function expectAccessiblePage(page, pattern) {
@@ -66,22 +64,13 @@ test('accessibility: every page and main dialog of the back office', async ({
   const {items} = await staff.call(stockRoutes.searchOfficeStock, {query: {}});
   const pathParams = {...activeThread, itemId: items[0].id};
 
-  async function checkPages(patterns) {
-    const page = await openOffice(staff, '/', CONTEXT_OPTIONS);
-    for (const pattern of patterns) {
-      await page.goto(`/office${generatePath(pattern, pathParams)}`);
-      await expectAccessiblePage(page, pattern);
-    }
+  const page = await openOffice(staff, `/orders/${askedThread.orderId}`, CONTEXT_OPTIONS);
+  await expectNoViolations(page, 'An order with an open question');
+  await expectAccessibleDialog(page, 'Add suppliers');
+  for (const pattern of Object.values(PAGE_PATHS)) {
+    await page.goto(`/office${generatePath(pattern, pathParams)}`);
+    await expectAccessiblePage(page, pattern);
   }
-
-  await Promise.all(chunk(Object.values(PAGE_PATHS), PAGES_PER_BATCH).map(checkPages));
-  const offeredOrderPage = await openOffice(
-    staff,
-    `/orders/${askedThread.orderId}`,
-    CONTEXT_OPTIONS,
-  );
-  await expectNoViolations(offeredOrderPage, 'An order with an open question');
-  await expectAccessibleDialog(offeredOrderPage, 'Add suppliers');
 });
 
 test('accessibility: back-office sign-in', async ({openOffice}) => {

@@ -183,12 +183,15 @@ test("the orders table's filter and sort order survive a reload", async ({server
   await createOrder(staff, {title: 'Large run', kind: 'catalog', quantity: 5000});
   await createOrder(staff, {title: 'Custom run'});
   const office = await openOffice(staff, '/orders');
+  const titles = office.getByRole('table').getByRole('link');
 
   await office.getByLabel('Type').selectOption('Catalog');
+  await expect(titles).toHaveText(['Large run', 'Small run']);
   await clickButton(office, 'Quantity');
+  await expect(titles).toHaveText(['Small run', 'Large run']);
   await office.reload();
 
-  await expect(office.getByRole('table').getByRole('link')).toHaveText(['Small run', 'Large run']);
+  await expect(titles).toHaveText(['Small run', 'Large run']);
 });
 
 test("the browser's Back asks before it discards a sheet's text", async ({server, openApp}) => {

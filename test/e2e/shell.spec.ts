@@ -1,6 +1,7 @@
 import {sessionRoutes} from '@seamlane/contract/sessions';
 import {createOwner, createStaff, TEST_PASSWORD} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
+import {waitForSocket} from '../support/pageTraffic';
 
 async function submitSignIn(page, user) {
   await page.getByLabel('E-mail').fill(user.email);
@@ -40,7 +41,7 @@ test('signing out from the drawer revokes the token', async ({server, openApp}) 
 test('a revoked token returns the open app to Sign in', async ({server, openApp}) => {
   const owner = await createOwner(server);
   const page = await openApp(owner);
-  await page.waitForLoadState('networkidle');
+  await waitForSocket(page);
 
   await owner.call(sessionRoutes.signOut);
 

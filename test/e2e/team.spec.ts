@@ -3,6 +3,7 @@ import {createMember, createOwner, createStaff} from '../../dev/support/accounts
 import {expect, test} from '../support/browserFixtures';
 import {receiveCode} from '../support/codes';
 import {offerOrder} from '../support/orders';
+import {waitForSocket} from '../support/pageTraffic';
 
 const ORDER_TITLE = 'Ribbed tank top';
 
@@ -70,6 +71,7 @@ test('an invited person joins from the mail with a code', async ({server, openAp
 test('a removed member’s open app returns to Sign in', async ({server, openApp}) => {
   const {owner, member} = await createTeamWithOffer(server);
   const page = await openApp(member);
+  await waitForSocket(page);
   const ownerPage = await openApp(owner, `/team/${member.memberId}`);
 
   await ownerPage.getByRole('button', {name: 'Remove'}).click();

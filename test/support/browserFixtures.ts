@@ -2,6 +2,7 @@ import {join} from 'node:path';
 import {test as base, expect} from '@playwright/test';
 import {sessionRoutes} from '@seamlane/contract/sessions';
 import {serveWebBuilds} from '../../server/src/platform/http/webBuilds';
+import {recordTraffic} from './pageTraffic';
 import {startTestServer} from './testServer';
 
 export const PHONE_VIEWPORT = {width: 390, height: 844};
@@ -14,6 +15,12 @@ export async function buildAppStorage(user) {
     'seamlane.token': user.token,
     'persist:auth': JSON.stringify({session: JSON.stringify(session)}),
   };
+}
+
+async function closeContext(context) {
+  // A route handler that is still running would fail the test when its page closes.
+  await Promise.all(context.pages().map(page => page.unrouteAll({behavior: 'ignoreErrors'})));
+  await context.close();
 }
 
 /**
@@ -43,10 +50,11 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error));
+      recordTraffic(page);
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(pageErrors).toEqual([]);
   },
 

@@ -51,7 +51,8 @@ export async function setPasswordInOffice(page: Page, server, email: string) {
 }
 
 export async function approveInOffice(page: Page, businessName: string) {
-  await page.getByRole('link', {name: 'Applications', exact: true}).click();
+  // The link's name gains a count once that has loaded.
+  await page.getByRole('link', {name: /^Applications/}).click();
   await page.getByRole('link', {name: businessName, exact: true}).click();
   await clickButton(page, 'Approve');
   await page.getByRole('dialog').getByRole('button', {name: 'Approve'}).click();

@@ -15,6 +15,14 @@ export const queryClient = new QueryClient({
 /** The first element of the key of every query that refreshes after a change. */
 export const LIVE_QUERY_KEY = 'live';
 
-export function refreshLiveQueries(): Promise<void> {
-  return queryClient.invalidateQueries({queryKey: [LIVE_QUERY_KEY]});
+export async function refreshLiveQueries(): Promise<void> {
+  const queryKey = [LIVE_QUERY_KEY];
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    queryKey,
+    fetchStatus: 'fetching',
+    predicate: query => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({queryKey});
+  // Invalidation does not restart a query's first request, whose response can predate the change.
+  await queryClient.invalidateQueries({predicate: query => loadingQueries.includes(query)});
 }
