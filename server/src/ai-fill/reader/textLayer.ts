@@ -2,6 +2,7 @@ import {createRequire} from 'node:module';
 import {dirname, join} from 'node:path';
 import {groupBy, maxBy, sumBy} from 'es-toolkit';
 import {getDocument, VerbosityLevel} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {ApiError} from '../../platform/errors';
 import {createPageText, type PageText} from '../extraction/documentText';
 import {arrangeText, type TextBox} from './layout';
 
@@ -36,6 +37,8 @@ async function readTextItems(pdfBytes: Buffer, pageIndex: number): Promise<TextI
     const page = await pdf.getPage(pageIndex + 1);
     const {items} = await page.getTextContent();
     return items.filter(item => 'str' in item).filter(item => item.str.trim() !== '');
+  } catch {
+    throw new ApiError('document_damaged');
   } finally {
     await loadingTask.destroy();
   }

@@ -73,17 +73,17 @@ export function toPrintableText(text: string): string {
 
 /** Splits a result of `toPrintableText` into runs of one font. */
 export function splitFontRuns(printableText: string, isBold?: boolean): FontRun[] {
-  const runs: FontRun[] = [];
+  const runs: {family: FontFamily; text: string}[] = [];
   for (const grapheme of splitGraphemes(printableText)) {
-    const font = loadFont(findFamily(grapheme) ?? FAMILIES[0], isBold);
+    const family = findFamily(grapheme) ?? FAMILIES[0];
     const lastRun = runs.at(-1);
-    if (lastRun?.font === font) {
+    if (lastRun?.family === family) {
       lastRun.text += grapheme;
     } else {
-      runs.push({font, text: grapheme});
+      runs.push({family, text: grapheme});
     }
   }
-  return runs;
+  return runs.map(({family, text}) => ({font: loadFont(family, isBold), text}));
 }
 
 export function hasMissingCharacters(text: string): boolean {
