@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, prepareAutoBatched, type PayloadAction} from '@reduxjs/toolkit';
 import type {ApiFailure} from '@seamlane/contract';
 import type {UploadKind} from '@seamlane/contract/files';
 import {partition} from 'es-toolkit';
@@ -73,11 +73,15 @@ export const outboxSlice = createSlice({
         message.attachments.forEach(attachment => delete attachment.fileId);
       }
     },
-    messageDequeued(state, {payload: clientId}: PayloadAction<string>) {
-      const index = state.messages.findIndex(queued => queued.clientId === clientId);
-      if (index !== -1) {
-        state.messages.splice(index, 1);
-      }
+    /** Batched like RTK Query's own updates, so an acknowledgement renders with the next frame. */
+    messageDequeued: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, {payload: clientId}: PayloadAction<string>) {
+        const index = state.messages.findIndex(queued => queued.clientId === clientId);
+        if (index !== -1) {
+          state.messages.splice(index, 1);
+        }
+      },
     },
   },
   extraReducers: builder =>

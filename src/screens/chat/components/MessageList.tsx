@@ -16,6 +16,8 @@ import {MessageRow} from './MessageRow';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.3;
+/** FlashList's default on a phone. Its browser default of 500 mounts and measures a third more rows. */
+const DRAW_DISTANCE = 250;
 const SCROLL_BEHAVIOR = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
@@ -110,6 +112,7 @@ export function MessageList({
           renderItem={renderEntry}
           keyExtractor={getEntryKey}
           getItemType={getEntryType}
+          drawDistance={DRAW_DISTANCE}
           initialScrollIndex={initialIndex === -1 ? undefined : Math.max(initialIndex - 1, 0)}
           maintainVisibleContentPosition={matchedSeq === undefined ? SCROLL_BEHAVIOR : undefined}
           onStartReached={loadOlder}

@@ -90,7 +90,9 @@ function UserMessage({message, startsGroup, isRead}: UserMessageProps) {
       {isStored && startsGroup && !isOwn && <SenderLabel message={message} />}
       {message.urgent && <Pill tone="danger" icon="lightning-bolt" label={t('urgent')} />}
       {files.length > 0 && <StoredAttachments files={files} isOutgoing={isOutgoing} />}
-      {!isStored && <QueuedAttachments attachments={message.attachments} />}
+      {!isStored && message.attachments.length > 0 && (
+        <QueuedAttachments attachments={message.attachments} />
+      )}
       {isStored && isPriceMessage(message) ? (
         <PriceCard message={message} />
       ) : (
