@@ -26,6 +26,10 @@ export const stock = defineTexts({
   exporting: {en: 'Preparing the Excel file', zh: '正在生成 Excel 文件'},
   openRequests_one: {en: '1 request needs an answer', zh: '1 条请求待回复'},
   openRequests_other: {en: '{{count}} requests need an answer', zh: '{{count}} 条请求待回复'},
+  requestsLabel: {
+    en: 'Requests, {{openRequestCount}} to answer',
+    zh: '请求，{{openRequestCount}} 条待回复',
+  },
   unnamed: {en: 'No name', zh: '未命名'},
   confirmedToday: {en: 'Confirmed today', zh: '今天已确认'},
   confirmedOn: {en: 'Confirmed {{day, calendarDate}}', zh: '{{day, calendarDate}}确认'},

@@ -68,7 +68,7 @@ export function StockScreen() {
         <IconButton
           icon="inbox-outline"
           tone="onPrimary"
-          label={t('requests')}
+          label={openRequestCount > 0 ? t('requestsLabel', {openRequestCount}) : t('requests')}
           badgeCount={openRequestCount}
           onPress={() => openScreen('StockRequests')}
         />
