@@ -54,11 +54,13 @@ export const SIGNED_IN_LINKS = {
   },
 } as LinkingConfig;
 
-/** The screen that the tabs show beneath each of these. It is Orders beneath any other. */
+/** The screen to which Back leads when a link opened one of these. From any other, it leads to Orders. */
 const PARENT_SCREENS: Record<string, ScreenName> = {
   NewStockItem: 'Stock',
   StockImport: 'Stock',
   EditStockItem: 'StockItem',
+  EditProfile: 'Profile',
+  AiFill: 'Profile',
 };
 
 /** Returns the signed-in navigation state that shows `path`. */
@@ -72,7 +74,7 @@ export function getPathState(path: string) {
   const parentPath = buildAppPath(parentScreen, route.params as Record<string, string>);
   const parentRoutes =
     getStateFromPath(parentPath, SIGNED_IN_LINKS)?.routes[0]?.state?.routes ?? [];
-  return {routes: [{name: 'Home', state: {index: 1, routes: [...parentRoutes, route]}}]};
+  return {routes: [{name: 'Home', state: {index: parentRoutes.length, routes: [...parentRoutes, route]}}]};
 }
 
 export const getScreenState = (screen: ScreenName) => getPathState(buildAppPath(screen));
