@@ -1,5 +1,7 @@
-import {accountRoutes} from '@seamlane/contract/accounts';
+import {accountRoutes, type AccountDeletion} from '@seamlane/contract/accounts';
+import type {AppThunk} from '../../store';
 import {api} from './api';
+import {callRoute} from './callRoute';
 import {defineMutation, defineQuery} from './routeEndpoints';
 
 const accountsApi = api.injectEndpoints({
@@ -16,7 +18,6 @@ const accountsApi = api.injectEndpoints({
     changePassword: defineMutation(build, accountRoutes.changePassword, {
       invalidatesTags: ['Account'],
     }),
-    deleteAccount: defineMutation(build, accountRoutes.deleteAccount),
     updateTimeZone: defineMutation(build, accountRoutes.updateTimeZone, {
       invalidatesTags: ['Session'],
     }),
@@ -34,8 +35,19 @@ export const {
   useUpdateAccountMutation,
   useRequestConfirmationCodeMutation,
   useChangePasswordMutation,
-  useDeleteAccountMutation,
   useUpdateTimeZoneMutation,
   useListCountriesQuery,
   useListTimeZonesQuery,
 } = accountsApi;
+
+/** Not a mutation: another request's 401 can arrive before the response, and it aborts every mutation. */
+export function deleteAccount(body: AccountDeletion): AppThunk<Promise<void>> {
+  return async (dispatch, getState, extra) => {
+    const {error} = await callRoute({dispatch, getState, extra}, accountRoutes.deleteAccount, {
+      body,
+    });
+    if (error) {
+      throw Object.assign(new Error(error.code), error);
+    }
+  };
+}

@@ -1,8 +1,16 @@
+import {accountRoutes} from '@seamlane/contract/accounts';
 import {sessionRoutes} from '@seamlane/contract/sessions';
 import {createMember, createOwner, createStaff, TEST_PASSWORD} from '../../dev/support/accounts';
 import {expect, test} from '../support/browserFixtures';
 import {receiveCode} from '../support/codes';
 import {setPasswordInOffice} from '../support/onboarding';
+import {waitForSocket} from '../support/pageTraffic';
+
+async function confirmDeletion(page) {
+  await page.getByRole('button', {name: 'Continue'}).click();
+  await page.getByLabel('Current password').fill(TEST_PASSWORD);
+  await page.getByRole('button', {name: 'Delete for good'}).click();
+}
 
 test('a forgotten password is reset with a mailed code', async ({server, openApp}) => {
   const {email} = await createOwner(server);
@@ -43,13 +51,29 @@ test('an owner hands the business to a member and deletes their account', async 
 
   await page.getByRole('button', {name: 'Delete account'}).click();
   await page.getByRole('radio', {name: 'Hand it to Leo Huang'}).click();
-  await page.getByRole('button', {name: 'Continue'}).click();
-  await page.getByLabel('Current password').fill(TEST_PASSWORD);
-  await page.getByRole('button', {name: 'Delete for good'}).click();
+  await confirmDeletion(page);
 
   await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Sign in', exact: true})).toBeVisible();
   await expect(memberPage.getByRole('tab', {name: 'Team'})).toBeVisible();
+});
+
+test('a deletion is confirmed when the session ends before its response arrives', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createMember(server, await createOwner(server)), '/settings');
+  await waitForSocket(page);
+  await page.route(`**${accountRoutes.deleteAccount.path}`, async route => {
+    const response = await route.fetch();
+    await page.getByRole('button', {name: 'Sign in', exact: true}).waitFor();
+    await route.fulfill({response});
+  });
+
+  await page.getByRole('button', {name: 'Delete account'}).click();
+  await confirmDeletion(page);
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
 });
 
 test('an invited colleague sets a password and enters the back office', async ({

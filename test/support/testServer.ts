@@ -12,6 +12,15 @@ import {jobHandlers} from '../../server/src/server';
 import {createTestDatabase} from './templateDatabase';
 import {waitUntil} from './waitUntil';
 
+/** Never repeats a value, so records that are created within one millisecond keep their order. */
+function createIncreasingTimeSource() {
+  let lastTimeMs = 0;
+  return () => {
+    lastTimeMs = Math.max(Date.now(), lastTimeMs + 1);
+    return lastTimeMs;
+  };
+}
+
 /**
  * Starts the real server with its own database, SMTP server, storage directory and clock.
  * Queued jobs run as usual. Scheduled jobs run only through `runJob`.
@@ -24,7 +33,7 @@ export async function startTestServer({
   const database = await createTestDatabase();
   const mailCatcher = await startMailCatcher();
   const storageDirectory = await mkdtemp(join(tmpdir(), 'seamlane-test-'));
-  const clock = createAdjustableClock();
+  const clock = createAdjustableClock(createIncreasingTimeSource());
   const httpServer = createServer();
   const server = await startSourceServer({
     httpServer,

@@ -11,7 +11,7 @@ import {showToast} from '../../../components/Toast';
 import {useSession} from '../../../context/sessionContext';
 import {signedOut} from '../../../features/authSlice';
 import {useAppDispatch} from '../../../hooks/useStore';
-import {useDeleteAccountMutation} from '../../../services/accountsApi';
+import {deleteAccount} from '../../../services/accountsApi';
 import {IdentityProofFields} from './IdentityProofFields';
 
 interface DeleteAccountSheetProps {
@@ -23,7 +23,6 @@ export function DeleteAccountSheet({businessOutcome, onClose}: DeleteAccountShee
   const {t} = useTranslation('settings');
   const dispatch = useAppDispatch();
   const userId = useSession().user.id;
-  const [deleteAccount] = useDeleteAccountMutation();
   const form = useSchemaForm(accountDeletionSchema, {
     proofKind: 'password',
     proof: '',
@@ -31,7 +30,7 @@ export function DeleteAccountSheet({businessOutcome, onClose}: DeleteAccountShee
   });
 
   async function confirmDeletion(body: AccountDeletion) {
-    await deleteAccount({body}).unwrap();
+    await dispatch(deleteAccount(body));
     dispatch(signedOut({userId}));
     showToast('success', t('accountDeleted'));
   }
