@@ -92,6 +92,8 @@ describe('work modes', () => {
     ['Lead time is 30 days from order confirmation.', ['custom null 30']],
     ['500 pcs\nminimum order\n45 days\nlead time', ['custom 500 45']],
     ['Q: What is your MOQ?\nA: Usually 80 pieces.', ['custom 80 null']],
+    ['How long does production take?\nAbout 35 days.', ['custom null 35']],
+    ['Stock orders leave our warehouse in 2 days.', ['ready_stock null 2']],
     ['MOQ\t1500\nLead time (days)\t75', ['custom 1500 75']],
     ['打样周期\t5天\t大货周期\t18天', ['custom null 18']],
     ['沟通（1天）→ 大货生产（25天）→ 包装（2天）', ['custom null 25']],

@@ -83,6 +83,7 @@ describe('sites', () => {
     ['We have factories in Ningbo and Anqing.', ['Factory Ningbo', 'Factory Anqing']],
     ['Our factory in Dongguan is an hour from Shenzhen and Guangzhou.', []],
     ['Our partner factories in Foshan and Ningbo make jeans.', []],
+    ['Showroom: 98 Mill Road, Guangzhou', []],
     ['工厂位于福建省泉州市。', []],
   ])('%j gives %j', (text, expected) => {
     expect(extractValues(text).sites.map(({name, city}) => `${name} ${city}`)).toEqual(expected);

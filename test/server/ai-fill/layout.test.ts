@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {summarizeFindings} from '../../../dev/support/summarizeFindings';
 import {extractReading} from '../../../server/src/ai-fill/extraction/extractReading';
-import {arrangeText} from '../../../server/src/ai-fill/reader/layout';
+import {arrangeText, joinSplitLines, type Corners} from '../../../server/src/ai-fill/reader/layout';
 
 const CELL_CORNERS = [
   [0, 0],
@@ -72,4 +72,15 @@ test('an empty cell does not shift the columns after it', () => {
   ]);
 
   expect(workModes).toEqual([{kind: 'custom', moq: 500, dispatchDays: 20}]);
+});
+
+test.each([
+  ['overlap end to end', 110, 0, 1],
+  ['stand apart', 130, 0, 2],
+  ['overlap on different rows', 110, 15, 2],
+])('two boxes that %s make the expected number of lines', (description, left, top, lineCount) => {
+  const buildBox = (x, y) =>
+    CELL_CORNERS.map(([offsetX, offsetY]) => ({x: x + offsetX, y: y + offsetY})) as Corners;
+
+  expect(joinSplitLines([buildBox(left, top), buildBox(0, 0)])).toHaveLength(lineCount);
 });

@@ -19,6 +19,7 @@ test.each([
   ['a registration', 'Certificate of Incorporation\nHarbour Trading Limited'],
   ['a certificate', 'ISO 9001 Certificate\nHarbour Trading Limited'],
   ['a page of order terms', '定制：300件起订\n现货：3天发货'],
+  ['a business card', '温州芦岸工贸有限公司\n专业生产：帆布袋'],
   ['a product list', 'Polos\nHoodies\nSocks'],
 ])('%s is read without a word of the apparel trade', (description, text) => {
   expect(extractFindings(text)).not.toEqual([]);

@@ -60,7 +60,7 @@ const PLACE_THEN_SITE = new RegExp(
   'iu',
 );
 const PLACE_SEPARATOR = /、|和(?!平)|及| and /;
-const UNNAMED_SITE = /^(?:工厂|厂区|factory|plant|mill|office)$/i;
+const UNNAMED_SITE = /^(?:工厂|厂区|门市|档口|展厅|factory|plant|mill|office|showroom)$/i;
 
 interface Address {
   text: string;

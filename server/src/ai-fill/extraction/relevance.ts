@@ -5,8 +5,8 @@ import {compileKeywords, countDistinctMatches} from './keywords';
 import {CATEGORY_KEYWORDS, SERVICE_KEYWORDS} from './vocabulary';
 
 const TITLE_ROW_COUNT = 5;
-/** Without a trade word, a product or service scores 1 and a supply word scores 2. */
-const MIN_SCORE = 3;
+const MIN_LISTED_OFFERINGS = 3;
+const MIN_ORDER_TERMS = 2;
 
 /** Titles and openings of documents that name companies and garments without describing the supplier. */
 const UNRELATED_TITLE = compileKeywords(
@@ -18,15 +18,19 @@ const UNRELATED_TITLE = compileKeywords(
 );
 
 const TRADE_WORD = compileKeywords(
-  '服[装裝饰飾]|[制製成]衣|时装|纺织|针织|梭织|织造|面料|布[业行]|辅料',
+  '服[装裝饰飾]|[制製成]衣|时装|纺织|针织|梭织|织造|面料|[布袜帽]业|布行|制[袋帽]|印染|辅料',
   'garments?|apparels?|clothing|textiles?|tekstil|fashions?|fabrics?|knit(s|ted|ting)?|woven|sewing',
   '(knit|sports|active|swim|under|outer|work|head|sleep|kids|mens|womens|street) wear',
 );
 
-/** Other trades use these words too, as they do "bags", "jacket" and "printing". */
-const SUPPLY_WORD = compileKeywords(
-  '起[订批做]|现货|交期|定制|批发|厂',
-  'moq|lead time|ready stock|pcs|factory|manufacturer|wholesale|price list|cotton|polyester',
+/** "Bags", "jacket" and "printing" are offerings only beside one of these words, or in a list. */
+const SELLER_WORD = compileKeywords(
+  '生产|加工|[主专]营|供应|承接|定制|批发|厂',
+  'factory|manufactur[a-z]+|makers?|we make|suppliers?|exporters?|wholesalers?|wholesale|price list|catalog(ue)?',
+);
+const ORDER_TERM = compileKeywords(
+  '起[订批做]|现货|交期|定制',
+  'moq|oem|lead time|ready stock|pcs',
 );
 
 /** Returns whether a document is about an apparel supplier. Any other document proposes nothing. */
@@ -42,10 +46,13 @@ export function isSupplierDocument(
   const offeringCount = Object.values({...CATEGORY_KEYWORDS, ...SERVICE_KEYWORDS}).filter(pattern =>
     pattern.test(text),
   ).length;
+  const orderTermCount = countDistinctMatches(text, ORDER_TERM);
+  const isSelling = SELLER_WORD.test(text) || orderTermCount > 0;
   return (
     documentKind === 'licence' ||
     (documentKind === 'certificate' && findCertifiedStandards(byRow).length > 0) ||
     TRADE_WORD.test(text) ||
-    offeringCount + 2 * countDistinctMatches(text, SUPPLY_WORD) >= MIN_SCORE
+    offeringCount >= (isSelling ? 1 : MIN_LISTED_OFFERINGS) ||
+    orderTermCount >= MIN_ORDER_TERMS
   );
 }

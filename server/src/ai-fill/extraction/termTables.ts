@@ -26,7 +26,7 @@ const STACKED_LABEL = new RegExp(
   'gimu',
 );
 const QUESTION = new RegExp(
-  `(?<question>${TERM_LABEL}[^\\d\\n.。?？]{0,30})[?？]\\s*(?:(?:a\\d*|re|答)[:：.] ?)?`,
+  `(?<question>(?:${TERM_LABEL}|(?:production|bulk orders?) take)[^\\d\\n.。?？]{0,30})[?？]\\s*(?:(?:a\\d*|re|答)[:：.] ?)?`,
   'giu',
 );
 

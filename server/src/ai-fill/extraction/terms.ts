@@ -55,7 +55,7 @@ export const MOQ_LABEL = buildKeywordSource(
 const DISPATCH_LABEL = compileKeywords(
   '交期|货期|交货|交付|[发出]货|发出|可发|周期|工期|大货|生产时间|完成',
   'lead( times?)?|deliver(y|ed|s)?|d[ie]spatch(ed|es)?|ship(s|ped|ping|ment)?',
-  'turnaround|production|bulk|ready (in|within)|takes?',
+  'turnaround|production|bulk|ready (in|within)|takes?|leaves? (our|the)|loaded',
 );
 
 const compilePattern = (source: string) => new RegExp(source, 'iu');

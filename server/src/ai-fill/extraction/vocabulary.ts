@@ -51,7 +51,7 @@ export const CATEGORY_KEYWORDS: Record<Category, RegExp> = {
   ),
   kidswear: compileKeywords(
     '童装|(儿童|婴儿|婴幼儿|婴童)(服[装饰]?|装)|爬服|哈衣',
-    "(kid|children|baby|infant)['’]?s?['’]? (wear|clothing|clothes|apparel|garments)|rompers?",
+    "(kid|children|baby|babies|infant)['’]?s?['’]? (wear|clothing|clothes|apparel|garments)|rompers?",
   ),
   workwear: compileKeywords(
     '工作服|工装(?!裤|风|外套|夹克)|制服(?!务|装)|校服|职业装|劳保服|工服',
@@ -103,7 +103,7 @@ export const SERVICE_KEYWORDS: Record<Service, RegExp> = {
     '(fabric|material|trim)s? sourcing',
   ),
   cut_and_sew: compileKeywords('裁剪|缝制|车缝|来料加工', 'cut(ting)? (and|&|,) sew(ing)?|cmt'),
-  dyeing: compileKeywords('染色|染整|印染|扎染', 'dyeing|dye house'),
+  dyeing: compileKeywords('染[色整厂]|印染|扎染', 'dyeing|dye house'),
   washing: compileKeywords(
     '(?<![可耐])(水洗|洗水)(?![唛标棉])|砂洗',
     'washing(?! (label|instruction))|(garment|enzyme|stone|acid) wash(es)?|laundry',

@@ -6,12 +6,11 @@ import {extractReading} from '../extraction/extractReading';
 import type {DocumentReader, SourceDocument, SourcePage} from './documentReader';
 import {arrangeText} from './layout';
 import {recognizeText} from './ocr';
+import {isProductPhoto} from './productPhoto';
 import {arrangeTextLayer} from './textLayer';
 
 /** A shorter text layer is a scanner app's watermark or a page number. */
 const MIN_TEXT_LAYER_LETTERS = 40;
-/** A product photo can show a slogan or a label. */
-const MAX_PHOTO_LINE_COUNT = 3;
 
 const PRODUCT_PHOTO: Reading = {
   documentKind: 'other',
@@ -60,12 +59,12 @@ export const builtInReader: DocumentReader = {
   async read(document) {
     const transcripts = await transcribeDocument(document);
     const reading = extractReading(transcripts);
-    const hasLittleText = sumBy(transcripts, page => page.lineCount) <= MAX_PHOTO_LINE_COUNT;
-    const hasOnlyCaptions = reading.findings.every(finding => finding.field === 'categories');
-    if (document.format === 'image' && hasLittleText && hasOnlyCaptions) {
+    const rows = transcripts.flatMap(page => page.byRow);
+    const lineCount = sumBy(transcripts, page => page.lineCount);
+    if (document.format === 'image' && isProductPhoto(rows, lineCount, reading)) {
       return PRODUCT_PHOTO;
     }
-    if (transcripts.every(page => page.byRow.length === 0)) {
+    if (rows.length === 0) {
       throw new ApiError('document_blank');
     }
     return reading;

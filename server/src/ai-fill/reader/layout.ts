@@ -25,6 +25,7 @@ interface Segment {
 /** These distances are multiples of the text height. */
 const MAX_ROW_OFFSET = 0.55;
 const MAX_WORD_GAP = 0.8;
+const MAX_SPLIT_LINE_OFFSET = 0.25;
 
 const MIN_TABLE_CELLS = 3;
 const EMPTY_CELL = '/';
@@ -50,6 +51,29 @@ function createSegment({
     end: getMidpoint(topRight, bottomRight),
     height: Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y),
   };
+}
+
+function isSplitLine(leftCorners: Corners, rightCorners: Corners): boolean {
+  const {end, height} = createSegment({text: '', corners: leftCorners});
+  const {start} = createSegment({text: '', corners: rightCorners});
+  const overlap = end.x - start.x;
+  return (
+    overlap > 0 && overlap < height && Math.abs(end.y - start.y) < MAX_SPLIT_LINE_OFFSET * height
+  );
+}
+
+/** Joins detected boxes that overlap end to end. Read apart, the right half of 称 would add a 尔. */
+export function joinSplitLines(boxes: Corners[]): Corners[] {
+  const lines: Corners[] = [];
+  for (const box of sortBy(boxes, [([topLeft]) => topLeft.x])) {
+    const line = lines.find(corners => isSplitLine(corners, box));
+    if (line) {
+      line.splice(1, 2, box[1], box[2]);
+    } else {
+      lines.push([...box]);
+    }
+  }
+  return lines;
 }
 
 /** Rotates the page by the mean direction of its lines, so that they are horizontal. */

@@ -2,7 +2,7 @@ import {maxBy, orderBy, sumBy} from 'es-toolkit';
 import {normalizeInputToRgb, type Box, type Image} from 'paddleocr';
 import type {Sharp} from 'sharp';
 import {hasChinese} from '../extraction/keywords';
-import type {Corners, TextBox} from './layout';
+import {joinSplitLines, type Corners, type TextBox} from './layout';
 import {loadOcrEngine} from './ocrEngine';
 
 /** The recognizer drops narrow Latin letters unless a line is widened, and misreads Chinese that is too wide. */
@@ -101,7 +101,7 @@ async function detectUprightBoxes(image: Sharp) {
 export async function recognizeText(image: Sharp) {
   const {pixels, boxes} = await detectUprightBoxes(image);
   const textBoxes: TextBox[] = [];
-  for (const {points} of boxes) {
+  for (const points of joinSplitLines(boxes.map(box => box.points))) {
     const {text, confidence} = await recognizeLineWithRetries(cropLine(pixels, points));
     if (text !== '' && confidence >= MIN_CONFIDENCE) {
       textBoxes.push({text, corners: points});
