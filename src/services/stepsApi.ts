@@ -32,9 +32,11 @@ const timelineChange = {
         ),
       );
     }
+    // A refetch from `invalidatesTags` would start before the upsert, and be ignored too.
+    lifecycle.dispatch(api.util.invalidateTags([{type: 'Steps', id: threadId}]));
   },
   invalidatesTags: (_result: unknown, _error: unknown, {params: {threadId: id}}: ThreadInput) =>
-    ['Todo', {type: 'Order', id}, {type: 'Steps', id}] as const,
+    ['Todo', {type: 'Order', id}] as const,
 };
 
 export const usePrefetchTimeline = () => timelineApi.usePrefetch('getTimeline');

@@ -107,6 +107,16 @@ test('a step stays done when an earlier refetch answers late', async () => {
   expect(within(screen.getByTestId('step-bulk_production')).getByText('Done')).toBeOnTheScreen();
 });
 
+test("a colleague's change is shown although an older response arrives after it", async () => {
+  const {services} = await renderPanel(buildTimelineWithDoneSteps(1));
+  services.apiClient.respondWith(stepRoutes.completeStep, buildTimelineWithDoneSteps(2));
+  services.apiClient.respondWith(stepRoutes.getTimeline, buildTimelineWithDoneSteps(3));
+
+  await userEvent.press(screen.getAllByRole('button', {name: 'Mark done'})[0]);
+
+  expect(await screen.findByText('3 of 5 steps done')).toBeOnTheScreen();
+});
+
 test('a delay that the server refuses keeps its reason', async () => {
   const {services, sampleStep} = await renderPanel();
   services.apiClient.failWith(stepRoutes.delayStep, 'step_already_done', {

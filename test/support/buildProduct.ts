@@ -1,6 +1,8 @@
 import {execSync} from 'node:child_process';
 
-/** Global setup: browser tests run the production bundles. */
+/** Global setup: browser and fault tests run the production bundles, which `npm test` builds once. */
 export default function buildProduct() {
-  execSync('npm run build', {stdio: 'pipe', env: {...process.env, NODE_ENV: 'production'}});
+  if (!process.env.TEST_REUSE_BUILD) {
+    execSync('npm run build', {stdio: 'pipe', env: {...process.env, NODE_ENV: 'production'}});
+  }
 }
