@@ -71,6 +71,20 @@ export function insertEntries(
   );
 }
 
+/** The quantity on hand and the outcome for the current row of `entries`, with the parameters of `updateOutcomes`. */
+const SELECT_COMPARISON = `
+  SELECT variants.qty, CASE
+    WHEN variants.id IS NULL THEN 'new'
+    WHEN variants.qty = entries.qty THEN 'unchanged'
+    WHEN variants.changed_at > imports.previewed_at THEN 'conflict'
+    WHEN variants.changed_at > entries.exported_at AND NOT $3 THEN 'conflict'
+    ELSE 'changed'
+  END
+  FROM (SELECT) AS always_one_row
+  LEFT JOIN stock_variants variants
+    ON variants.item_id = ((SELECT get_stock_item_ids_by_style($2)) ->> lower(entries.style))::uuid
+    AND lower(variants.colour) = lower(entries.colour) AND lower(variants.size) = lower(entries.size)`;
+
 /**
  * Compares each readable entry with the stock on hand. A variant that changed after the preview is
  * always a conflict. One that changed after the export is a conflict unless `ignoreExportTime`.
@@ -81,21 +95,12 @@ export function updateOutcomes(
   ignoreExportTime: boolean,
 ) {
   return database.execute(
-    `UPDATE stock_import_entries entries SET (current_qty, outcome) = (
-       SELECT variants.qty, CASE
-         WHEN variants.id IS NULL THEN 'new'
-         WHEN variants.qty = entries.qty THEN 'unchanged'
-         WHEN variants.changed_at > imports.previewed_at THEN 'conflict'
-         WHEN variants.changed_at > entries.exported_at AND NOT $3 THEN 'conflict'
-         ELSE 'changed'
-       END
-       FROM (SELECT) AS always_one_row
-       LEFT JOIN stock_variants variants
-         ON variants.item_id = ((SELECT get_stock_item_ids_by_style($2)) ->> lower(entries.style))::uuid
-         AND lower(variants.colour) = lower(entries.colour) AND lower(variants.size) = lower(entries.size)
-     )
+    `UPDATE stock_import_entries entries SET (current_qty, outcome) = (${SELECT_COMPARISON})
      FROM stock_imports imports
-     WHERE imports.id = $1 AND entries.import_id = $1 AND entries.outcome <> 'faulty'`,
+     WHERE imports.id = $1 AND entries.import_id = $1 AND entries.outcome <> 'faulty' AND (
+       SELECT (qty, outcome) IS DISTINCT FROM (entries.current_qty, entries.outcome)
+       FROM (${SELECT_COMPARISON}) AS comparison (qty, outcome)
+     )`,
     [stockImport.id, stockImport.businessId, ignoreExportTime],
   );
 }

@@ -1,3 +1,5 @@
+import {hash} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
 import type {ImportMapping, ImportTable} from '@seamlane/contract/stock-sheets';
 import {chunk, compact, uniq} from 'es-toolkit';
 import {createFieldError} from '../platform/errors';
@@ -59,8 +61,22 @@ function serializeBatch(entries: SheetEntry[], batchIndex: number): string {
   );
 }
 
+/** Holds only the latest file, whose preview follows its upload. */
+const tablesByFileHash = new Map<string, Table[]>();
+
+async function loadTables(path: string): Promise<Table[]> {
+  const fileHash = hash('sha256', await readFile(path));
+  let tables = tablesByFileHash.get(fileHash);
+  if (!tables) {
+    tablesByFileHash.clear();
+    tables = findTables(await readSheets(path));
+    tablesByFileHash.set(fileHash, tables);
+  }
+  return tables;
+}
+
 export async function readImportFile({path, mapping}: ReadRequest): Promise<ReadResult> {
-  const tables = findTables(await readSheets(path));
+  const tables = await loadTables(path);
   const defaultTables = selectDefaultTables(tables);
   const entries = mapping ? readTables(applyMapping(tables, mapping)) : [];
   return {
