@@ -74,7 +74,9 @@ export function getPathState(path: string) {
   const parentPath = buildAppPath(parentScreen, route.params as Record<string, string>);
   const parentRoutes =
     getStateFromPath(parentPath, SIGNED_IN_LINKS)?.routes[0]?.state?.routes ?? [];
-  return {routes: [{name: 'Home', state: {index: parentRoutes.length, routes: [...parentRoutes, route]}}]};
+  return {
+    routes: [{name: 'Home', state: {index: parentRoutes.length, routes: [...parentRoutes, route]}}],
+  };
 }
 
 export const getScreenState = (screen: ScreenName) => getPathState(buildAppPath(screen));
